@@ -1,0 +1,115 @@
+CREATE TABLE `sessions` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE INDEX `sessions_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`code_hash` text NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL,
+	`consumed_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `sign_in_codes_email` ON `sign_in_codes` (`email`,`id`);--> statement-breakpoint
+CREATE TABLE `shoes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sku` text NOT NULL,
+	`name` text NOT NULL,
+	`brand` text NOT NULL,
+	`colourway` text NOT NULL,
+	`release_date` text,
+	`size_category` text NOT NULL,
+	`stock_image_url` text NOT NULL,
+	`estimated_value_cents` integer NOT NULL,
+	`status` text DEFAULT 'approved' NOT NULL,
+	`submitted_by_id` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`submitted_by_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `closet_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`condition` text NOT NULL,
+	`has_box` integer NOT NULL,
+	`willingness` integer NOT NULL,
+	`photo_urls` text NOT NULL,
+	`flaw_note` text,
+	`import_job_id` text,
+	`awaits_approval` integer DEFAULT false NOT NULL,
+	`inspection_hold` text,
+	`lock_trade_id` text,
+	`verified_at` integer,
+	`created_at` integer NOT NULL,
+	`archived_at` integer,
+	`is_public` integer GENERATED ALWAYS AS (archived_at IS NULL AND NOT awaits_approval AND inspection_hold IS NOT 'flagged' AND (condition = 'deadstock' OR photo_urls <> '[]')) STORED NOT NULL,
+	`is_requestable` integer GENERATED ALWAYS AS (is_public AND willingness <= 2 AND inspection_hold IS NULL AND lock_trade_id IS NULL) STORED NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "closet_items_willingness" CHECK(willingness BETWEEN 1 AND 3)
+);
+--> statement-breakpoint
+CREATE INDEX `closet_items_owner` ON `closet_items` (`owner_id`,`created_at`,`id`) WHERE archived_at IS NULL;--> statement-breakpoint
+CREATE INDEX `closet_items_requestable` ON `closet_items` (`shoe_id`,`size_us`,`id`,`owner_id`) WHERE is_requestable = 1;--> statement-breakpoint
+CREATE TABLE `idempotency_records` (
+	`user_id` text NOT NULL,
+	`key` text NOT NULL,
+	`request_hash` text NOT NULL,
+	`response` text,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`user_id`, `key`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `idempotency_records_age` ON `idempotency_records` (`created_at`);--> statement-breakpoint
+CREATE TABLE `outbox_tasks` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`group_id` text NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`next_attempt_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_tasks_subject` ON `outbox_tasks` (`kind`,`subject_id`);--> statement-breakpoint
+CREATE INDEX `outbox_tasks_group` ON `outbox_tasks` (`group_id`);--> statement-breakpoint
+CREATE INDEX `outbox_tasks_due` ON `outbox_tasks` (`next_attempt_at`);--> statement-breakpoint
+CREATE TABLE `addresses` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`line1` text NOT NULL,
+	`line2` text,
+	`city` text NOT NULL,
+	`state` text NOT NULL,
+	`postal_code` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text,
+	`username` text,
+	`size_us` real,
+	`favourite_brands` text DEFAULT '[]' NOT NULL,
+	`avatar_url` text,
+	`role` text DEFAULT 'trader' NOT NULL,
+	`push_token` text,
+	`completed_trades` integer DEFAULT 0 NOT NULL,
+	`standing_fail_count` integer DEFAULT 0 NOT NULL,
+	`follower_count` integer DEFAULT 0 NOT NULL,
+	`following_count` integer DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL,
+	`deleted_at` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE UNIQUE INDEX `users_username_unique` ON `users` (lower("username"));

@@ -1,0 +1,6 @@
+import { v7 as createUuidV7 } from 'uuid';
+
+/** Ids sort in creation order, so an id alone is a valid cursor for a newest-first list. */
+export function createId(): string {
+  return createUuidV7();
+}

@@ -1,0 +1,104 @@
+import { hash } from 'node:crypto';
+import type { Request } from 'express';
+import { z } from 'zod';
+import type { AppContext } from '../context.js';
+import type { IdempotencyRecordRow } from '../db/schema/infrastructure.js';
+import { KeyedMutex } from '../KeyedMutex.js';
+import { DAY_MS } from '../time.js';
+import { ApiError } from './ApiError.js';
+import {
+  deleteIdempotencyRecordsBefore,
+  findIdempotencyRecord,
+  insertIdempotencyRecord,
+} from './idempotency.repository.js';
+import { parseInput } from './validation.js';
+
+const RECORD_RETENTION_MS = DAY_MS;
+
+export const idempotencyKeySchema = z
+  .string()
+  .max(128, 'Idempotency-Key is over 128 characters.')
+  .optional();
+
+type RequestIdentity = Pick<IdempotencyRecordRow, 'userId' | 'key' | 'requestHash'>;
+
+function identifyRequest(
+  request: Request,
+  userId: string | undefined,
+): RequestIdentity | undefined {
+  const key = parseInput(idempotencyKeySchema, request.get('Idempotency-Key'));
+  if (!key || !userId) {
+    return undefined;
+  }
+  return {
+    userId,
+    key,
+    requestHash: hash(
+      'sha256',
+      JSON.stringify([request.method, request.originalUrl, request.body]),
+    ),
+  };
+}
+
+/** Runs write handlers. A request that repeats a successful one's `Idempotency-Key` gets its result. */
+export class WriteExecutor {
+  private readonly mutex = new KeyedMutex();
+
+  constructor(private readonly context: AppContext) {}
+
+  runInTransaction(request: Request, userId: string | undefined, handler: () => unknown): unknown {
+    const identity = identifyRequest(request, userId);
+    return this.context.transactions.runAtomically(() => {
+      if (!identity) {
+        return handler();
+      }
+      const record = this.findRecord(identity);
+      return record ? record.response : this.saveResponse(identity, handler());
+    });
+  }
+
+  runWithoutTransaction(
+    request: Request,
+    userId: string | undefined,
+    handler: () => unknown,
+  ): unknown {
+    const identity = identifyRequest(request, userId);
+    if (!identity) {
+      return handler();
+    }
+    return this.mutex.runExclusively(`${identity.userId}:${identity.key}`, async () => {
+      const record = this.findRecord(identity);
+      return record ? record.response : this.saveResponse(identity, await handler());
+    });
+  }
+
+  private findRecord({
+    userId,
+    key,
+    requestHash,
+  }: RequestIdentity): IdempotencyRecordRow | undefined {
+    const record = findIdempotencyRecord(this.context.db, userId, key);
+    if (record && record.requestHash !== requestHash) {
+      throw new ApiError(
+        422,
+        'idempotency_key_reused',
+        'This Idempotency-Key belongs to a different request.',
+      );
+    }
+    return record;
+  }
+
+  private saveResponse(identity: RequestIdentity, response: unknown): unknown {
+    const { db, clock } = this.context;
+    insertIdempotencyRecord(db, {
+      ...identity,
+      response: response ?? null,
+      createdAt: clock.getTime(),
+    });
+    return response;
+  }
+}
+
+export function purgeIdempotencyRecords({ db, clock }: AppContext): void {
+  deleteIdempotencyRecordsBefore(db, clock.getTime() - RECORD_RETENTION_MS);
+}

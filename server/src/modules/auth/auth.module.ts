@@ -1,0 +1,12 @@
+import type { AppModule } from '../AppModule.js';
+import { authRoutes } from './auth.routes.js';
+import { purgeExpiredSessions } from './sessions.service.js';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from './signInCodes.rules.js';
+import { purgeSignInCodes } from './signInCodes.service.js';
+
+export const authModule: AppModule = {
+  name: 'auth',
+  routes: authRoutes,
+  jobs: [purgeSignInCodes, purgeExpiredSessions],
+  constants: { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES },
+};

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { userSchema } from '../account/account.schemas.js';
+import { SIGN_IN_CODE_LENGTH } from './signInCodes.rules.js';
+
+const EMAIL_MESSAGE = 'Enter an e-mail address like you@example.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeSentSchema = z.object({ expiresInMinutes: z.int() });
+
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .trim()
+    .length(SIGN_IN_CODE_LENGTH, `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`),
+});
+
+export const sessionSchema = z
+  .object({ token: z.string(), user: userSchema })
+  .meta({ id: 'Session' });
+
+export type Session = z.infer<typeof sessionSchema>;

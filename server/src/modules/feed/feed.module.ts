@@ -1,0 +1,3 @@
+import type { AppModule } from '../AppModule.js';
+
+export const feedModule: AppModule = { name: 'feed', routes: [] };

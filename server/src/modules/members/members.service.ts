@@ -1,0 +1,39 @@
+import type { AppContext } from '../../context.js';
+import type { UserRow } from '../../db/schema/users.js';
+import { createNotFoundError } from '../../http/ApiError.js';
+import { findUserById } from './members.repository.js';
+import { isTrusted } from './members.rules.js';
+import type { MemberSummary } from './members.schemas.js';
+
+/** The fields of a user that any other member may read. */
+export function toMemberSummary(user: UserRow): MemberSummary {
+  return {
+    id: user.id,
+    username: user.username,
+    avatarUrl: user.avatarUrl,
+    trusted: isTrusted(user),
+    completedTrades: user.completedTrades,
+  };
+}
+
+/** Includes deleted accounts, whose anonymised rows remain for trade history. */
+export function getUser(context: AppContext, userId: string): UserRow {
+  const user = findUserById(context.db, userId);
+  if (!user) {
+    throw createNotFoundError('collector');
+  }
+  return user;
+}
+
+export function getMemberSummary(context: AppContext, userId: string): MemberSummary {
+  return toMemberSummary(getUser(context, userId));
+}
+
+/** A trader with a profile. Authenticators and deleted accounts give 404. */
+export function getActiveTrader(context: AppContext, userId: string): UserRow {
+  const user = getUser(context, userId);
+  if (user.role !== 'trader' || user.username === null) {
+    throw createNotFoundError('collector');
+  }
+  return user;
+}

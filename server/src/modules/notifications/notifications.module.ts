@@ -1,0 +1,3 @@
+import type { AppModule } from '../AppModule.js';
+
+export const notificationsModule: AppModule = { name: 'notifications', routes: [] };

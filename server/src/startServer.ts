@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { AppContext } from './context.js';
+import { startScheduler } from './jobs/scheduler.js';
+import { jobs } from './modules/registry.js';
+import { attachSocketServer } from './realtime/socketServer.js';
+
+export interface RunningServer {
+  port: number;
+  /** Finishes requests and jobs in progress, then closes the database. */
+  stopServer(): Promise<void>;
+}
+
+/** Serves HTTP and WebSockets on the configured address, and starts the job scheduler. */
+export async function startServer(
+  context: AppContext,
+  requestListener: RequestListener,
+): Promise<RunningServer> {
+  const httpServer = createServer(requestListener);
+  await once(httpServer.listen(context.settings.PORT, context.settings.HOST), 'listening');
+  const socketServer = attachSocketServer(context, httpServer);
+  const scheduler = startScheduler(context, jobs);
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stopServer() {
+      socketServer.closeSockets();
+      await once(httpServer.close(), 'close');
+      await scheduler.stopScheduling();
+      context.db.$client.close();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+import { createDevSettings } from '../dev/devSettings.js';
+import { createDevRoutes } from '../dev/routes/devRoutes.js';
+import { createDevProviders, createStandIns } from '../dev/standIns/standIns.js';
+import { StandInStore } from '../dev/standIns/StandInStore.js';
+import { createContext } from '../src/context.js';
+import { openDatabase } from '../src/db/database.js';
+import { createHttpApp } from '../src/http/httpApp.js';
+import { runJobs } from '../src/jobs/scheduler.js';
+import { jobs, outboxHandlers, routes } from '../src/modules/registry.js';
+
+const START_TIME = Date.UTC(2027, 0, 4, 12);
+
+/**
+ * The real application on in-memory SQLite, with stand-in providers and a stopped clock. No
+ * scheduler runs: a test calls `runDueJobs` or `advanceClock`. It closes when the test finishes.
+ */
+export function createTestServer(settingOverrides = {}) {
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'crosslace-test-'));
+  const store = new StandInStore(':memory:');
+  const standIns = createStandIns(store, { getTime: () => START_TIME });
+  const context = createContext(
+    {
+      db: openDatabase(':memory:'),
+      clock: standIns.clock,
+      settings: createDevSettings({
+        DATA_DIRECTORY: dataDirectory,
+        LOG_LEVEL: 'error',
+        ...settingOverrides,
+      }),
+      providers: createDevProviders(standIns, dataDirectory),
+    },
+    outboxHandlers,
+  );
+  const httpApp = createHttpApp(context, [...routes, ...createDevRoutes(standIns)]);
+
+  onTestFinished(() => {
+    context.db.$client.close();
+    store.closeStore();
+    rmSync(dataDirectory, { recursive: true });
+  });
+
+  const runDueJobs = () => runJobs(context, jobs);
+  return {
+    context,
+    standIns,
+    httpApp,
+    /** An HTTP client without a session. */
+    api: supertest(httpApp),
+    runDueJobs,
+    advanceClock(durationMs) {
+      standIns.clock.advanceTime(durationMs);
+      return runDueJobs();
+    },
+  };
+}
