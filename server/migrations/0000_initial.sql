@@ -83,6 +83,30 @@ CREATE TABLE `outbox_tasks` (
 CREATE UNIQUE INDEX `outbox_tasks_subject` ON `outbox_tasks` (`kind`,`subject_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_group` ON `outbox_tasks` (`group_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_due` ON `outbox_tasks` (`next_attempt_at`);--> statement-breakpoint
+CREATE TABLE `notification_settings` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`offers` integer NOT NULL,
+	`trade_updates` integer NOT NULL,
+	`wishlist_matches` integer NOT NULL,
+	`followers` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`subject_type` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`read_at` integer,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
+CREATE INDEX `notifications_unread` ON `notifications` (`user_id`) WHERE read_at IS NULL;--> statement-breakpoint
 CREATE TABLE `addresses` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -4,3 +4,6 @@ import { v7 as createUuidV7 } from 'uuid';
 export function createId(): string {
   return createUuidV7();
 }
+
+/** Sorts after every id: the upper bound for the first page of a newest-first list. */
+export const MAX_ID = '~';

@@ -1,5 +1,6 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../db/database.js';
+import { createPreparedInsert } from '../db/preparedInsert.js';
 import { idempotencyRecords, type IdempotencyRecordRow } from '../db/schema/infrastructure.js';
 
 const selectRecord = memoisePerDatabase(db =>
@@ -23,22 +24,7 @@ export function findIdempotencyRecord(
   return selectRecord(db).get({ userId, key });
 }
 
-const insertRecord = memoisePerDatabase(db =>
-  db
-    .insert(idempotencyRecords)
-    .values({
-      userId: sql.placeholder('userId'),
-      key: sql.placeholder('key'),
-      requestHash: sql.placeholder('requestHash'),
-      response: sql.placeholder('response'),
-      createdAt: sql.placeholder('createdAt'),
-    })
-    .prepare(),
-);
-
-export function insertIdempotencyRecord(db: Database, record: IdempotencyRecordRow): void {
-  insertRecord(db).run(record);
-}
+export const insertIdempotencyRecord = createPreparedInsert(idempotencyRecords);
 
 export function deleteIdempotencyRecordsBefore(db: Database, createdBefore: number): void {
   db.delete(idempotencyRecords).where(lt(idempotencyRecords.createdAt, createdBefore)).run();

@@ -1,3 +1,9 @@
 import type { AppModule } from '../AppModule.js';
+import { NOTIFICATION_MAIL_TASK, sendNotificationMail } from './notificationMail.service.js';
+import { notificationRoutes } from './notifications.routes.js';
 
-export const notificationsModule: AppModule = { name: 'notifications', routes: [] };
+export const notificationsModule: AppModule = {
+  name: 'notifications',
+  routes: notificationRoutes,
+  outboxHandlers: { [NOTIFICATION_MAIL_TASK]: sendNotificationMail },
+};
