@@ -1,0 +1,81 @@
+import { setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useState } from 'react';
+import type { ZodMiniType } from 'zod/mini';
+import { toAppError, type AppError } from '../errors/AppError';
+
+interface FormOptions<Values, Output> {
+  initialValues: Values;
+  /** Build it from the generated constants, so that the form and the server share each rule. */
+  schema: ZodMiniType<Output>;
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+interface TextFieldBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+}
+
+export interface Form<Values> {
+  values: Values;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** The last submission's error, unless it belongs to a field. */
+  submitError: AppError | null;
+  setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
+  getFieldError(name: keyof Values & string): string | undefined;
+  bindTextField(name: keyof Values & string): TextFieldBinding;
+  submitForm(): void;
+}
+
+/** Formik with zod validation. Errors appear on submission, and a server error appears beside its field. */
+export function useForm<Values extends FormikValues, Output>({
+  initialValues,
+  schema,
+  onSubmit,
+}: FormOptions<Values, Output>): Form<Values> {
+  const [serverError, setServerError] = useState<AppError | null>(null);
+  const formik = useFormik<Values>({
+    initialValues,
+    validate: values =>
+      (schema.safeParse(values).error?.issues ?? []).reduceRight<FormikErrors<Values>>(
+        (errors, issue) => setIn(errors, String(issue.path[0]), issue.message),
+        {},
+      ),
+    async onSubmit(values) {
+      setServerError(null);
+      await onSubmit(schema.parse(values)).catch(error => setServerError(toAppError(error)));
+    },
+  });
+
+  function setValue(name: string, value: unknown): void {
+    setServerError(null);
+    formik.setFieldValue(name, value);
+  }
+
+  function getFieldError(name: string): string | undefined {
+    if (serverError?.field === name) {
+      return serverError.message;
+    }
+    return formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
+  }
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    submitError: serverError?.field && serverError.field in initialValues ? null : serverError,
+    setValue,
+    getFieldError,
+    bindTextField: name => ({
+      value: formik.values[name],
+      error: getFieldError(name),
+      onChangeText: text => setValue(name, text),
+    }),
+    submitForm() {
+      if (!formik.isSubmitting) {
+        formik.handleSubmit();
+      }
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export const accountKeys = {
+  user: ['account', 'user'] as const,
+  usernameAvailability: (username: string) => ['account', 'username', username] as const,
+};

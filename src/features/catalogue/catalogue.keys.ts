@@ -1,0 +1,3 @@
+export const catalogueKeys = {
+  brands: ['catalogue', 'brands'] as const,
+};

@@ -1,0 +1,9 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthenticatorStackParams = {
+  Console: undefined;
+  CatalogueReview: undefined;
+};
+
+export type AuthenticatorScreenProps<Name extends keyof AuthenticatorStackParams> =
+  NativeStackScreenProps<AuthenticatorStackParams, Name>;

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/components/Screen';
+
+// TODO: not built yet.
+export function AddPairScreen(): ReactElement {
+  return <Screen title="AddPair" />;
+}

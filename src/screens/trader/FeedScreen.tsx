@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '../../ui/components/Screen';
+
+// TODO: not built yet.
+export function FeedScreen(): ReactElement {
+  return <TabScreen title="Feed" />;
+}

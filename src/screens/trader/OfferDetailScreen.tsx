@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../ui/components/Screen';
+
+// TODO: not built yet.
+export function OfferDetailScreen(): ReactElement {
+  return <Screen title="OfferDetail" />;
+}

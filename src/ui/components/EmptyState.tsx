@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Image, View } from 'react-native';
+import emptyShoeImage from '../assets/empty-shoe.png';
+import { createThemedStyles } from '../theme';
+import { GUTTER, radii } from '../tokens';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** Replaces the shoe illustration. */
+  icon?: IconName;
+}
+
+/** Children are the buttons for the next action. It adds its own gutter. */
+export function EmptyState({
+  title,
+  message,
+  icon,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.circle, icon && styles.iconCircle]}>
+        {icon ? (
+          <Icon name={icon} size={42} colour="onTile" />
+        ) : (
+          <Image source={emptyShoeImage} resizeMode="contain" style={styles.shoe} />
+        )}
+      </View>
+      <Column gap={6} style={styles.text}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text colour="secondaryText" align="center">
+          {message}
+        </Text>
+      </Column>
+      {children && <Column gap={10}>{children}</Column>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 20,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 28,
+  },
+  circle: {
+    width: 200,
+    height: 200,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colours.tile,
+  },
+  iconCircle: { width: 104, height: 104 },
+  shoe: { width: 160, height: 100 },
+  text: { paddingHorizontal: 14 },
+}));

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme';
+import { MIN_TOUCH_SIZE, radii } from '../tokens';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const ICON_COLOURS = {
+  plain: 'text',
+  muted: 'text',
+  header: 'onHeader',
+  accent: 'onAccent',
+  onTile: 'onTile',
+} as const;
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof ICON_COLOURS;
+  badgeCount?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  badgeCount = 0,
+  disabled,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant]]}
+    >
+      <Icon name={icon} size={24} colour={ICON_COLOURS[variant]} />
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  plain: {},
+  onTile: {},
+  muted: { backgroundColor: colours.surface },
+  header: { backgroundColor: colours.headerControl },
+  accent: { backgroundColor: colours.accent },
+  badge: { position: 'absolute', top: -2, right: -2 },
+}));

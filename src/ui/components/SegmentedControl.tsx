@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme';
+import { MIN_TOUCH_SIZE, radii } from '../tokens';
+import { CountBadge } from './CountBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  badgeCount?: number;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  /** `tab` switches views; `radio` sets a form value. */
+  role?: 'tab' | 'radio';
+  disabled?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  segments,
+  value,
+  onChange,
+  role = 'tab',
+  disabled,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {segments.map(segment => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={String(segment.value)}
+            role={role}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            aria-checked={role === 'radio' ? isSelected : undefined}
+            disabled={disabled}
+            onPress={() => onChange(segment.value)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                colour={isSelected ? 'inverseText' : 'secondaryText'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {segment.label}
+              </Text>
+              {segment.badgeCount ? <CountBadge count={segment.badgeCount} /> : null}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 4,
+    borderRadius: radii.control,
+    backgroundColor: colours.surface,
+  },
+  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE + 2, paddingVertical: 4 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 6,
+    borderRadius: radii.small + 1,
+  },
+  selected: { backgroundColor: colours.text },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,3 @@
+module.exports = function stopApiServer() {
+  global.apiServerProcess.kill();
+};
