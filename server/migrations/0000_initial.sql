@@ -60,6 +60,28 @@ CREATE TABLE `closet_items` (
 --> statement-breakpoint
 CREATE INDEX `closet_items_owner` ON `closet_items` (`owner_id`,`created_at`,`id`) WHERE archived_at IS NULL;--> statement-breakpoint
 CREATE INDEX `closet_items_requestable` ON `closet_items` (`shoe_id`,`size_us`,`id`,`owner_id`) WHERE is_requestable = 1;--> statement-breakpoint
+CREATE TABLE `activities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`wishlist_shoe_id` text,
+	`import_job_id` text,
+	`pair_count` integer DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`wishlist_shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `activities_owner` ON `activities` (`owner_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `activities_wishlist_shoe` ON `activities` (`wishlist_shoe_id`,`owner_id`) WHERE wishlist_shoe_id IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX `activities_import_job` ON `activities` (`import_job_id`,`owner_id`) WHERE import_job_id IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `activity_items` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`activity_id` text NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `closet_items`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `activity_items_activity` ON `activity_items` (`activity_id`,`item_id`);--> statement-breakpoint
 CREATE TABLE `idempotency_records` (
 	`user_id` text NOT NULL,
 	`key` text NOT NULL,
@@ -107,6 +129,37 @@ CREATE TABLE `notifications` (
 --> statement-breakpoint
 CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `notifications_unread` ON `notifications` (`user_id`) WHERE read_at IS NULL;--> statement-breakpoint
+CREATE TABLE `blocks` (
+	`blocker_id` text NOT NULL,
+	`blocked_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`blocker_id`, `blocked_id`),
+	FOREIGN KEY (`blocker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`blocked_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `blocks_blocked` ON `blocks` (`blocked_id`,`blocker_id`);--> statement-breakpoint
+CREATE TABLE `follow_notifications` (
+	`follower_id` text NOT NULL,
+	`followee_id` text NOT NULL,
+	PRIMARY KEY(`follower_id`, `followee_id`),
+	FOREIGN KEY (`follower_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`followee_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `follow_notifications_followee` ON `follow_notifications` (`followee_id`);--> statement-breakpoint
+CREATE TABLE `follows` (
+	`follower_id` text NOT NULL,
+	`followee_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`follower_id`, `followee_id`),
+	FOREIGN KEY (`follower_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`followee_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "follows_distinct_members" CHECK(follower_id <> followee_id)
+);
+--> statement-breakpoint
+CREATE INDEX `follows_followers` ON `follows` (`followee_id`,`created_at`,`follower_id`);--> statement-breakpoint
+CREATE INDEX `follows_following` ON `follows` (`follower_id`,`created_at`,`followee_id`);--> statement-breakpoint
 CREATE TABLE `addresses` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

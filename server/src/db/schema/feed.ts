@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { shoes } from './catalogue.js';
+import { closetItems } from './closet.js';
+import { users } from './users.js';
+
+/** An entry of the Following feed. Triggers delete it once its pairs or Wishlist item are gone. */
+export const activities = sqliteTable(
+  'activities',
+  {
+    id: text().primaryKey(),
+    ownerId: text()
+      .notNull()
+      .references(() => users.id),
+    /** Null for a Closet entry, whose pairs are in `activity_items`. */
+    wishlistShoeId: text().references(() => shoes.id, { onDelete: 'cascade' }),
+    importJobId: text(),
+    /** The number of rows in `activity_items`; maintained by triggers. */
+    pairCount: integer().notNull().default(0),
+    createdAt: integer().notNull(),
+  },
+  table => [
+    index('activities_owner').on(table.ownerId, table.id),
+    uniqueIndex('activities_wishlist_shoe')
+      .on(table.wishlistShoeId, table.ownerId)
+      .where(sql`wishlist_shoe_id IS NOT NULL`),
+    uniqueIndex('activities_import_job')
+      .on(table.importJobId, table.ownerId)
+      .where(sql`import_job_id IS NOT NULL`),
+  ],
+);
+
+export type ActivityRow = typeof activities.$inferSelect;
+
+/** A trigger deletes the row when its pair stops being public or changes owner. */
+export const activityItems = sqliteTable(
+  'activity_items',
+  {
+    itemId: text()
+      .primaryKey()
+      .references(() => closetItems.id, { onDelete: 'cascade' }),
+    activityId: text()
+      .notNull()
+      .references(() => activities.id, { onDelete: 'cascade' }),
+  },
+  table => [index('activity_items_activity').on(table.activityId, table.itemId)],
+);
