@@ -129,6 +129,49 @@ CREATE TABLE `notifications` (
 --> statement-breakpoint
 CREATE INDEX `notifications_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `notifications_unread` ON `notifications` (`user_id`) WHERE read_at IS NULL;--> statement-breakpoint
+CREATE TABLE `offer_items` (
+	`offer_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`item_id` text NOT NULL,
+	`side` text NOT NULL,
+	`snapshot` text NOT NULL,
+	PRIMARY KEY(`offer_id`, `sort_index`),
+	FOREIGN KEY (`offer_id`) REFERENCES `offers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`item_id`) REFERENCES `closet_items`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `offer_items_item` ON `offer_items` (`item_id`,`offer_id`);--> statement-breakpoint
+CREATE TABLE `offers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`negotiation_id` text NOT NULL,
+	`parent_offer_id` text,
+	`from_user_id` text NOT NULL,
+	`to_user_id` text NOT NULL,
+	`cash_cents` integer NOT NULL,
+	`cash_payer` text NOT NULL,
+	`terms_hash` text NOT NULL,
+	`status` text NOT NULL,
+	`expiry_reason` text,
+	`trade_id` text,
+	`created_at` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`parent_offer_id`) REFERENCES `offers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`from_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`to_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "offers_members" CHECK(from_user_id <> to_user_id),
+	CONSTRAINT "offers_cash" CHECK(cash_cents >= 0 AND (cash_cents = 0) = (cash_payer = 'none')),
+	CONSTRAINT "offers_expiry_reason" CHECK((status = 'expired') = (expiry_reason IS NOT NULL)),
+	CONSTRAINT "offers_trade" CHECK(trade_id IS NULL OR status = 'accepted')
+);
+--> statement-breakpoint
+CREATE INDEX `offers_negotiation` ON `offers` (`negotiation_id`,`id`);--> statement-breakpoint
+CREATE INDEX `offers_received` ON `offers` (`to_user_id`,`id`,`expires_at`) WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX `offers_sent` ON `offers` (`from_user_id`,`id`,`expires_at`) WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX `offers_deadline` ON `offers` (`expires_at`) WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX `offers_pending_terms` ON `offers` (`terms_hash`) WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX `offers_closed_received` ON `offers` (`to_user_id`,`updated_at`,`id`) WHERE status IN ('declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE INDEX `offers_closed_sent` ON `offers` (`from_user_id`,`updated_at`,`id`) WHERE status IN ('declined', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TABLE `blocks` (
 	`blocker_id` text NOT NULL,
 	`blocked_id` text NOT NULL,

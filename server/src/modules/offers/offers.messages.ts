@@ -1,0 +1,10 @@
+import type { OfferExpiryReason } from '../../db/schema/offers.js';
+import { OFFER_LIFETIME_HOURS } from './offers.rules.js';
+
+export const EXPIRY_MESSAGES: Record<OfferExpiryReason, string> = {
+  timed_out: `It wasn’t answered within ${OFFER_LIFETIME_HOURS} hours.`,
+  pair_traded: 'One of its pairs went into another trade.',
+  pair_changed: 'One of its pairs was edited after it was sent.',
+  pair_unavailable: 'One of its pairs is no longer up for trade.',
+  member_unavailable: 'You can no longer trade with this collector.',
+};
