@@ -3,16 +3,32 @@ import { createDiskMediaStorage } from '../../src/providers/media/diskMediaStora
 import type { Providers } from '../../src/providers/providers.js';
 import type { Clock } from '../../src/time.js';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock.js';
+import { FaultInjector } from './FaultInjector.js';
 import { createMailbox, type Mailbox } from './mailbox.js';
+import { createPaymentStandIn, type PaymentStandIn } from './paymentStandIn.js';
+import { createShippingStandIn, type ShippingStandIn } from './shippingStandIn.js';
 import type { StandInStore } from './StandInStore.js';
+import { createSupportStandIn, type SupportStandIn } from './supportStandIn.js';
 
 export interface StandIns {
   clock: AdjustableClock;
   mailbox: Mailbox;
+  faults: FaultInjector;
+  payments: PaymentStandIn;
+  shipping: ShippingStandIn;
+  support: SupportStandIn;
 }
 
 export function createStandIns(store: StandInStore, baseClock: Clock): StandIns {
-  return { clock: createAdjustableClock(store, baseClock), mailbox: createMailbox(store) };
+  const faults = new FaultInjector();
+  return {
+    clock: createAdjustableClock(store, baseClock),
+    mailbox: createMailbox(store),
+    faults,
+    payments: createPaymentStandIn(store, faults),
+    shipping: createShippingStandIn(store, faults),
+    support: createSupportStandIn(store, faults),
+  };
 }
 
 export function createDevProviders(
@@ -20,5 +36,12 @@ export function createDevProviders(
   dataDirectory: string,
   mailer: Mailer = standIns.mailbox,
 ): Providers {
-  return { mailer, mediaStorage: createDiskMediaStorage(dataDirectory) };
+  const { payments, shipping, support } = standIns;
+  return {
+    mailer,
+    mediaStorage: createDiskMediaStorage(dataDirectory),
+    payments,
+    shipping,
+    support,
+  };
 }

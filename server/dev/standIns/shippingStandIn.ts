@@ -1,0 +1,56 @@
+import { hash } from 'node:crypto';
+import type {
+  LabelRequest,
+  ShippingProvider,
+} from '../../src/providers/shipping/ShippingProvider.js';
+import type { FaultInjector } from './FaultInjector.js';
+import { renderSampleLabel } from './sampleLabel.js';
+import type { StandInStore } from './StandInStore.js';
+
+interface LabelRecord extends LabelRequest {
+  trackingNumber: string;
+  isVoided: boolean;
+}
+
+export interface ShippingStandIn extends ShippingProvider {
+  listLabels(): LabelRecord[];
+  /** The numbers passed to `trackParcel`. */
+  listExternalTrackingNumbers(): string[];
+}
+
+function createTrackingNumber(reference: string): string {
+  return `1Z${hash('sha256', reference).slice(0, 16).toUpperCase()}`;
+}
+
+export function createShippingStandIn(store: StandInStore, faults: FaultInjector): ShippingStandIn {
+  const labels = store.openCollection<LabelRecord>('labels');
+  const trackers = store.openCollection<string>('trackers');
+  return {
+    buyLabel: request =>
+      faults.runOperation('buyLabel', async () => {
+        const trackingNumber = createTrackingNumber(request.reference);
+        const label = labels.getValue(request.reference) ?? {
+          ...request,
+          trackingNumber,
+          isVoided: false,
+        };
+        labels.setValue(request.reference, label);
+        return {
+          trackingNumber,
+          carrier: 'UPS',
+          pdf: await renderSampleLabel(label, trackingNumber),
+        };
+      }),
+    voidLabel: reference =>
+      faults.runOperation('voidLabel', () => {
+        const label = labels.getValue(reference);
+        if (label) {
+          labels.setValue(reference, { ...label, isVoided: true });
+        }
+      }),
+    trackParcel: trackingNumber =>
+      faults.runOperation('trackParcel', () => trackers.setValue(trackingNumber, trackingNumber)),
+    listLabels: () => labels.listValues(),
+    listExternalTrackingNumbers: () => trackers.listValues(),
+  };
+}

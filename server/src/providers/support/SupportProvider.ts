@@ -1,0 +1,29 @@
+export interface NewSupportConversation {
+  /** Our id for the conversation. */
+  conversationId: string;
+  memberName: string;
+  /** Shown to agents beside the conversation, such as the trade's id and code. */
+  attributes: Record<string, string>;
+}
+
+export interface MemberMessage {
+  messageId: string;
+  text: string;
+}
+
+export interface AgentReply {
+  /** The provider's id for the message. */
+  replyId: string;
+  agentName: string | null;
+  text: string;
+}
+
+/** The console in which agents answer. Every method rejects when the caller should retry. */
+export interface SupportProvider {
+  /** Idempotent by `conversationId`. Resolves to the provider's reference for the conversation. */
+  openConversation(conversation: NewSupportConversation): Promise<string>;
+  /** Idempotent by `messageId`. */
+  sendMessage(conversationReference: string, message: MemberMessage): Promise<void>;
+  /** Oldest first, without the agents' private notes. */
+  listReplies(conversationReference: string): Promise<AgentReply[]>;
+}
