@@ -60,6 +60,8 @@ CREATE TABLE `closet_items` (
 --> statement-breakpoint
 CREATE INDEX `closet_items_owner` ON `closet_items` (`owner_id`,`created_at`,`id`) WHERE archived_at IS NULL;--> statement-breakpoint
 CREATE INDEX `closet_items_requestable` ON `closet_items` (`shoe_id`,`size_us`,`id`,`owner_id`) WHERE is_requestable = 1;--> statement-breakpoint
+CREATE INDEX `closet_items_owner_requestable` ON `closet_items` (`owner_id`,`shoe_id`,`size_us`,`id`) WHERE is_requestable = 1;--> statement-breakpoint
+CREATE INDEX `closet_items_photos` ON `closet_items` (`shoe_id`,`id`) WHERE is_public = 1 AND photo_urls <> '[]';--> statement-breakpoint
 CREATE TABLE `activities` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -105,6 +107,21 @@ CREATE TABLE `outbox_tasks` (
 CREATE UNIQUE INDEX `outbox_tasks_subject` ON `outbox_tasks` (`kind`,`subject_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_group` ON `outbox_tasks` (`group_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_due` ON `outbox_tasks` (`next_attempt_at`);--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`visibility` text DEFAULT 'private' NOT NULL,
+	`reader_id` text,
+	`attachment_count` integer DEFAULT 0 NOT NULL,
+	`is_retained` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	`expires_at` integer,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`reader_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `uploads_owner` ON `uploads` (`owner_id`,`expires_at`);--> statement-breakpoint
+CREATE INDEX `uploads_expiry` ON `uploads` (`expires_at`) WHERE expires_at IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `notification_settings` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`offers` integer NOT NULL,

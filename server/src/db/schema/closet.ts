@@ -64,6 +64,12 @@ export const closetItems = sqliteTable(
     index('closet_items_requestable')
       .on(table.shoeId, table.sizeUS, table.id, table.ownerId)
       .where(sql`is_requestable = 1`),
+    index('closet_items_owner_requestable')
+      .on(table.ownerId, table.shoeId, table.sizeUS, table.id)
+      .where(sql`is_requestable = 1`),
+    index('closet_items_photos')
+      .on(table.shoeId, table.id)
+      .where(sql`is_public = 1 AND photo_urls <> '[]'`),
     check('closet_items_willingness', sql`willingness BETWEEN 1 AND 3`),
   ],
 );

@@ -1,3 +1,9 @@
 import type { AppModule } from '../AppModule.js';
+import { mediaRoutes } from './media.routes.js';
+import { purgeExpiredUploads } from './uploads.service.js';
 
-export const mediaModule: AppModule = { name: 'media', routes: [] };
+export const mediaModule: AppModule = {
+  name: 'media',
+  routes: mediaRoutes,
+  jobs: [purgeExpiredUploads],
+};

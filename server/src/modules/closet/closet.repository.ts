@@ -1,0 +1,68 @@
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
+
+/** Matches the `closet_items_owner` index. Binds the placeholder `ownerId`. */
+export const isInCloset = and(
+  eq(closetItems.ownerId, sql.placeholder('ownerId')),
+  isNull(closetItems.archivedAt),
+);
+
+const selectItem = memoisePerDatabase(db =>
+  db
+    .select()
+    .from(closetItems)
+    .where(eq(closetItems.id, sql.placeholder('id')))
+    .prepare(),
+);
+
+/** Includes archived pairs. */
+export function findClosetItem(db: Database, id: string): ClosetItemRow | undefined {
+  return selectItem(db).get({ id });
+}
+
+const NEW_ITEM_PLACEHOLDERS = {
+  id: sql.placeholder('id'),
+  ownerId: sql.placeholder('ownerId'),
+  shoeId: sql.placeholder('shoeId'),
+  sizeUS: sql.placeholder('sizeUS'),
+  condition: sql.placeholder('condition'),
+  hasBox: sql.placeholder('hasBox'),
+  willingness: sql.placeholder('willingness'),
+  photoUrls: sql.placeholder('photoUrls'),
+  flawNote: sql.placeholder('flawNote'),
+  importJobId: sql.placeholder('importJobId'),
+  awaitsApproval: sql.placeholder('awaitsApproval'),
+  createdAt: sql.placeholder('createdAt'),
+};
+
+const insertItem = memoisePerDatabase(db =>
+  db.insert(closetItems).values(NEW_ITEM_PLACEHOLDERS).returning().prepare(),
+);
+
+export function insertClosetItem(
+  db: Database,
+  item: Pick<ClosetItemRow, keyof typeof NEW_ITEM_PLACEHOLDERS>,
+): ClosetItemRow {
+  return insertItem(db).get(item);
+}
+
+export function updateClosetItemRow(
+  db: Database,
+  id: string,
+  changes: Partial<typeof closetItems.$inferInsert>,
+): ClosetItemRow {
+  return db.update(closetItems).set(changes).where(eq(closetItems.id, id)).returning().get();
+}
+
+const selectItemCount = memoisePerDatabase(db =>
+  db.select({ itemCount: count() }).from(closetItems).where(isInCloset).prepare(),
+);
+
+export function countClosetItems(db: Database, ownerId: string): number {
+  return selectItemCount(db).get({ ownerId })?.itemCount ?? 0;
+}
+
+export function listAllClosetItems(db: Database, ownerId: string): ClosetItemRow[] {
+  return db.select().from(closetItems).where(isInCloset).all({ ownerId });
+}
