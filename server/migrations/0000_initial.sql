@@ -107,6 +107,54 @@ CREATE TABLE `outbox_tasks` (
 CREATE UNIQUE INDEX `outbox_tasks_subject` ON `outbox_tasks` (`kind`,`subject_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_group` ON `outbox_tasks` (`group_id`);--> statement-breakpoint
 CREATE INDEX `outbox_tasks_due` ON `outbox_tasks` (`next_attempt_at`);--> statement-breakpoint
+CREATE TABLE `queue_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`queue` text NOT NULL,
+	`kind` text NOT NULL,
+	`listed_at` integer NOT NULL,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `queue_entries_trade` ON `queue_entries` (`trade_id`);--> statement-breakpoint
+CREATE INDEX `queue_entries_queue` ON `queue_entries` (`queue`,`listed_at`,`id`);--> statement-breakpoint
+CREATE TABLE `reviews` (
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`message` text,
+	`requested_at` integer NOT NULL,
+	`outcome` text,
+	`decision_note` text,
+	`authenticator_id` text,
+	`decided_at` integer,
+	PRIMARY KEY(`trade_id`, `user_id`),
+	FOREIGN KEY (`authenticator_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "reviews_decision" CHECK((outcome IS NULL) = (authenticator_id IS NULL))
+);
+--> statement-breakpoint
+CREATE TABLE `verdicts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`result` text NOT NULL,
+	`reason` text,
+	`note` text,
+	`photo_urls` text NOT NULL,
+	`authenticator_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`authenticator_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`trade_id`,`item_id`) REFERENCES `trade_pairs`(`trade_id`,`item_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "verdicts_reason" CHECK((result = 'fail') = (reason IS NOT NULL)),
+	CONSTRAINT "verdicts_evidence" CHECK(result = 'pass' OR note IS NOT NULL)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `verdicts_once` ON `verdicts` (`trade_id`,`item_id`,`result`);--> statement-breakpoint
+CREATE INDEX `verdicts_item_fails` ON `verdicts` (`item_id`,`id`) WHERE result = 'fail';--> statement-breakpoint
+CREATE INDEX `verdicts_sender_not_authentic` ON `verdicts` (`user_id`,`id`) WHERE reason = 'not_authentic';--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -189,6 +237,83 @@ CREATE INDEX `offers_deadline` ON `offers` (`expires_at`) WHERE status = 'pendin
 CREATE UNIQUE INDEX `offers_pending_terms` ON `offers` (`terms_hash`) WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX `offers_closed_received` ON `offers` (`to_user_id`,`updated_at`,`id`) WHERE status IN ('declined', 'cancelled', 'expired');--> statement-breakpoint
 CREATE INDEX `offers_closed_sent` ON `offers` (`from_user_id`,`updated_at`,`id`) WHERE status IN ('declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`cash_cents` integer NOT NULL,
+	`fee_cents` integer NOT NULL,
+	`status` text NOT NULL,
+	`card_brand` text,
+	`card_last4` text,
+	`succeeded_after_close` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	`succeeded_at` integer,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "payments_amount" CHECK(cash_cents >= 0 AND fee_cents > 0)
+);
+--> statement-breakpoint
+CREATE INDEX `payments_trade` ON `payments` (`trade_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `payments_one_per_side` ON `payments` (`trade_id`,`user_id`) WHERE status IN ('created', 'unknown', 'succeeded');--> statement-breakpoint
+CREATE TABLE `payouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`status` text NOT NULL,
+	`claim_url` text,
+	`provider_reference_id` text NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "payouts_amount" CHECK(amount_cents > 0)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `payouts_providerReferenceId_unique` ON `payouts` (`provider_reference_id`);--> statement-breakpoint
+CREATE INDEX `payouts_trade` ON `payouts` (`trade_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `payouts_cash_once` ON `payouts` (`trade_id`) WHERE kind = 'cash';--> statement-breakpoint
+CREATE TABLE `refunds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`payment_id` text NOT NULL,
+	`cash_cents` integer NOT NULL,
+	`fee_cents` integer NOT NULL,
+	`status` text NOT NULL,
+	`provider_reference_id` text NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "refunds_amount" CHECK(cash_cents >= 0 AND fee_cents >= 0 AND cash_cents + fee_cents > 0)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `refunds_providerReferenceId_unique` ON `refunds` (`provider_reference_id`);--> statement-breakpoint
+CREATE INDEX `refunds_trade` ON `refunds` (`trade_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `refunds_cash_once` ON `refunds` (`payment_id`) WHERE cash_cents > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX `refunds_fee_once` ON `refunds` (`payment_id`) WHERE fee_cents > 0;--> statement-breakpoint
+CREATE TABLE `shipments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`address` text,
+	`tracking_number` text,
+	`carrier` text,
+	`created_at` integer NOT NULL,
+	`shipped_at` integer,
+	`last_event_at` integer NOT NULL,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "shipments_received" CHECK(status <> 'received' OR kind = 'inbound'),
+	CONSTRAINT "shipments_dispatched" CHECK(kind = 'inbound' OR shipped_at IS NULL OR (tracking_number IS NOT NULL AND status NOT IN ('pending', 'voided')))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `shipments_trackingNumber_unique` ON `shipments` (`tracking_number`);--> statement-breakpoint
+CREATE INDEX `shipments_trade` ON `shipments` (`trade_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `shipments_one_inbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind = 'inbound';--> statement-breakpoint
+CREATE UNIQUE INDEX `shipments_one_active_outbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind <> 'inbound' AND status NOT IN ('voided', 'replaced');--> statement-breakpoint
 CREATE TABLE `blocks` (
 	`blocker_id` text NOT NULL,
 	`blocked_id` text NOT NULL,
@@ -220,6 +345,81 @@ CREATE TABLE `follows` (
 --> statement-breakpoint
 CREATE INDEX `follows_followers` ON `follows` (`followee_id`,`created_at`,`follower_id`);--> statement-breakpoint
 CREATE INDEX `follows_following` ON `follows` (`follower_id`,`created_at`,`followee_id`);--> statement-breakpoint
+CREATE TABLE `item_locks` (
+	`item_id` text NOT NULL,
+	`trade_id` text NOT NULL,
+	PRIMARY KEY(`item_id`, `trade_id`),
+	FOREIGN KEY (`trade_id`,`item_id`) REFERENCES `trade_pairs`(`trade_id`,`item_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `item_locks_trade` ON `item_locks` (`trade_id`);--> statement-breakpoint
+CREATE TABLE `trade_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trade_id` text NOT NULL,
+	`type` text NOT NULL,
+	`note` text,
+	`user_id` text,
+	`authenticator_id` text,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`trade_id`) REFERENCES `trades`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`authenticator_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `trade_events_trade` ON `trade_events` (`trade_id`,`id`);--> statement-breakpoint
+CREATE TABLE `trade_pairs` (
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`pair_index` integer NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`snapshot` text NOT NULL,
+	PRIMARY KEY(`trade_id`, `item_id`),
+	FOREIGN KEY (`item_id`) REFERENCES `closet_items`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`trade_id`,`user_id`) REFERENCES `trade_sides`(`trade_id`,`user_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `trade_sides` (
+	`trade_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`side_index` integer NOT NULL,
+	`fee_cents` integer NOT NULL,
+	`address` text,
+	`is_late` integer DEFAULT false NOT NULL,
+	`pairs_preview` text NOT NULL,
+	`status_pill` text NOT NULL,
+	`needs_action` integer DEFAULT false NOT NULL,
+	`is_settled` integer DEFAULT false NOT NULL,
+	`notification_key` text,
+	PRIMARY KEY(`trade_id`, `user_id`),
+	FOREIGN KEY (`trade_id`) REFERENCES `trades`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "trade_sides_two" CHECK(side_index IN (0, 1))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `trade_sides_index` ON `trade_sides` (`trade_id`,`side_index`);--> statement-breakpoint
+CREATE INDEX `trade_sides_user` ON `trade_sides` (`user_id`,`is_settled`,`trade_id`);--> statement-breakpoint
+CREATE TABLE `trades` (
+	`id` text PRIMARY KEY NOT NULL,
+	`code` text NOT NULL,
+	`offer_id` text NOT NULL,
+	`status` text NOT NULL,
+	`cancel_reason` text,
+	`cash_cents` integer NOT NULL,
+	`primary_payer_id` text NOT NULL,
+	`deadline_at` integer,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`primary_payer_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "trades_cash" CHECK(cash_cents >= 0),
+	CONSTRAINT "trades_cancel_reason" CHECK((status = 'cancelled') = (cancel_reason IS NOT NULL))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `trades_code_unique` ON `trades` (`code`);--> statement-breakpoint
+CREATE UNIQUE INDEX `trades_offerId_unique` ON `trades` (`offer_id`);--> statement-breakpoint
+CREATE INDEX `trades_deadline` ON `trades` (`deadline_at`) WHERE deadline_at IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `addresses` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
