@@ -4,9 +4,10 @@ import {
   NavigationContainer,
   type InitialState,
   type LinkingOptions,
+  type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { useColours, useIsDarkTheme } from '../ui/theme';
 
 /** Every screen draws its own header. */
@@ -15,12 +16,12 @@ export const STACK_OPTIONS = { headerShown: false };
 interface NavigationRootProps<Params extends ParamListBase> {
   linking?: LinkingOptions<Params>;
   initialState?: InitialState;
+  ref?: Ref<NavigationContainerRef<Params>>;
 }
 
 export function NavigationRoot<Params extends ParamListBase>({
-  linking,
-  initialState,
   children,
+  ...containerProps
 }: PropsWithChildren<NavigationRootProps<Params>>): ReactElement {
   const colours = useColours();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
@@ -32,7 +33,7 @@ export function NavigationRoot<Params extends ParamListBase>({
     [baseTheme, colours],
   );
   return (
-    <NavigationContainer theme={theme} linking={linking} initialState={initialState}>
+    <NavigationContainer theme={theme} {...containerProps}>
       {children}
     </NavigationContainer>
   );

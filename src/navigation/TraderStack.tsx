@@ -1,5 +1,7 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { PushBanner } from '../features/notifications/components/PushBanner';
 import { AccountScreen } from '../screens/trader/AccountScreen';
 import { AddPairScreen } from '../screens/trader/AddPairScreen';
 import { AddToClosetScreen } from '../screens/trader/AddToClosetScreen';
@@ -28,6 +30,7 @@ import { SupportScreen } from '../screens/trader/SupportScreen';
 import { TradeAddressScreen } from '../screens/trader/TradeAddressScreen';
 import { TradeDetailScreen } from '../screens/trader/TradeDetailScreen';
 import type { TraderStackParams } from '../screens/trader/routes';
+import { navigateToSubject } from '../screens/trader/subjectNavigation';
 import { TRADER_LINKS, useLinking } from './linking';
 import { NavigationRoot, STACK_OPTIONS } from './NavigationRoot';
 import { TraderTabs } from './TraderTabs';
@@ -40,8 +43,13 @@ const NEW_MEMBER_STATE = {
 
 export function TraderStack({ isNewMember }: { isNewMember: boolean }): ReactElement {
   const linking = useLinking(TRADER_LINKS);
+  const navigationRef = useNavigationContainerRef<TraderStackParams>();
   return (
-    <NavigationRoot linking={linking} initialState={isNewMember ? NEW_MEMBER_STATE : undefined}>
+    <NavigationRoot
+      ref={navigationRef}
+      linking={linking}
+      initialState={isNewMember ? NEW_MEMBER_STATE : undefined}
+    >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TraderTabs} />
         <Stack.Screen name="AddToCloset" component={AddToClosetScreen} />
@@ -72,6 +80,12 @@ export function TraderStack({ isNewMember }: { isNewMember: boolean }): ReactEle
         <Stack.Screen name="Passkeys" component={PasskeysScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
+      <PushBanner
+        onOpenSubject={subject => navigateToSubject(navigationRef, subject)}
+        isSubjectOnScreen={id =>
+          Object.values(navigationRef.getCurrentRoute()?.params ?? {}).includes(id)
+        }
+      />
     </NavigationRoot>
   );
 }
