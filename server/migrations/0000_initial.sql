@@ -155,6 +155,38 @@ CREATE TABLE `verdicts` (
 CREATE UNIQUE INDEX `verdicts_once` ON `verdicts` (`trade_id`,`item_id`,`result`);--> statement-breakpoint
 CREATE INDEX `verdicts_item_fails` ON `verdicts` (`item_id`,`id`) WHERE result = 'fail';--> statement-breakpoint
 CREATE INDEX `verdicts_sender_not_authentic` ON `verdicts` (`user_id`,`id`) WHERE reason = 'not_authentic';--> statement-breakpoint
+CREATE TABLE `price_history` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`trade_id` text NOT NULL,
+	`cash_cents` integer NOT NULL,
+	`value_cents` integer NOT NULL,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `price_history_shoe` ON `price_history` (`shoe_id`,`at`);--> statement-breakpoint
+CREATE INDEX `price_history_size` ON `price_history` (`shoe_id`,`size_us`,`at`,`id`,`value_cents`);--> statement-breakpoint
+CREATE INDEX `price_history_time` ON `price_history` (`at`,`shoe_id`,`trade_id`);--> statement-breakpoint
+CREATE TABLE `shoe_size_stats` (
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`available_count` integer DEFAULT 0 NOT NULL,
+	`demand` integer DEFAULT 0 NOT NULL,
+	`trade_count` integer DEFAULT 0 NOT NULL,
+	`median_value_cents` integer,
+	PRIMARY KEY(`shoe_id`, `size_us`),
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `shoe_stats` (
+	`shoe_id` text PRIMARY KEY NOT NULL,
+	`supply` integer DEFAULT 0 NOT NULL,
+	`demand` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -449,4 +481,43 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
-CREATE UNIQUE INDEX `users_username_unique` ON `users` (lower("username"));
+CREATE UNIQUE INDEX `users_username_unique` ON `users` (lower("username"));--> statement-breakpoint
+CREATE TABLE `queued_listings` (
+	`owner_id` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`last_recipient_id` text DEFAULT '' NOT NULL,
+	PRIMARY KEY(`owner_id`, `shoe_id`, `size_us`)
+);
+--> statement-breakpoint
+CREATE TABLE `sent_match_alerts` (
+	`owner_id` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	`recipient_id` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	PRIMARY KEY(`owner_id`, `shoe_id`, `size_us`, `recipient_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `sent_match_alerts_age` ON `sent_match_alerts` (`sent_at`);--> statement-breakpoint
+CREATE TABLE `wishlist_items` (
+	`id` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`owner_id`, `shoe_id`),
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `wishlist_items_owner` ON `wishlist_items` (`owner_id`,`id`,`shoe_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `wishlist_items_shoe` ON `wishlist_items` (`shoe_id`);--> statement-breakpoint
+CREATE TABLE `wishlist_sizes` (
+	`owner_id` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	`size_us` real NOT NULL,
+	PRIMARY KEY(`owner_id`, `shoe_id`, `size_us`),
+	FOREIGN KEY (`owner_id`,`shoe_id`) REFERENCES `wishlist_items`(`owner_id`,`shoe_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `wishlist_sizes_shoe` ON `wishlist_sizes` (`shoe_id`,`size_us`,`owner_id`);
