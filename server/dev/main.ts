@@ -7,6 +7,7 @@ import express from 'express';
 import { createContext } from '../src/context.js';
 import { DATABASE_FILE_NAME, openDatabase } from '../src/db/database.js';
 import { createHttpApp } from '../src/http/httpApp.js';
+import { loadStarterCatalogue } from '../src/modules/catalogue/catalogueImport.service.js';
 import { outboxHandlers, routes } from '../src/modules/registry.js';
 import { createSmtpMailer } from '../src/providers/mail/smtpMailer.js';
 import { startServer } from '../src/startServer.js';
@@ -54,6 +55,7 @@ const context = createContext(
   },
   outboxHandlers,
 );
+loadStarterCatalogue(context);
 
 const devApp = express()
   .use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600 }))

@@ -1,25 +1,17 @@
-import { createId } from '../src/db/ids.js';
-import { shoes } from '../src/db/schema/catalogue.js';
+import { saveShoe } from '../src/modules/catalogue/shoeWriter.service.js';
 
 let shoeCount = 0;
 
+/** Inserts an approved men's shoe, less popular than every earlier one, and returns its row. */
 export function createShoe(server, overrides = {}) {
   shoeCount += 1;
-  const id = createId();
-  return server.context.db
-    .insert(shoes)
-    .values({
-      id,
-      sku: `TEST-${shoeCount}`,
-      name: `Test Shoe ${shoeCount}`,
-      brand: 'Nike',
-      colourway: 'White/Black',
-      sizeCategory: 'men',
-      stockImageUrl: `/stock-images/${id}`,
-      estimatedValueCents: 20_000,
-      createdAt: server.context.clock.getTime(),
-      ...overrides,
-    })
-    .returning()
-    .get();
+  return saveShoe(server.context, {
+    sku: `TEST-${shoeCount}`,
+    name: `Test Shoe ${shoeCount}`,
+    brand: 'Nike',
+    colourway: 'White/Black',
+    sizeCategory: 'men',
+    estimatedValueCents: 20_000,
+    ...overrides,
+  });
 }

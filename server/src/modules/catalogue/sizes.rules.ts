@@ -1,4 +1,4 @@
-import type { ShoeRow } from '../../db/schema/catalogue.js';
+import type { ShoeRow, SizeCategory } from '../../db/schema/catalogue.js';
 
 const MIN_SIZE = 3;
 const MAX_SIZE = 18;
@@ -15,11 +15,19 @@ export const SIZES_BY_CATEGORY = {
   youth: SIZES_US.filter(size => size <= MAX_YOUTH_SIZE),
 };
 
+export const SIZE_SUFFIXES = { men: '', women: 'W', youth: 'Y' };
+
+export const DEFAULT_WOMEN_SIZE_OFFSET = 1.5;
+
+/** Exceptions to the default offset. `brand` is in lower case. */
+export const WOMEN_SIZE_OFFSETS = [{ brand: 'adidas', offset: 1 }];
+
 type SizedShoe = Pick<ShoeRow, 'brand' | 'sizeCategory'>;
 
 /** How much larger a women's size number is than the men's size of the same length. */
 export function getWomenSizeOffset(brand: string): number {
-  return brand.toLowerCase() === 'adidas' ? 1 : 1.5;
+  const exception = WOMEN_SIZE_OFFSETS.find(entry => entry.brand === brand.toLowerCase());
+  return exception?.offset ?? DEFAULT_WOMEN_SIZE_OFFSET;
 }
 
 /** The number on this shoe's box for a men's profile size, or null if it is not made in that size. */
@@ -30,4 +38,9 @@ export function convertProfileSize(profileSizeUS: number | null, shoe: SizedShoe
   const sizeUS =
     shoe.sizeCategory === 'women' ? profileSizeUS + getWomenSizeOffset(shoe.brand) : profileSizeUS;
   return SIZES_BY_CATEGORY[shoe.sizeCategory].includes(sizeUS) ? sizeUS : null;
+}
+
+/** The size as printed on the box: "10.5", "8.5W" or "6Y". */
+export function formatSize(sizeUS: number, sizeCategory: SizeCategory): string {
+  return `${sizeUS}${SIZE_SUFFIXES[sizeCategory]}`;
 }
