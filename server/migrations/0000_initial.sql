@@ -18,22 +18,52 @@ CREATE TABLE `sign_in_codes` (
 );
 --> statement-breakpoint
 CREATE INDEX `sign_in_codes_email` ON `sign_in_codes` (`email`,`id`);--> statement-breakpoint
+CREATE TABLE `catalogue_state` (
+	`revision` text NOT NULL,
+	`ranked_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `illustrations` (
+	`file_name` text PRIMARY KEY NOT NULL,
+	`silhouette` text NOT NULL,
+	`palette` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `shoe_skus` (
+	`code` text NOT NULL,
+	`shoe_id` text NOT NULL,
+	PRIMARY KEY(`code`, `shoe_id`),
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shoe_skus_shoe` ON `shoe_skus` (`shoe_id`);--> statement-breakpoint
 CREATE TABLE `shoes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sku` text NOT NULL,
 	`name` text NOT NULL,
 	`brand` text NOT NULL,
 	`colourway` text NOT NULL,
+	`nicknames` text NOT NULL,
 	`release_date` text,
 	`size_category` text NOT NULL,
+	`silhouette` text,
+	`palette` text,
+	`photo_file_name` text,
 	`stock_image_url` text NOT NULL,
 	`estimated_value_cents` integer NOT NULL,
 	`status` text DEFAULT 'approved' NOT NULL,
 	`submitted_by_id` text,
+	`popularity_rank` integer NOT NULL,
+	`name_terms` text NOT NULL,
+	`detail_terms` text NOT NULL,
+	`sku_terms` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`submitted_by_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `shoes_popularity` ON `shoes` (`popularity_rank`);--> statement-breakpoint
+CREATE INDEX `shoes_brand` ON `shoes` (`brand`,`popularity_rank`);--> statement-breakpoint
+CREATE INDEX `shoes_pending` ON `shoes` (`id`,`submitted_by_id`) WHERE status = 'pending';--> statement-breakpoint
 CREATE TABLE `closet_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,

@@ -7,6 +7,13 @@ export type MatchableShoe = Pick<
   'id' | 'sku' | 'name' | 'nameTerms' | 'detailTerms' | 'skuTerms'
 >;
 
+export interface NameMatch {
+  shoeId: string;
+  /** The share of the query's weight that the shoe matches, up to 1. */
+  score: number;
+  matchesAllWords: boolean;
+}
+
 /** Maps a key to indexes into the matcher's shoes, in ascending order. */
 type PostingLists = Map<string, number[]>;
 
@@ -60,7 +67,6 @@ function replaceHomoglyphs(code: string): string {
 
 /** An in-memory inverted index for inexact names and style codes. */
 export class ShoeMatcher {
-  private readonly shoeIds: string[];
   private readonly nameWordCounts: number[];
   private readonly namePostings: PostingLists = new Map();
   private readonly detailPostings: PostingLists = new Map();
@@ -69,8 +75,7 @@ export class ShoeMatcher {
   private readonly scores: Float64Array;
 
   /** `shoes` must be in popularity order, which breaks ties. */
-  constructor(shoes: MatchableShoe[]) {
-    this.shoeIds = shoes.map(shoe => shoe.id);
+  constructor(private readonly shoes: MatchableShoe[]) {
     this.nameWordCounts = shoes.map(shoe => shoe.name.split(' ').length);
     this.scores = new Float64Array(shoes.length);
     shoes.forEach((shoe, shoeIndex) => {
@@ -105,21 +110,30 @@ export class ShoeMatcher {
         ),
       )
       .flatMap(code => this.codePostings.get(code)?.slice(0, limit) ?? []);
-    return this.getShoeIds([...new Set(shoeIndexes)].slice(0, limit));
+    return [...new Set(shoeIndexes)].slice(0, limit).map(shoeIndex => this.getShoe(shoeIndex).id);
   }
 
-  /** Ids of the shoes that share the most words with `name`. A rare word counts for more. */
-  rankByName(name: string, limit: number): string[] {
+  /** The shoes that share the most words with `name`. A rare word counts for more. */
+  rankByName(name: string, limit: number): NameMatch[] {
+    const terms = extractKeywords(name).map(word => this.correctWord(word));
     this.scores.fill(0);
     let totalWeight = 0;
-    for (const word of extractKeywords(name)) {
-      const term = this.correctWord(word);
+    for (const term of terms) {
       const weight = this.getWeight(term);
       totalWeight += weight;
       this.addScores(this.namePostings.get(term), weight);
       this.addScores(this.detailPostings.get(term), weight * DETAIL_WEIGHT);
     }
-    return this.getShoeIds(this.selectTopIndexes(totalWeight * MIN_MATCH_SHARE, limit));
+
+    return this.selectTopIndexes(totalWeight * MIN_MATCH_SHARE, limit).map(shoeIndex => {
+      const { id, nameTerms, detailTerms } = this.getShoe(shoeIndex);
+      const shoeTerms = `${nameTerms} ${detailTerms}`.split(' ');
+      return {
+        shoeId: id,
+        score: (this.scores[shoeIndex] ?? 0) / totalWeight,
+        matchesAllWords: terms.every(term => shoeTerms.includes(term)),
+      };
+    });
   }
 
   private countShoes(term: string): number {
@@ -134,7 +148,7 @@ export class ShoeMatcher {
     if (shoeCount === 0) {
       return UNKNOWN_WORD_WEIGHT;
     }
-    const weight = Math.log(1 + this.shoeIds.length / shoeCount);
+    const weight = Math.log(1 + this.shoes.length / shoeCount);
     return /\d/.test(term) ? Math.max(weight, MIN_NUMBER_WEIGHT) : weight;
   }
 
@@ -160,7 +174,7 @@ export class ShoeMatcher {
     return topMatches.map(match => match.shoeIndex);
   }
 
-  private getShoeIds(shoeIndexes: number[]): string[] {
-    return shoeIndexes.flatMap(shoeIndex => this.shoeIds[shoeIndex] ?? []);
+  private getShoe(shoeIndex: number): MatchableShoe {
+    return this.shoes[shoeIndex] as MatchableShoe;
   }
 }

@@ -11,7 +11,7 @@ import {
   buildWordsExpression,
   extractKeywords,
 } from './searchTerms.rules.js';
-import { ShoeMatcher } from './ShoeMatcher.js';
+import { ShoeMatcher, type NameMatch } from './ShoeMatcher.js';
 import { resolveBrand } from './shoeName.rules.js';
 import {
   listMatchableShoes,
@@ -20,6 +20,10 @@ import {
   type RankedShoeId,
   type ShoeFilter,
 } from './shoeSearch.repository.js';
+
+export interface RankedShoe extends Omit<NameMatch, 'shoeId'> {
+  shoe: Shoe;
+}
 
 const MAX_SKU_SUGGESTION_COUNT = 3;
 
@@ -80,8 +84,8 @@ export function suggestShoesForSku(context: AppContext, sku: string): Shoe[] {
 }
 
 /** Approved shoes that resemble `name`, best first. Extra words and misspellings are tolerated. */
-export function rankShoesByName(context: AppContext, name: string, limit: number): Shoe[] {
+export function rankShoesByName(context: AppContext, name: string, limit: number): RankedShoe[] {
   return getShoeMatcher(context.db)
     .rankByName(name, limit)
-    .map(shoeId => getShoe(context, shoeId));
+    .map(({ shoeId, ...match }) => ({ shoe: getShoe(context, shoeId), ...match }));
 }
