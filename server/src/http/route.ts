@@ -70,6 +70,8 @@ export interface RouteDefinition<
    * record. Set this for a handler that awaits, or that must commit before it throws.
    */
   managesTransactions?: boolean;
+  /** For a POST that only reads: it runs like a GET, and its response is never stored. */
+  isReadOnly?: boolean;
   handler(
     input: HandlerInput<RouteAccess, Params, Query, Body>,
   ): HandlerResult<Response> | Promise<HandlerResult<Response>>;

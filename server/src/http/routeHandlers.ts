@@ -64,7 +64,7 @@ export function createRouteHandlers(
     const runHandler = (): unknown =>
       route.handler({ context, user, params, query, body, request });
 
-    if (route.method === 'get') {
+    if (route.method === 'get' || route.isReadOnly) {
       sendResult(route, response, await runHandler());
     } else if (route.managesTransactions) {
       sendResult(
