@@ -407,6 +407,34 @@ CREATE TABLE `follows` (
 --> statement-breakpoint
 CREATE INDEX `follows_followers` ON `follows` (`followee_id`,`created_at`,`follower_id`);--> statement-breakpoint
 CREATE INDEX `follows_following` ON `follows` (`follower_id`,`created_at`,`followee_id`);--> statement-breakpoint
+CREATE TABLE `support_conversations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`subject_type` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`attributes` text NOT NULL,
+	`provider_reference` text,
+	`next_poll_at` integer,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `support_conversations_providerReference_unique` ON `support_conversations` (`provider_reference`);--> statement-breakpoint
+CREATE UNIQUE INDEX `support_conversations_subject` ON `support_conversations` (`user_id`,`subject_id`);--> statement-breakpoint
+CREATE INDEX `support_conversations_poll` ON `support_conversations` (`next_poll_at`) WHERE next_poll_at IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `support_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`conversation_id` text NOT NULL,
+	`author` text NOT NULL,
+	`text` text NOT NULL,
+	`agent_name` text,
+	`reply_id` text,
+	`is_synced` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`conversation_id`) REFERENCES `support_conversations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `support_messages_conversation` ON `support_messages` (`conversation_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `support_messages_reply` ON `support_messages` (`conversation_id`,`reply_id`);--> statement-breakpoint
 CREATE TABLE `item_locks` (
 	`item_id` text NOT NULL,
 	`trade_id` text NOT NULL,

@@ -8,6 +8,7 @@ export const PROVIDER_OPERATIONS = [
   'buyLabel',
   'voidLabel',
   'trackParcel',
+  'findTrackingEvent',
   'openConversation',
   'sendMessage',
   'listReplies',

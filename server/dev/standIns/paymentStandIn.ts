@@ -7,6 +7,7 @@ import type {
   PaymentState,
   TransferResult,
 } from '../../src/providers/payments/PaymentProvider.js';
+import { rejectWebhook } from '../../src/providers/webhook.js';
 import type { Fault, FaultInjector } from './FaultInjector.js';
 import type { Collection, StandInStore } from './StandInStore.js';
 
@@ -132,6 +133,7 @@ export function createPaymentStandIn(store: StandInStore, faults: FaultInjector)
       faults.runOperation('sendPayout', fault =>
         saveTransferOnce(payouts, payout.payoutId, { ...payout, status: getTransferStatus(fault) }),
       ),
+    readWebhook: rejectWebhook,
     enterCard(paymentId, cardNumber) {
       if (getState(paymentId).status === 'not_authorised') {
         setStatus(paymentId, cardNumber === ACCEPTED_CARD_NUMBER ? 'authorised' : 'declined');

@@ -2,7 +2,9 @@ import { hash } from 'node:crypto';
 import type {
   LabelRequest,
   ShippingProvider,
+  TrackingEvent,
 } from '../../src/providers/shipping/ShippingProvider.js';
+import { rejectWebhook } from '../../src/providers/webhook.js';
 import type { FaultInjector } from './FaultInjector.js';
 import { renderSampleLabel } from './sampleLabel.js';
 import type { StandInStore } from './StandInStore.js';
@@ -13,6 +15,7 @@ interface LabelRecord extends LabelRequest {
 }
 
 export interface ShippingStandIn extends ShippingProvider {
+  recordScan(event: TrackingEvent): void;
   listLabels(): LabelRecord[];
   /** The numbers passed to `trackParcel`. */
   listExternalTrackingNumbers(): string[];
@@ -25,6 +28,7 @@ function createTrackingNumber(reference: string): string {
 export function createShippingStandIn(store: StandInStore, faults: FaultInjector): ShippingStandIn {
   const labels = store.openCollection<LabelRecord>('labels');
   const trackers = store.openCollection<string>('trackers');
+  const scans = store.openCollection<TrackingEvent>('scans');
   return {
     buyLabel: request =>
       faults.runOperation('buyLabel', async () => {
@@ -50,6 +54,10 @@ export function createShippingStandIn(store: StandInStore, faults: FaultInjector
       }),
     trackParcel: trackingNumber =>
       faults.runOperation('trackParcel', () => trackers.setValue(trackingNumber, trackingNumber)),
+    findTrackingEvent: trackingNumber =>
+      faults.runOperation('findTrackingEvent', () => scans.getValue(trackingNumber)),
+    readWebhook: rejectWebhook,
+    recordScan: event => scans.setValue(event.trackingNumber, event),
     listLabels: () => labels.listValues(),
     listExternalTrackingNumbers: () => trackers.listValues(),
   };

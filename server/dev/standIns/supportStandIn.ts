@@ -3,6 +3,7 @@ import type {
   NewSupportConversation,
   SupportProvider,
 } from '../../src/providers/support/SupportProvider.js';
+import { rejectWebhook } from '../../src/providers/webhook.js';
 import type { FaultInjector } from './FaultInjector.js';
 import type { StandInStore } from './StandInStore.js';
 
@@ -52,9 +53,9 @@ export function createSupportStandIn(store: StandInStore, faults: FaultInjector)
         }
         return conversationId;
       }),
-    sendMessage: (conversationId, { messageId, text }) =>
+    sendMessage: (conversationId, { index, text }) =>
       faults.runOperation('sendMessage', () =>
-        addMessageOnce(conversationId, { id: messageId, author: 'member', text }),
+        addMessageOnce(conversationId, { id: String(index), author: 'member', text }),
       ),
     listReplies: conversationId =>
       faults.runOperation('listReplies', () =>
@@ -62,6 +63,7 @@ export function createSupportStandIn(store: StandInStore, faults: FaultInjector)
           .messages.filter(({ author }) => author === 'agent')
           .map(({ id, text }) => ({ replyId: id, agentName: AGENT_NAME, text })),
       ),
+    readWebhook: rejectWebhook,
     listConversations: () => conversations.listValues(),
     addAgentReply: (conversationId, text) =>
       addMessageOnce(conversationId, { id: randomUUID(), author: 'agent', text }),

@@ -1,3 +1,15 @@
 import type { AppModule } from '../AppModule.js';
+import { MAX_SUPPORT_MESSAGE_LENGTH } from './support.rules.js';
+import {
+  pollSupportConversations,
+  SUPPORT_SYNC_TASK,
+  syncConversation,
+} from './supportSync.service.js';
 
-export const supportModule: AppModule = { name: 'support', routes: [] };
+export const supportModule: AppModule = {
+  name: 'support',
+  routes: [],
+  jobs: [pollSupportConversations],
+  outboxHandlers: { [SUPPORT_SYNC_TASK]: syncConversation },
+  constants: { MAX_SUPPORT_MESSAGE_LENGTH },
+};

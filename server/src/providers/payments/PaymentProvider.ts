@@ -1,3 +1,5 @@
+import type { Webhook } from '../webhook.js';
+
 export interface NewPayment {
   paymentId: string;
   amountCents: number;
@@ -55,4 +57,6 @@ export interface PaymentProvider {
   cancelPayment(paymentId: string): Promise<CancelResult>;
   refundPayment(refund: NewRefund): Promise<TransferResult>;
   sendPayout(payout: NewPayout): Promise<TransferResult>;
+  /** Authenticates `webhook`, and returns our id of the payment, refund or payout that changed. */
+  readWebhook(webhook: Webhook): string | undefined;
 }

@@ -1,4 +1,5 @@
 import type { Address } from '../../modules/account/address.schemas.js';
+import type { Webhook } from '../webhook.js';
 
 export const TRACKING_STATUSES = ['in_transit', 'delivered', 'undeliverable'] as const;
 
@@ -32,4 +33,8 @@ export interface ShippingProvider {
   voidLabel(reference: string): Promise<void>;
   /** Subscribes to tracking events for a label that was bought elsewhere. */
   trackParcel(trackingNumber: string): Promise<void>;
+  /** The parcel's latest event, or undefined before the carrier's first scan. */
+  findTrackingEvent(trackingNumber: string): Promise<TrackingEvent | undefined>;
+  /** Authenticates `webhook`, and returns the event that it reports. */
+  readWebhook(webhook: Webhook): TrackingEvent | undefined;
 }

@@ -1,3 +1,5 @@
+import type { Webhook } from '../webhook.js';
+
 export interface NewSupportConversation {
   /** Our id for the conversation. */
   conversationId: string;
@@ -7,7 +9,8 @@ export interface NewSupportConversation {
 }
 
 export interface MemberMessage {
-  messageId: string;
+  /** Zero-based, among the member's messages in the conversation. */
+  index: number;
   text: string;
 }
 
@@ -18,12 +21,14 @@ export interface AgentReply {
   text: string;
 }
 
-/** The console in which agents answer. Every method rejects when the caller should retry. */
+/** The console in which agents answer. A method rejects when the caller should retry. */
 export interface SupportProvider {
   /** Idempotent by `conversationId`. Resolves to the provider's reference for the conversation. */
   openConversation(conversation: NewSupportConversation): Promise<string>;
-  /** Idempotent by `messageId`. */
+  /** Idempotent by `index` and `text`. */
   sendMessage(conversationReference: string, message: MemberMessage): Promise<void>;
   /** Oldest first, without the agents' private notes. */
   listReplies(conversationReference: string): Promise<AgentReply[]>;
+  /** Authenticates `webhook`, and returns the reference of a conversation that has a new reply. */
+  readWebhook(webhook: Webhook): string | undefined;
 }

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { SUPPORT_AUTHORS } from '../../db/schema/support.js';
+import { timestampSchema } from '../../http/schemas.js';
+import { MAX_SUPPORT_MESSAGE_LENGTH } from './support.rules.js';
+
+export const supportMessageInputSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Write a message first.')
+    .max(MAX_SUPPORT_MESSAGE_LENGTH, `Use at most ${MAX_SUPPORT_MESSAGE_LENGTH} characters.`),
+});
+
+export const supportMessageSchema = z
+  .object({
+    id: z.string(),
+    author: z.enum(SUPPORT_AUTHORS),
+    agentName: z.string().nullable(),
+    text: z.string(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'SupportMessage' });
+
+export type SupportMessage = z.infer<typeof supportMessageSchema>;
