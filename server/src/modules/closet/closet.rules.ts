@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ClosetItemRow, Willingness } from '../../db/schema/closet.js';
+import { extractKeywords } from '../catalogue/searchTerms.rules.js';
 
 export const MAX_PHOTOS_PER_PAIR = 6;
 export const MAX_FLAW_NOTE_LENGTH = 280;
@@ -39,4 +40,12 @@ export function getCoverUrl(
   shoe: { stockImageUrl: string },
 ): string {
   return row.photoUrls[0] ?? shoe.stockImageUrl;
+}
+
+/**
+ * The substrings that a shoe's space-separated search terms must all contain. Words match as
+ * prefixes, but a one-digit model number matches whole, so that "aj1" excludes the Jordan 11.
+ */
+export function buildSearchSubstrings(query: string): string[] {
+  return extractKeywords(query).map(word => (/^\D*\d$/.test(word) ? ` ${word} ` : ` ${word}`));
 }

@@ -62,7 +62,7 @@ export type ClosetItem = z.infer<typeof closetItemSchema>;
 
 export const closetPageSchema = createPageSchema(closetItemSchema);
 
-const memberClosetItemSchema = closetItemSchema
+export const memberClosetItemSchema = closetItemSchema
   .extend({ isOnWishlist: z.boolean().meta({ description: 'The viewer wants it in this size.' }) })
   .meta({ id: 'MemberClosetItem' });
 
@@ -126,6 +126,11 @@ export const closetQuerySchema = pageQuerySchema.extend({
 });
 
 export type ClosetQuery = z.infer<typeof closetQuerySchema>;
+
+/** Whether a pair came back from an inspection is private to its owner. */
+export const memberClosetQuerySchema = closetQuerySchema.extend({
+  state: z.enum(['offerable', 'requestable']).optional(),
+});
 
 export const memberParamsSchema = z.object({ userId: idSchema });
 

@@ -1,11 +1,13 @@
 import type { AppContext } from '../../context.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
-import { createNotFoundError } from '../../http/ApiError.js';
+import { ApiError, createNotFoundError } from '../../http/ApiError.js';
 import { formatTimestamp } from '../../time.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
+import { getEstimatedValueCents } from '../market/estimates.service.js';
+import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
 import { findClosetItem } from './closet.repository.js';
 import { getCoverUrl, isOfferable, needsPhotos } from './closet.rules.js';
-import type { ClosetItem } from './closet.schemas.js';
+import type { ClosetItem, MemberClosetItem } from './closet.schemas.js';
 
 export function toClosetItem(
   context: AppContext,
@@ -26,7 +28,7 @@ export function toClosetItem(
     photoUrls: row.photoUrls,
     coverUrl: getCoverUrl(row, shoe),
     flawNote: row.flawNote,
-    estimatedValueCents: shoe.estimatedValueCents,
+    estimatedValueCents: getEstimatedValueCents(context, row.shoeId, row.sizeUS),
     locked: row.lockTradeId !== null,
     isRequestable: row.isRequestable,
     isOfferable: isOfferable(row),
@@ -39,11 +41,41 @@ export function toClosetItem(
   };
 }
 
+export function toMemberClosetItem(
+  context: AppContext,
+  row: ClosetItemRow,
+  viewerId: string,
+): MemberClosetItem {
+  return {
+    ...toClosetItem(context, row, viewerId),
+    isOnWishlist:
+      row.ownerId !== viewerId &&
+      listWishlistSizes(context.db, viewerId, row.shoeId).includes(row.sizeUS),
+  };
+}
+
 /** Gives 404 for an archived pair and for another member's pair. */
 export function getOwnedItem(context: AppContext, ownerId: string, itemId: string): ClosetItemRow {
   const row = findClosetItem(context.db, itemId);
   if (row?.ownerId !== ownerId || row.archivedAt !== null) {
     throw createNotFoundError('pair');
+  }
+  return row;
+}
+
+/** As `getOwnedItem`, and gives 409 for a locked pair. */
+export function getEditableItem(
+  context: AppContext,
+  ownerId: string,
+  itemId: string,
+): ClosetItemRow {
+  const row = getOwnedItem(context, ownerId, itemId);
+  if (row.lockTradeId !== null) {
+    throw new ApiError(
+      409,
+      'pair_locked',
+      'This pair is in a trade. You can change or delete it if it comes back to you.',
+    );
   }
   return row;
 }
