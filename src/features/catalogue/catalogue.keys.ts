@@ -1,3 +1,6 @@
+import type { ShoeSearch } from './catalogue.service';
+
 export const catalogueKeys = {
   brands: ['catalogue', 'brands'] as const,
+  search: (search: ShoeSearch) => ['catalogue', 'search', search] as const,
 };

@@ -1,6 +1,10 @@
-import type { SizeCategory } from '../../core/api/generated/types';
-
-const SIZE_SUFFIXES: Record<SizeCategory, string> = { men: '', women: 'W', youth: 'Y' };
+import {
+  DEFAULT_WOMEN_SIZE_OFFSET,
+  SIZE_SUFFIXES,
+  SIZES_BY_CATEGORY,
+  WOMEN_SIZE_OFFSETS,
+} from '../../core/api/generated/constants';
+import type { Shoe, SizeCategory, User } from '../../core/api/generated/types';
 
 export const SIZE_SCALE_LABELS: Record<SizeCategory, string> = {
   men: 'US men’s',
@@ -16,4 +20,19 @@ export function formatSize(sizeUS: number, sizeCategory: SizeCategory): string {
 /** "US 8.5W". */
 export function formatSizeWithScale(sizeUS: number, sizeCategory: SizeCategory): string {
   return `US ${formatSize(sizeUS, sizeCategory)}`;
+}
+
+/** The number on this shoe's box for the member's profile size, or null if it is not made in it. */
+export function getMySize(
+  user: Pick<User, 'sizeUS'>,
+  shoe: Pick<Shoe, 'brand' | 'sizeCategory'>,
+): number | null {
+  if (user.sizeUS === null) {
+    return null;
+  }
+  const womenOffset =
+    WOMEN_SIZE_OFFSETS.find(entry => entry.brand === shoe.brand.toLowerCase())?.offset ??
+    DEFAULT_WOMEN_SIZE_OFFSET;
+  const sizeUS = user.sizeUS + (shoe.sizeCategory === 'women' ? womenOffset : 0);
+  return SIZES_BY_CATEGORY[shoe.sizeCategory].find(size => size === sizeUS) ?? null;
 }

@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
+import { UnlistedShoeForm } from '../../features/catalogue/components/UnlistedShoeForm';
+import { parseSearchQuery } from '../../features/catalogue/shoeForm';
 import { Screen } from '../../ui/components/Screen';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function AddUnlistedShoeScreen(): ReactElement {
-  return <Screen title="AddUnlistedShoe" />;
+export function AddUnlistedShoeScreen({
+  navigation,
+  route,
+}: TraderScreenProps<'AddUnlistedShoe'>): ReactElement {
+  return (
+    <Screen title="Add an unlisted shoe" onBack={navigation.goBack}>
+      <UnlistedShoeForm
+        initialValues={parseSearchQuery(route.params?.query ?? '')}
+        onCreated={shoe => navigation.replace('AddPair', { shoeId: shoe.id })}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,82 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { Shoe } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { EmptyState } from '../../../ui/components/EmptyState';
+import { Column, Divider, Section } from '../../../ui/components/Layout';
+import { PagedList } from '../../../ui/components/PagedList';
+import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
+import type { ShoeSearch } from '../catalogue.service';
+import { useShoeSearch } from '../useShoeSearch';
+import { ShoeRow } from './ShoeRow';
+
+export interface ShoeResultsProps {
+  /** The search field's text, as typed. */
+  searchText: string;
+  filters?: Omit<ShoeSearch, 'query'>;
+  header?: ReactNode;
+  /** Replaces the default state for no results. */
+  emptyState?: ReactElement;
+  renderAction?(shoe: Shoe): ReactNode;
+  onOpenShoe(shoe: Shoe): void;
+  onAddUnlistedShoe?(query: string): void;
+}
+
+/** The shoes that match `searchText`, or popular shoes while it is empty. */
+export function ShoeResults({
+  searchText,
+  filters,
+  header,
+  emptyState,
+  renderAction,
+  onOpenShoe,
+  onAddUnlistedShoe,
+}: ShoeResultsProps): ReactElement {
+  const query = useDebouncedValue(searchText.trim());
+  const shoes = useShoeSearch({ ...filters, query });
+  const renderShoe = useCallback(
+    (shoe: Shoe) => (
+      <ShoeRow shoe={shoe} action={renderAction?.(shoe)} onPress={() => onOpenShoe(shoe)} />
+    ),
+    [renderAction, onOpenShoe],
+  );
+  const addUnlistedShoe = onAddUnlistedShoe && (() => onAddUnlistedShoe(searchText.trim()));
+
+  return (
+    <PagedList
+      // A new search remounts the list, so that its results start at the top.
+      key={JSON.stringify([query, filters])}
+      query={shoes}
+      renderItem={renderShoe}
+      getKey={shoe => shoe.id}
+      Separator={Divider}
+      skeleton={<ListSkeleton />}
+      header={
+        <Column gap={14}>
+          {header}
+          {query === '' && shoes.data?.length !== 0 && <Section title="Popular shoes" />}
+        </Column>
+      }
+      footer={
+        addUnlistedShoe && query !== '' ? (
+          <Button
+            label="Not here? Add an unlisted shoe"
+            variant="secondary"
+            onPress={addUnlistedShoe}
+          />
+        ) : undefined
+      }
+      emptyState={
+        emptyState ?? (
+          <EmptyState
+            icon="magnify"
+            title="No shoes found"
+            message="Try fewer words, or the SKU from the box or size tag."
+          >
+            {addUnlistedShoe && <Button label="Add an unlisted shoe" onPress={addUnlistedShoe} />}
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

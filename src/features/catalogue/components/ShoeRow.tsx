@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Shoe } from '../../../core/api/generated/types';
+import { Column, Row } from '../../../ui/components/Layout';
+import { Pill } from '../../../ui/components/Pill';
+import { ShoeTile } from '../../../ui/components/ShoeTile';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { formatEstimate } from '../../../ui/format/money';
+import { joinDetails } from '../../../ui/format/text';
+
+interface ShoeRowProps {
+  shoe: Shoe;
+  /** Replaces the SKU and value under the name. */
+  detail?: string;
+  onPress?(): void;
+  /** A control at the end of the row, outside its touch area. */
+  action?: ReactNode;
+  imageSize?: number;
+}
+
+function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
+  return joinDetails(sku, status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`);
+}
+
+/** Children go under the detail line. */
+export function ShoeRow({
+  shoe,
+  detail = describeShoe(shoe),
+  onPress,
+  action,
+  imageSize = 72,
+  children,
+}: PropsWithChildren<ShoeRowProps>): ReactElement {
+  const content = (
+    <>
+      <ShoeTile url={shoe.stockImageUrl} size={imageSize} />
+      <Column flex={1} gap={3}>
+        <Text variant="bodyStrong">{shoe.name}</Text>
+        <Text variant="caption" colour="secondaryText">
+          {detail}
+        </Text>
+        {children ?? (shoe.status === 'pending' && <Pill tone="accent" label="In review" />)}
+      </Column>
+    </>
+  );
+
+  return (
+    <Row gap={10}>
+      {onPress ? (
+        <Touchable
+          aria-label={joinDetails(shoe.name, detail)}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <Row style={styles.content}>{content}</Row>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 11 },
+});

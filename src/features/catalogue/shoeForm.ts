@@ -1,0 +1,27 @@
+import * as z from 'zod/mini';
+import { SHOE_LIMITS } from '../../core/api/generated/constants';
+import type { SizeCategory, UnlistedShoe } from '../../core/api/generated/types';
+
+export type ShoeFormValues = Required<UnlistedShoe>;
+
+/** A word with three digits in a row and an optional colour suffix: "DD1391-100", "m990gl6". */
+const SKU_PATTERN = /^(?=\w*\d{3})\w{5,}([- ]\w{2,4})?$/;
+
+function defineRequiredText(message: string): z.ZodMiniString<string> {
+  return z.string().check(z.trim(), z.minLength(1, message));
+}
+
+export const shoeFormSchema = z.object({
+  brand: defineRequiredText('Enter the brand.'),
+  name: defineRequiredText('Enter the shoe’s name.'),
+  colourway: defineRequiredText('Enter the colourway.'),
+  sku: defineRequiredText('Enter the SKU from the box or size tag.'),
+  sizeCategory: z.custom<SizeCategory>(),
+});
+
+/** Turns a search that found nothing into the form's SKU or name. */
+export function parseSearchQuery(query: string): Partial<ShoeFormValues> {
+  return SKU_PATTERN.test(query)
+    ? { sku: query.toUpperCase().replace(' ', '-') }
+    : { name: query.slice(0, SHOE_LIMITS.maxNameLength) };
+}
