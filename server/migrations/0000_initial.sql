@@ -210,6 +210,7 @@ CREATE TABLE `shoe_size_stats` (
 	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `shoe_size_stats_available` ON `shoe_size_stats` (`size_us`,`demand`,`shoe_id`) WHERE available_count > 0;--> statement-breakpoint
 CREATE TABLE `shoe_stats` (
 	`shoe_id` text PRIMARY KEY NOT NULL,
 	`supply` integer DEFAULT 0 NOT NULL,
@@ -217,6 +218,7 @@ CREATE TABLE `shoe_stats` (
 	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `shoe_stats_demand` ON `shoe_stats` (`demand`,`supply`,`shoe_id`);--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { shoes } from './catalogue.js';
 
@@ -32,15 +33,19 @@ export const priceHistory = sqliteTable(
 export type PriceHistoryRow = typeof priceHistory.$inferSelect;
 
 /** Maintained by triggers. A shoe without a row has zero for each counter. */
-export const shoeStats = sqliteTable('shoe_stats', {
-  shoeId: text()
-    .primaryKey()
-    .references(() => shoes.id, { onDelete: 'cascade' }),
-  /** Public pairs with willingness 1 or 2. */
-  supply: integer().notNull().default(0),
-  /** Wishlists that hold the shoe. */
-  demand: integer().notNull().default(0),
-});
+export const shoeStats = sqliteTable(
+  'shoe_stats',
+  {
+    shoeId: text()
+      .primaryKey()
+      .references(() => shoes.id, { onDelete: 'cascade' }),
+    /** Public pairs with willingness 1 or 2. */
+    supply: integer().notNull().default(0),
+    /** Wishlists that hold the shoe. */
+    demand: integer().notNull().default(0),
+  },
+  table => [index('shoe_stats_demand').on(table.demand, table.supply, table.shoeId)],
+);
 
 export type ShoeStatsRow = typeof shoeStats.$inferSelect;
 
@@ -61,7 +66,12 @@ export const shoeSizeStats = sqliteTable(
     /** Written with the history. Null while the catalogue value applies. */
     medianValueCents: integer(),
   },
-  table => [primaryKey({ columns: [table.shoeId, table.sizeUS] })],
+  table => [
+    primaryKey({ columns: [table.shoeId, table.sizeUS] }),
+    index('shoe_size_stats_available')
+      .on(table.sizeUS, table.demand, table.shoeId)
+      .where(sql`available_count > 0`),
+  ],
 );
 
 export type ShoeSizeStatsRow = typeof shoeSizeStats.$inferSelect;

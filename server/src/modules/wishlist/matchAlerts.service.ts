@@ -4,6 +4,7 @@ import type { ClosetItemRow } from '../../db/schema/closet.js';
 import type { OutboxTaskRow } from '../../db/schema/infrastructure.js';
 import { DAY_MS } from '../../time.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
+import { formatSize } from '../catalogue/sizes.rules.js';
 import { getUser } from '../members/members.service.js';
 import { notifyMember } from '../notifications/notifications.service.js';
 import { isBlockedBetween } from '../social/blocks.repository.js';
@@ -68,7 +69,7 @@ function alertRecipient(context: AppContext, ownerId: string, recipientId: strin
 
   const shoe = getShoe(context, pair.shoeId);
   const { username } = getUser(context, ownerId);
-  const summary = `@${username} listed ${shoe.name} in US ${pair.sizeUS}`;
+  const summary = `@${username} listed ${shoe.name} in US ${formatSize(pair.sizeUS, shoe.sizeCategory)}`;
   notifyMember(
     context,
     recipientId,

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { wishlistItems, wishlistSizes, type WishlistItemRow } from '../../db/schema/wishlist.js';
@@ -24,24 +24,34 @@ export function findWishlistItem(
   return selectItem(db).get({ ownerId, shoeId });
 }
 
+export interface WishlistFilter {
+  ownerId: string;
+  /** A shoe that awaits catalogue approval is listed for the Wishlist's owner only. */
+  viewerId: string;
+  /** Each must be a prefix of one of the shoe's search terms. */
+  keywords: string[];
+  beforeId: string;
+  limit: number;
+}
+
 const selectPage = memoisePerDatabase(db =>
-  db
-    .select()
-    .from(wishlistItems)
-    .where(and(belongsToOwner, lt(wishlistItems.id, sql.placeholder('beforeId'))))
-    .orderBy(desc(wishlistItems.id))
-    .limit(sql.placeholder('limit'))
-    .prepare(),
+  db.$client.prepare<Omit<WishlistFilter, 'keywords'> & { keywordsJson: string }, WishlistItemRow>(`
+    SELECT item.id, item.owner_id AS ownerId, item.shoe_id AS shoeId, item.created_at AS createdAt
+    FROM wishlist_items AS item CROSS JOIN shoes ON shoes.id = item.shoe_id
+    WHERE item.owner_id = :ownerId AND item.id < :beforeId
+      AND (:viewerId = :ownerId OR shoes.status = 'approved')
+      AND NOT EXISTS (
+        SELECT 1 FROM json_each(:keywordsJson) AS keyword
+        WHERE NOT instr(' ' || name_terms || ' ' || detail_terms || ' ' || sku_terms, ' ' || keyword.value))
+    ORDER BY item.id DESC LIMIT :limit`),
 );
 
 /** Newest first. */
 export function listWishlistRows(
   db: Database,
-  ownerId: string,
-  beforeId: string,
-  limit: number,
+  { keywords, ...filter }: WishlistFilter,
 ): WishlistItemRow[] {
-  return selectPage(db).all({ ownerId, beforeId, limit });
+  return selectPage(db).all({ ...filter, keywordsJson: JSON.stringify(keywords) });
 }
 
 export function listWishlistRowsOfShoe(db: Database, shoeId: string): WishlistItemRow[] {
@@ -81,6 +91,22 @@ export function listWishlistSizes(db: Database, ownerId: string, shoeId: string)
   return selectSizes(db)
     .all({ ownerId, shoeId })
     .map(row => row.sizeUS);
+}
+
+const selectAllSizes = memoisePerDatabase(db =>
+  db
+    .select({ shoeId: wishlistSizes.shoeId, sizeUS: wishlistSizes.sizeUS })
+    .from(wishlistSizes)
+    .where(eq(wishlistSizes.ownerId, sql.placeholder('ownerId')))
+    .orderBy(wishlistSizes.shoeId, wishlistSizes.sizeUS)
+    .prepare(),
+);
+
+export function listAllWishlistSizes(
+  db: Database,
+  ownerId: string,
+): { shoeId: string; sizeUS: number }[] {
+  return selectAllSizes(db).all({ ownerId });
 }
 
 const deleteSizes = memoisePerDatabase(db =>

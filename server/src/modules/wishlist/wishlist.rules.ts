@@ -2,7 +2,5 @@
 export const MAX_WISHLIST_ITEMS = 500;
 export const MAX_WISHLIST_SIZES = 10;
 
-/** Returns the distinct values of `sizes`, smallest first. */
-export function normaliseSizes(sizes: number[]): number[] {
-  return [...new Set(sizes)].sort((first, second) => first - second);
-}
+/** A Wishlist row checks the owners of this many of the newest pairs for a mutual match. */
+export const WISHLIST_SCAN_LIMIT = 40;
