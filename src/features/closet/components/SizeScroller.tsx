@@ -1,0 +1,54 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SIZES_BY_CATEGORY } from '../../../core/api/generated/constants';
+import type { SizeCategory } from '../../../core/api/generated/types';
+import { GUTTER } from '../../../ui/tokens';
+import { SizeButton } from '../../catalogue/components/SizeGrid';
+
+const VISIBLE_COUNT = 5;
+const GAP = 8;
+
+interface SizeScrollerProps {
+  sizeCategory: SizeCategory;
+  value: number | null;
+  onChange(sizeUS: number): void;
+}
+
+/** One scrolling row of every size, which opens with `value` in the middle. */
+export function SizeScroller({ sizeCategory, value, onChange }: SizeScrollerProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const sizes: readonly number[] = SIZES_BY_CATEGORY[sizeCategory];
+  const [initialIndex] = useState(() => sizes.findIndex(size => size === value));
+  const stride = (width - 2 * GUTTER + GAP) / VISIBLE_COUNT;
+  const initialOffset = Math.max(0, initialIndex - Math.floor(VISIBLE_COUNT / 2)) * stride;
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="radiogroup"
+      aria-label="Size"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: initialOffset, animated: false })}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {sizes.map(sizeUS => (
+        <View key={sizeUS} style={{ width: stride - GAP }}>
+          <SizeButton
+            sizeUS={sizeUS}
+            sizeCategory={sizeCategory}
+            isSelected={sizeUS === value}
+            onPress={onChange}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -GUTTER },
+  content: { gap: GAP, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { Willingness } from '../../../core/api/generated/types';
+import { Section } from '../../../ui/components/Layout';
+import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { FieldMessage } from '../../../ui/components/TextField';
+import { WILLINGNESS_OPTIONS } from '../closet.messages';
+
+const LABEL = 'Willing to trade';
+
+interface WillingnessFieldProps {
+  value: Willingness;
+  onChange(willingness: Willingness): void;
+  hint?: string;
+  error?: string;
+  disabled?: boolean;
+}
+
+export function WillingnessField({ hint, error, ...props }: WillingnessFieldProps): ReactElement {
+  return (
+    <Section title={LABEL} gap={8}>
+      <SegmentedControl role="radio" label={LABEL} segments={WILLINGNESS_OPTIONS} {...props} />
+      <FieldMessage hint={hint} error={error} />
+    </Section>
+  );
+}
