@@ -4,6 +4,25 @@ function definePositiveInteger(defaultValue: number): z.ZodDefault<z.ZodCoercedN
   return z.coerce.number().int().positive().default(defaultValue);
 }
 
+/** A comma-separated list, empty by default. */
+function defineList(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .default('')
+    .transform(list =>
+      list
+        .split(',')
+        .map(item => item.trim())
+        .filter(Boolean),
+    )
+    .pipe(z.array(itemSchema));
+}
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'Expected a SHA-256 fingerprint such as AA:BB:…');
+
 /** Environment variables that the modules read. Each provider adapter declares its own. */
 export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -18,6 +37,9 @@ export const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: definePositiveInteger(1200),
   SIGN_IN_REQUESTS_PER_MINUTE: definePositiveInteger(20),
   EXPENSIVE_REQUESTS_PER_MINUTE: definePositiveInteger(90),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: defineList(fingerprintSchema),
+  EXTRA_PASSKEY_ORIGINS: defineList(z.string()),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import { createLocalJWKSet } from 'jose';
 import type { Mailer } from '../../src/providers/mail/Mailer.js';
 import { createDiskMediaStorage } from '../../src/providers/media/diskMediaStorage.js';
 import type { Providers } from '../../src/providers/providers.js';
@@ -38,6 +39,7 @@ export function createDevProviders(
 ): Providers {
   const { payments, shipping, support } = standIns;
   return {
+    appleKeys: createLocalJWKSet({ keys: [] }),
     mailer,
     mediaStorage: createDiskMediaStorage(dataDirectory),
     payments,

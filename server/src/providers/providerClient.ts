@@ -3,10 +3,16 @@ import { SECOND_MS } from '../time.js';
 
 /** The settings that every HTTP adapter shares. */
 export const providerSettingsSchema = z.object({
-  PROVIDER_TIMEOUT_MS: z.coerce.number().int().positive().default(15 * SECOND_MS),
+  PROVIDER_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(15 * SECOND_MS),
 });
 
-export const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform(url => url.replace(/\/+$/, ''));
 
 /** Holds no URL, header or body: they contain secrets and addresses, and errors reach the logs. */
 export class ProviderError extends Error {
@@ -53,7 +59,11 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
       const failure = `${options.providerName} ${operation} failed`;
       const response = await fetch(options.baseUrl + path, {
         method,
-        headers: { Accept: 'application/json', 'Content-Type': 'application/json', ...options.headers },
+        headers: {
+          Accept: 'application/json',
+          'Content-Type': 'application/json',
+          ...options.headers,
+        },
         body: JSON.stringify(body),
         // Following a redirect would send the API key to another address.
         redirect: 'error',

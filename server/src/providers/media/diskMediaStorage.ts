@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { MediaStorage } from './MediaStorage.js';
 
 export const MEDIA_DIRECTORY_NAME = 'media';
+export const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 export function createDiskMediaStorage(dataDirectory: string): MediaStorage {
   const mediaDirectory = join(dataDirectory, MEDIA_DIRECTORY_NAME);
@@ -14,7 +15,7 @@ export function createDiskMediaStorage(dataDirectory: string): MediaStorage {
   return {
     async writeFile(key, contents) {
       // The rename is atomic, so a concurrent reader never sees a partial file.
-      const temporaryPath = getFilePath(`${randomUUID()}.tmp`);
+      const temporaryPath = getFilePath(randomUUID() + TEMPORARY_FILE_SUFFIX);
       await writeFile(temporaryPath, contents, { flush: true });
       await rename(temporaryPath, getFilePath(key));
     },

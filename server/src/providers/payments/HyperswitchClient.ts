@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import type { z } from 'zod';
 import { createProviderClient, hasResponseStatus, type ProviderClient } from '../providerClient.js';
 import {
+  customerSchema,
   errorCodeSchema,
   paymentSchema,
   transferSchema,
@@ -12,16 +13,35 @@ import {
 const DUPLICATE_CODE = 'HE_01';
 const NOT_FOUND_CODE = 'HE_02';
 const ID_LENGTH = 30;
+/** Makes Hyperswitch ask the processor for the current status. */
+const SYNC_QUERY = '?force_sync=true';
 
 interface Resource<Entity> {
   name: string;
   createPath: string;
+  retrieveQuery?: string;
   schema: z.ZodType<Entity>;
 }
 
-export const PAYMENT = { name: 'payment', createPath: '/payments', schema: paymentSchema };
-export const REFUND = { name: 'refund', createPath: '/refunds', schema: transferSchema };
-export const PAYOUT = { name: 'payout', createPath: '/payouts/create', schema: transferSchema };
+export const CUSTOMER = { name: 'customer', createPath: '/customers', schema: customerSchema };
+export const PAYMENT = {
+  name: 'payment',
+  createPath: '/payments',
+  retrieveQuery: SYNC_QUERY,
+  schema: paymentSchema,
+};
+export const REFUND = {
+  name: 'refund',
+  createPath: '/refunds',
+  retrieveQuery: SYNC_QUERY,
+  schema: transferSchema,
+};
+export const PAYOUT = {
+  name: 'payout',
+  createPath: '/payouts/create',
+  retrieveQuery: SYNC_QUERY,
+  schema: transferSchema,
+};
 
 /** Addresses Hyperswitch's payments, refunds and payouts by our ids. */
 export class HyperswitchClient {
@@ -48,7 +68,7 @@ export class HyperswitchClient {
       return await this.client.sendRequest({
         operation: `retrieve ${resource.name}`,
         method: 'GET',
-        path: `/${resource.name}s/${this.toProviderId(id)}?force_sync=true`,
+        path: `/${resource.name}s/${this.toProviderId(id)}${resource.retrieveQuery ?? ''}`,
         responseSchema: resource.schema,
       });
     } catch (error) {
@@ -88,7 +108,11 @@ export class HyperswitchClient {
         operation: `create ${resource.name}`,
         method: 'POST',
         path: resource.createPath,
-        body: { ...fields, [`${resource.name}_id`]: this.toProviderId(id), metadata: { crosslace_id: id } },
+        body: {
+          ...fields,
+          [`${resource.name}_id`]: this.toProviderId(id),
+          metadata: { crosslace_id: id },
+        },
         responseSchema: resource.schema,
       });
     } catch (error) {

@@ -18,6 +18,8 @@ export const errorCodeSchema = z
   .object({ error: z.object({ code: z.string() }) })
   .transform(body => body.error.code);
 
+export const customerSchema = z.object({ customer_id: z.string() });
+
 const cardSchema = z.object({ card_network: z.string().nullish(), last4: z.string().nullish() });
 
 export const paymentSchema = z.object({

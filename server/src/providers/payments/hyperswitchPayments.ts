@@ -8,7 +8,7 @@ import {
   type HyperswitchSettings,
   type HyperswitchTransfer,
 } from './hyperswitch.schemas.js';
-import { HyperswitchClient, PAYMENT, PAYOUT, REFUND } from './HyperswitchClient.js';
+import { CUSTOMER, HyperswitchClient, PAYMENT, PAYOUT, REFUND } from './HyperswitchClient.js';
 import type { PaymentProvider, PaymentState, TransferResult } from './PaymentProvider.js';
 import { createClaimUrl } from './payoutClaimPage.js';
 
@@ -16,7 +16,14 @@ import { createClaimUrl } from './payoutClaimPage.js';
 const CLIENT_SECRET_LIFETIME_MS = 7 * DAY_MS;
 const CLAIM_LINK_LIFETIME_MS = 90 * DAY_MS;
 
-const FAILED_TRANSFER_STATUSES = ['failed', 'cancelled', 'expired', 'reversed', 'ineligible', 'not_permitted'];
+const FAILED_TRANSFER_STATUSES = [
+  'failed',
+  'cancelled',
+  'expired',
+  'reversed',
+  'ineligible',
+  'not_permitted',
+];
 
 function createUnsettledError(status: string): ProviderError {
   return new ProviderError(`Hyperswitch payment has no final outcome: status=${status}`);
@@ -129,13 +136,12 @@ export function createHyperswitchPayments(settings: HyperswitchSettings): Paymen
       return toTransferResult(refund, settings);
     },
     async sendPayout({ payoutId, amountCents, recipientId }) {
+      await client.findOrCreateEntity(CUSTOMER, recipientId, {});
       const payout = await client.findOrCreateEntity(PAYOUT, payoutId, {
         amount: amountCents,
         currency: 'USD',
         profile_id: settings.HYPERSWITCH_PROFILE_ID,
-        // A payout link needs `customer_id`, and a new customer needs a field besides its id.
-        customer_id: recipientId,
-        customer: { id: recipientId, name: 'Crosslace member' },
+        customer_id: client.toProviderId(recipientId),
         payout_link: true,
         auto_fulfill: true,
         session_expiry: CLAIM_LINK_LIFETIME_MS / SECOND_MS,

@@ -19,6 +19,8 @@ import type { LabelRequest, ShippingProvider, TrackingEvent } from './ShippingPr
 /** Karrio's UPS and FedEx connectors return no image, which the label document needs. */
 const CARRIER = { code: 'usps', name: 'USPS' };
 
+const PARCEL_DIMENSIONS = { length: 16, width: 12, height: 8, dimension_unit: 'IN' };
+
 /** A tracker status that is absent here says nothing of where the parcel is. */
 const STATUSES_BY_TRACKER_STATUS = new Map<string, TrackingEvent['status']>([
   ['picked_up', 'in_transit'],
@@ -62,18 +64,22 @@ function createShipmentBody(settings: KarrioSettings, request: LabelRequest): ob
     phone_number: settings.CENTRE_PHONE,
   };
   const trader = { ...toKarrioAddress(request.traderAddress), residential: true };
-  const [shipper, recipient] = request.direction === 'to_centre' ? [trader, centre] : [centre, trader];
+  const [shipper, recipient] =
+    request.direction === 'to_centre' ? [trader, centre] : [centre, trader];
   return {
     reference: request.reference,
     service: settings.KARRIO_SERVICE,
     label_type: 'PNG',
     shipper,
     recipient,
-    parcels: [{ weight: settings.PARCEL_WEIGHT_POUNDS, weight_unit: 'LB' }],
+    parcels: [{ ...PARCEL_DIMENSIONS, weight: settings.PARCEL_WEIGHT_POUNDS, weight_unit: 'LB' }],
   };
 }
 
-async function listActiveShipments(client: ProviderClient, reference: string): Promise<KarrioShipment[]> {
+async function listActiveShipments(
+  client: ProviderClient,
+  reference: string,
+): Promise<KarrioShipment[]> {
   const { results } = await client.sendRequest({
     operation: 'list shipments',
     method: 'GET',
@@ -82,7 +88,10 @@ async function listActiveShipments(client: ProviderClient, reference: string): P
   });
   // Karrio's filters match substrings.
   return results.filter(
-    shipment => shipment.reference === reference && shipment.tracking_number && shipment.status !== 'cancelled',
+    shipment =>
+      shipment.reference === reference &&
+      shipment.tracking_number &&
+      shipment.status !== 'cancelled',
   );
 }
 

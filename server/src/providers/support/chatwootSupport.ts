@@ -1,10 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import {
-  baseUrlSchema,
-  createProviderClient,
-  providerSettingsSchema,
-} from '../providerClient.js';
+import { baseUrlSchema, createProviderClient, providerSettingsSchema } from '../providerClient.js';
 import { assertSignature, parseWebhookEvent } from '../webhook.js';
 import type { AgentReply, SupportProvider } from './SupportProvider.js';
 
@@ -114,7 +110,9 @@ export function createChatwootSupport(
       });
     },
     async listReplies(sourceId) {
-      return selectMessages(await listConversations(sourceId), OUTGOING_MESSAGE_TYPE).map(toAgentReply);
+      return selectMessages(await listConversations(sourceId), OUTGOING_MESSAGE_TYPE).map(
+        toAgentReply,
+      );
     },
     readWebhook(webhook) {
       const hmac = createHmac('sha256', settings.CHATWOOT_WEBHOOK_SECRET)
