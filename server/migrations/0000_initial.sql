@@ -114,6 +114,21 @@ CREATE TABLE `activity_items` (
 );
 --> statement-breakpoint
 CREATE INDEX `activity_items_activity` ON `activity_items` (`activity_id`,`item_id`);--> statement-breakpoint
+CREATE TABLE `trending_shoes` (
+	`shoe_id` text PRIMARY KEY NOT NULL,
+	`trade_count` integer NOT NULL,
+	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `trending_shoes_rank` ON `trending_shoes` (`trade_count`,`shoe_id`);--> statement-breakpoint
+CREATE TABLE `trending_trades` (
+	`shoe_id` text NOT NULL,
+	`trade_id` text NOT NULL,
+	`at` integer NOT NULL,
+	PRIMARY KEY(`shoe_id`, `trade_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `trending_trades_time` ON `trending_trades` (`at`);--> statement-breakpoint
 CREATE TABLE `idempotency_records` (
 	`user_id` text NOT NULL,
 	`key` text NOT NULL,

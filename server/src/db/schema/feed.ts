@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import { shoes } from './catalogue.js';
 import { closetItems } from './closet.js';
 import { users } from './users.js';
@@ -44,4 +51,30 @@ export const activityItems = sqliteTable(
       .references(() => activities.id, { onDelete: 'cascade' }),
   },
   table => [index('activity_items_activity').on(table.activityId, table.itemId)],
+);
+
+/** The trades inside the Trending window. A trigger on `price_history` inserts; a job deletes. */
+export const trendingTrades = sqliteTable(
+  'trending_trades',
+  {
+    shoeId: text().notNull(),
+    tradeId: text().notNull(),
+    at: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.shoeId, table.tradeId] }),
+    index('trending_trades_time').on(table.at),
+  ],
+);
+
+/** Each shoe's number of rows in `trending_trades`; maintained by triggers. */
+export const trendingShoes = sqliteTable(
+  'trending_shoes',
+  {
+    shoeId: text()
+      .primaryKey()
+      .references(() => shoes.id),
+    tradeCount: integer().notNull(),
+  },
+  table => [index('trending_shoes_rank').on(table.tradeCount, table.shoeId)],
 );

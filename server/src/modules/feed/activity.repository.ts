@@ -1,7 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
-import { activities, activityItems } from '../../db/schema/feed.js';
+import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
+import { activities, activityItems, type ActivityRow } from '../../db/schema/feed.js';
+import { follows } from '../../db/schema/social.js';
+import { ACTIVITY_PREVIEW_PAIR_COUNT } from './feed.rules.js';
 
 const belongsToOwner = eq(activities.ownerId, sql.placeholder('ownerId'));
 
@@ -47,4 +50,55 @@ const selectWishlistActivity = memoisePerDatabase(db =>
 
 export function hasWishlistActivity(db: Database, ownerId: string, shoeId: string): boolean {
   return selectWishlistActivity(db).get({ ownerId, shoeId }) !== undefined;
+}
+
+// With IN, SQLite leaves each followee's index range at the first id too old for the page.
+const selectFollowedActivities = memoisePerDatabase(db => {
+  const followeeIds = db
+    .select({ id: follows.followeeId })
+    .from(follows)
+    .where(eq(follows.followerId, sql.placeholder('followerId')));
+  const pageIds = db
+    .select({ id: activities.id })
+    .from(activities)
+    .where(
+      and(inArray(activities.ownerId, followeeIds), lt(activities.id, sql.placeholder('beforeId'))),
+    )
+    .orderBy(desc(activities.id))
+    .limit(sql.placeholder('limit'));
+  return db
+    .select()
+    .from(activities)
+    .where(inArray(activities.id, pageIds))
+    .orderBy(desc(activities.id))
+    .prepare();
+});
+
+/** Newest first. */
+export function listFollowedActivities(
+  db: Database,
+  followerId: string,
+  beforeId: string,
+  limit: number,
+): ActivityRow[] {
+  return selectFollowedActivities(db).all({ followerId, beforeId, limit });
+}
+
+const selectPreviewPairs = memoisePerDatabase(db =>
+  db
+    .select(getTableColumns(closetItems))
+    .from(activityItems)
+    .innerJoin(closetItems, eq(closetItems.id, activityItems.itemId))
+    .where(eq(activityItems.activityId, sql.placeholder('activityId')))
+    .orderBy(activityItems.itemId)
+    .limit(ACTIVITY_PREVIEW_PAIR_COUNT)
+    .prepare(),
+);
+
+export function listPreviewPairs(db: Database, activityId: string): ClosetItemRow[] {
+  return selectPreviewPairs(db).all({ activityId });
+}
+
+export function deleteUserActivities(db: Database, ownerId: string): void {
+  db.delete(activities).where(eq(activities.ownerId, ownerId)).run();
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { idSchema } from '../../http/schemas.js';
+import { idSchema, timestampSchema } from '../../http/schemas.js';
 import { memberSummarySchema } from '../members/members.schemas.js';
+import { MAX_REPORT_NOTE_LENGTH, REPORT_REASONS } from './social.rules.js';
 
 export const collectorSchema = z
   .object({
@@ -15,6 +16,44 @@ export const collectorSchema = z
 export type Collector = z.infer<typeof collectorSchema>;
 
 export const collectorPageSchema = createPageSchema(collectorSchema);
+
+export const memberProfileSchema = z
+  .object({
+    ...collectorSchema.shape,
+    favouriteBrands: z.array(z.string()),
+    followingCount: z.int(),
+    createdAt: timestampSchema,
+    isBlocked: z.boolean().meta({ description: 'The viewer has blocked this member.' }),
+    canInteract: z
+      .boolean()
+      .meta({ description: 'The viewer can follow this member and send them offers.' }),
+    theirMatchingItemIds: z
+      .array(z.string())
+      .meta({
+        description: 'Their requestable pairs on the viewer’s Wishlist, one per shoe and size.',
+      }),
+    myMatchingItemIds: z
+      .array(z.string())
+      .meta({
+        description: 'The viewer’s requestable pairs on their Wishlist, one per shoe and size.',
+      }),
+  })
+  .meta({ id: 'MemberProfile' });
+
+export type MemberProfile = z.infer<typeof memberProfileSchema>;
+
+export const memberReportSchema = z
+  .object({
+    reason: z.enum(REPORT_REASONS, 'Choose a reason.'),
+    note: z
+      .string()
+      .trim()
+      .max(MAX_REPORT_NOTE_LENGTH, `Keep the note to ${MAX_REPORT_NOTE_LENGTH} characters.`)
+      .optional(),
+  })
+  .meta({ id: 'MemberReport' });
+
+export type MemberReport = z.infer<typeof memberReportSchema>;
 
 export const memberSearchSchema = pageQuerySchema.extend({
   query: z

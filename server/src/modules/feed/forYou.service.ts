@@ -1,0 +1,69 @@
+import type { AppContext } from '../../context.js';
+import type { UserRow } from '../../db/schema/users.js';
+import type { Page, PageQuery } from '../../http/pagination.js';
+import { getShoe } from '../catalogue/catalogue.service.js';
+import { listPopularShoeIds } from '../catalogue/shoeSearch.repository.js';
+import { getOwnedItem, toClosetItem } from '../closet/closetItems.service.js';
+import { createOfferSuggester } from '../market/suggestedOffer.service.js';
+import { getMemberSummary } from '../members/members.service.js';
+import { BRAND_SHOE_COUNT, diversifyMatches, type Match } from './feed.rules.js';
+import type { ForYouItem } from './feed.schemas.js';
+import { rankMatches } from './matches.service.js';
+import { createRankedPage } from './rankedPage.js';
+
+/** A match, or the id of a catalogue shoe. */
+type ForYouRow = Match | { id: string };
+
+/** Shares BRAND_SHOE_COUNT among the favourite brands. Without any, every brand qualifies. */
+function listBrandShoes(context: AppContext, viewer: UserRow): { id: string }[] {
+  const brands = viewer.favouriteBrands.length > 0 ? viewer.favouriteBrands : [null];
+  const limit = Math.ceil(BRAND_SHOE_COUNT / brands.length);
+  return brands
+    .flatMap(brand =>
+      listPopularShoeIds(context.db, {
+        viewerId: viewer.id,
+        brand,
+        sizeUS: null,
+        afterRank: 0,
+        limit,
+      }),
+    )
+    .sort((first, second) => first.popularityRank - second.popularityRank)
+    .slice(0, BRAND_SHOE_COUNT);
+}
+
+function* rankForYouRows(context: AppContext, viewer: UserRow): Generator<ForYouRow> {
+  const matchedShoeIds = new Set<string>();
+  for (const match of diversifyMatches(rankMatches(context, viewer))) {
+    matchedShoeIds.add(match.shoeId);
+    yield match;
+  }
+  yield* listBrandShoes(context, viewer).filter(shoe => !matchedShoeIds.has(shoe.id));
+}
+
+export function listForYouFeed(
+  context: AppContext,
+  viewer: UserRow,
+  query: PageQuery,
+): Page<ForYouItem> {
+  const suggestOffer = createOfferSuggester(context, viewer.id);
+
+  function toForYouItem(row: ForYouRow): ForYouItem {
+    if (!('reason' in row)) {
+      return { type: 'shoe', id: row.id, shoe: getShoe(context, row.id) };
+    }
+    const theirPair = toClosetItem(context, getOwnedItem(context, row.ownerId, row.id), viewer.id);
+    const { myPair, offer } = suggestOffer(theirPair);
+    return {
+      type: 'match',
+      id: row.id,
+      reason: row.reason,
+      member: getMemberSummary(context, row.ownerId),
+      theirPair,
+      myPair,
+      offer: myPair && offer,
+    };
+  }
+
+  return createRankedPage(rankForYouRows(context, viewer), query, toForYouItem);
+}
