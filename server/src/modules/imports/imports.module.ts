@@ -1,3 +1,4 @@
 import type { AppModule } from '../AppModule.js';
+import { exportRoutes } from './export.routes.js';
 
-export const importsModule: AppModule = { name: 'imports', routes: [] };
+export const importsModule: AppModule = { name: 'imports', routes: exportRoutes };
