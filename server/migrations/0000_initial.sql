@@ -129,6 +129,20 @@ CREATE TABLE `trending_trades` (
 );
 --> statement-breakpoint
 CREATE INDEX `trending_trades_time` ON `trending_trades` (`at`);--> statement-breakpoint
+CREATE TABLE `import_jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`file_name` text,
+	`rows_total` integer NOT NULL,
+	`rows_ok` integer NOT NULL,
+	`pair_count` integer NOT NULL,
+	`needs_photos_count` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`errors` text NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `import_jobs_owner` ON `import_jobs` (`owner_id`,`id`);--> statement-breakpoint
 CREATE TABLE `idempotency_records` (
 	`user_id` text NOT NULL,
 	`key` text NOT NULL,

@@ -20,6 +20,10 @@ export function insertImportJob(db: Database, row: ImportJobRow): void {
   db.insert(importJobs).values(row).run();
 }
 
+export function deleteUserImportJobs(db: Database, ownerId: string): void {
+  db.delete(importJobs).where(eq(importJobs.ownerId, ownerId)).run();
+}
+
 export function hasImportJob(db: Database, ownerId: string, id: string): boolean {
   const row = db
     .select({ id: importJobs.id })
