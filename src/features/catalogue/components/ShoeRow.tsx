@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Shoe } from '../../../core/api/generated/types';
 import { Column, Row } from '../../../ui/components/Layout';
-import { Pill } from '../../../ui/components/Pill';
+import { Pill, type PillProps } from '../../../ui/components/Pill';
 import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
@@ -13,11 +13,15 @@ interface ShoeRowProps {
   shoe: Shoe;
   /** Replaces the SKU and value under the name. */
   detail?: string;
+  /** Replaces the pill that marks a pending shoe. */
+  pill?: PillProps;
   onPress?(): void;
   /** A control at the end of the row, outside its touch area. */
   action?: ReactNode;
   imageSize?: number;
 }
+
+const IN_REVIEW_PILL: PillProps = { tone: 'accent', label: 'In review' };
 
 function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
   return joinDetails(sku, status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`);
@@ -27,6 +31,7 @@ function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
 export function ShoeRow({
   shoe,
   detail = describeShoe(shoe),
+  pill = shoe.status === 'pending' ? IN_REVIEW_PILL : undefined,
   onPress,
   action,
   imageSize = 72,
@@ -40,7 +45,8 @@ export function ShoeRow({
         <Text variant="caption" colour="secondaryText">
           {detail}
         </Text>
-        {children ?? (shoe.status === 'pending' && <Pill tone="accent" label="In review" />)}
+        {pill && <Pill {...pill} />}
+        {children}
       </Column>
     </>
   );
@@ -49,7 +55,7 @@ export function ShoeRow({
     <Row gap={10}>
       {onPress ? (
         <Touchable
-          aria-label={joinDetails(shoe.name, detail)}
+          aria-label={joinDetails(shoe.name, detail, pill?.label)}
           onPress={() => onPress()}
           style={styles.content}
         >
