@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
+import { WishlistShoeSearch } from '../../features/wishlist/components/WishlistShoeSearch';
 import { Screen } from '../../ui/components/Screen';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function AddToWishlistScreen(): ReactElement {
-  return <Screen title="AddToWishlist" />;
+export function AddToWishlistScreen({
+  navigation,
+}: TraderScreenProps<'AddToWishlist'>): ReactElement {
+  return (
+    <Screen title="Add to Wishlist" onBack={navigation.goBack}>
+      <WishlistShoeSearch
+        onOpenShoe={shoe => navigation.push('ShoeDetail', { shoeId: shoe.id })}
+        onAddUnlistedShoe={query => navigation.navigate('AddUnlistedShoe', { query })}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,91 @@
+import { useCallback, type ReactElement } from 'react';
+import type { WishlistItem } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { EmptyState } from '../../../ui/components/EmptyState';
+import { IconButton } from '../../../ui/components/IconButton';
+import { Divider } from '../../../ui/components/Layout';
+import { PagedList } from '../../../ui/components/PagedList';
+import { useSheet } from '../../../ui/components/Sheet';
+import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { formatNumber } from '../../../ui/format/text';
+import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
+import { useWishlistItems } from '../useWishlist';
+import type { WishlistTarget } from '../useWishlistEditor';
+import { describeMatches } from '../wishlist.messages';
+import { WISHLIST_IMAGE_SIZE, WishlistRow } from './WishlistRow';
+import { WishlistSheet } from './WishlistSheet';
+
+interface WishlistListProps {
+  /** The search text as typed. */
+  query: string;
+  onAddShoe(): void;
+  onOpenShoe(shoeId: string): void;
+  onSeeOwners(shoeId: string, sizes: number[]): void;
+}
+
+export function WishlistList({
+  query,
+  onAddShoe,
+  onOpenShoe,
+  onSeeOwners,
+}: WishlistListProps): ReactElement {
+  const searchText = useDebouncedValue(query.trim());
+  const itemsQuery = useWishlistItems(searchText);
+  const sheet = useSheet<WishlistTarget>();
+  const { openSheet } = sheet;
+
+  const renderItem = useCallback(
+    (item: WishlistItem) => {
+      const { shoe, sizes, availableCount, mutualOwnerCount } = item;
+      return (
+        <WishlistRow
+          item={item}
+          extraDetail={
+            mutualOwnerCount > 0 ? `${formatNumber(availableCount)}\u00A0available` : undefined
+          }
+          pill={describeMatches(item)}
+          onPress={() => (availableCount > 0 ? onSeeOwners(shoe.id, sizes) : onOpenShoe(shoe.id))}
+          action={
+            <IconButton
+              icon="dots-vertical"
+              label={`Edit or remove ${shoe.name}`}
+              onPress={() => openSheet({ shoe, savedSizes: sizes })}
+            />
+          }
+        />
+      );
+    },
+    [onOpenShoe, onSeeOwners, openSheet],
+  );
+
+  const emptyState = searchText ? (
+    <EmptyState
+      icon="magnify"
+      title="Not on your Wishlist"
+      message={`Nothing you’ve saved matches “${searchText}”.`}
+    >
+      <Button label="Add a shoe" variant="secondary" onPress={onAddShoe} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      title="What are you after?"
+      message="Save the shoes you want and we’ll tell you when a pair turns up in your size."
+    >
+      <Button label="Add a shoe" onPress={onAddShoe} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={itemsQuery}
+        renderItem={renderItem}
+        getKey={item => item.id}
+        Separator={Divider}
+        skeleton={<ListSkeleton imageSize={WISHLIST_IMAGE_SIZE} />}
+        emptyState={emptyState}
+      />
+      <WishlistSheet controller={sheet} />
+    </>
+  );
+}
