@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Shoe, WishlistItem } from '../../core/api/generated/types';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
+import { toggleValue } from '../../ui/toggleValue';
 import { removeWishlistItem, saveWishlistItem, type WishlistEntry } from './wishlist.service';
 
 export interface WishlistTarget {
@@ -61,10 +62,7 @@ export function useWishlistEditor(
   }, [target, resetSaving, resetRemoval]);
 
   function toggleSize(sizeUS: number): void {
-    setDraft({
-      target,
-      sizes: sizes.includes(sizeUS) ? sizes.filter(size => size !== sizeUS) : [...sizes, sizeUS],
-    });
+    setDraft({ target, sizes: toggleValue(sizes, sizeUS) });
   }
 
   return { isNew, sizes, toggleSize, saving, removal };

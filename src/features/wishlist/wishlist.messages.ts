@@ -11,9 +11,6 @@ export function formatSizeList(sizes: number[], sizeCategory: SizeCategory): str
 
 export function describeMatches(item: WishlistItem): PillProps {
   const { mutualOwnerCount, availableCount } = item;
-  if (item.shoe.status === 'pending') {
-    return { label: 'In review', icon: 'clock-outline' };
-  }
   if (mutualOwnerCount > 0) {
     const subject = item.isMutualOwnerCountCapped
       ? `${mutualOwnerCount}+ owners want`

@@ -8,10 +8,7 @@ export function AddToWishlistScreen({
 }: TraderScreenProps<'AddToWishlist'>): ReactElement {
   return (
     <Screen title="Add to Wishlist" onBack={navigation.goBack}>
-      <WishlistShoeSearch
-        onOpenShoe={shoe => navigation.push('ShoeDetail', { shoeId: shoe.id })}
-        onAddUnlistedShoe={query => navigation.navigate('AddUnlistedShoe', { query })}
-      />
+      <WishlistShoeSearch />
     </Screen>
   );
 }

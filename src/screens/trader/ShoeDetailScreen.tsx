@@ -1,7 +1,69 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../ui/components/Screen';
+import { useState, type ReactElement } from 'react';
+import type { ShoeDetail } from '../../core/api/generated/types';
+import { RecentTrades } from '../../features/market/components/RecentTrades';
+import { ShoeActions } from '../../features/market/components/ShoeActions';
+import { ShoeDetailSkeleton } from '../../features/market/components/ShoeDetailSkeleton';
+import { ShoeMarket } from '../../features/market/components/ShoeMarket';
+import { ShoeOverview } from '../../features/market/components/ShoeOverview';
+import { useShoeDetail } from '../../features/market/useMarket';
+import { WishlistButton, WishlistHeart } from '../../features/wishlist/components/WishlistButton';
+import { WishlistSheet } from '../../features/wishlist/components/WishlistSheet';
+import type { WishlistTarget } from '../../features/wishlist/useWishlistEditor';
+import { QueryView } from '../../ui/components/QueryView';
+import { Screen, ScrollBody } from '../../ui/components/Screen';
+import { useSheet } from '../../ui/components/Sheet';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function ShoeDetailScreen(): ReactElement {
-  return <Screen title="ShoeDetail" />;
+export function ShoeDetailScreen({
+  navigation,
+  route,
+}: TraderScreenProps<'ShoeDetail'>): ReactElement {
+  const { shoeId } = route.params;
+  const [chosenSize, setChosenSize] = useState<number>();
+  const detailQuery = useShoeDetail(shoeId, chosenSize);
+  const wishlistSheet = useSheet<WishlistTarget>();
+  const getSize = (detail: ShoeDetail): number => chosenSize ?? detail.selectedSize.sizeUS;
+
+  function openWishlistSheet(detail: ShoeDetail): void {
+    wishlistSheet.openSheet({
+      shoe: detail,
+      savedSizes: detail.myWishlistSizes,
+      suggestedSizeUS: getSize(detail),
+    });
+  }
+
+  return (
+    <Screen
+      hasTileHeader={detailQuery.data !== undefined || detailQuery.isLoading}
+      onBack={navigation.goBack}
+      actions={
+        detailQuery.data && <WishlistHeart detail={detailQuery.data} onPress={openWishlistSheet} />
+      }
+    >
+      <QueryView query={detailQuery} skeleton={<ShoeDetailSkeleton />}>
+        {detail => (
+          <>
+            <ScrollBody gap={18} onRefresh={detailQuery.refetch}>
+              <ShoeOverview detail={detail} />
+              <ShoeMarket detail={detail} sizeUS={getSize(detail)} onChangeSize={setChosenSize} />
+              <WishlistButton detail={detail} onPress={openWishlistSheet} />
+              <RecentTrades
+                detail={detail}
+                onOpenTradeHistory={() => navigation.push('ShoeTradeHistory', { shoeId })}
+              />
+            </ScrollBody>
+            <ShoeActions
+              shoe={detail}
+              sizeUS={getSize(detail)}
+              onOpenPairForm={preset => navigation.push('AddPair', preset)}
+              onSeeOwners={() =>
+                navigation.push('ShoeOwners', { shoeId, sizes: [getSize(detail)] })
+              }
+            />
+          </>
+        )}
+      </QueryView>
+      <WishlistSheet controller={wishlistSheet} />
+    </Screen>
+  );
 }

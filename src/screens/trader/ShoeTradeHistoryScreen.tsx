@@ -1,7 +1,27 @@
 import type { ReactElement } from 'react';
+import { PastTradeList } from '../../features/market/components/PastTradeList';
+import { useShoeDetail } from '../../features/market/useMarket';
+import { QueryView } from '../../ui/components/QueryView';
 import { Screen } from '../../ui/components/Screen';
+import { ListSkeleton } from '../../ui/components/Skeleton';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function ShoeTradeHistoryScreen(): ReactElement {
-  return <Screen title="ShoeTradeHistory" />;
+export function ShoeTradeHistoryScreen({
+  navigation,
+  route,
+}: TraderScreenProps<'ShoeTradeHistory'>): ReactElement {
+  const { shoeId } = route.params;
+  const detailQuery = useShoeDetail(shoeId);
+  return (
+    <Screen title="Trade history" onBack={navigation.goBack}>
+      <QueryView query={detailQuery} skeleton={<ListSkeleton />}>
+        {detail => (
+          <PastTradeList
+            detail={detail}
+            onSeeOwners={() => navigation.push('ShoeOwners', { shoeId })}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

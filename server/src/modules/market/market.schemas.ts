@@ -35,10 +35,6 @@ const sizeMarketSchema = z
 
 export type SizeMarket = z.infer<typeof sizeMarketSchema>;
 
-const ownerPhotoSchema = z.object({ url: z.string(), username: z.string().nullable() });
-
-export type OwnerPhoto = z.infer<typeof ownerPhotoSchema>;
-
 const valuePointSchema = z
   .object({ at: timestampSchema, valueCents: z.int() })
   .meta({ id: 'ValuePoint' });
@@ -62,7 +58,7 @@ export const shoeDetailSchema = shoeSchema
       .array(sizeMarketSchema)
       .meta({ description: 'Sizes with an available pair, a Wishlist entry or a trade.' }),
     recentTrades: z.array(pastTradeSchema),
-    ownerPhotos: z.array(ownerPhotoSchema),
+    ownerPhotoUrls: z.array(z.string()),
   })
   .meta({ id: 'ShoeDetail' });
 

@@ -1,21 +1,23 @@
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import type { OwnerPhoto } from './market.schemas.js';
 
 const selectPhotos = memoisePerDatabase(db =>
-  db.$client.prepare<[string, string, number], OwnerPhoto>(`
-    SELECT photo_urls ->> 0 AS url, username
-    FROM closet_items CROSS JOIN users ON users.id = owner_id
+  db.$client
+    .prepare<[string, string, number], string>(
+      `
+    SELECT photo_urls ->> 0 FROM closet_items
     WHERE is_public = 1 AND photo_urls <> '[]' AND shoe_id = ?
       AND owner_id NOT IN (SELECT value FROM json_each(?))
-    ORDER BY closet_items.id DESC LIMIT ?`),
+    ORDER BY id DESC LIMIT ?`,
+    )
+    .pluck(),
 );
 
 /** The covers of the shoe's newest public pairs that have photos. */
-export function listOwnerPhotos(
+export function listOwnerPhotoUrls(
   db: Database,
   shoeId: string,
   blockedUserIds: string[],
   limit: number,
-): OwnerPhoto[] {
+): string[] {
   return selectPhotos(db).all(shoeId, JSON.stringify(blockedUserIds), limit);
 }

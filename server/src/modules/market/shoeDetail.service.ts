@@ -7,7 +7,7 @@ import { convertProfileSize } from '../catalogue/sizes.rules.js';
 import { listBlockedUserIds } from '../social/blocks.repository.js';
 import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
 import type { ShoeDetail, SizeMarket } from './market.schemas.js';
-import { listOwnerPhotos } from './ownerPhotos.repository.js';
+import { listOwnerPhotoUrls } from './ownerPhotos.repository.js';
 import { listPastTrades } from './pastTrades.service.js';
 import { listLatestValues } from './priceHistory.repository.js';
 import { getShoeStats, listSizeStats, type SizeStats } from './shoeStats.repository.js';
@@ -59,6 +59,11 @@ export function getShoeDetail(
       .map(({ at, valueCents }) => ({ at: formatTimestamp(at), valueCents })),
     sizes,
     recentTrades: listPastTrades(context, shoe, { limit: RECENT_TRADE_COUNT }).items,
-    ownerPhotos: listOwnerPhotos(db, shoeId, listBlockedUserIds(db, viewer.id), OWNER_PHOTO_COUNT),
+    ownerPhotoUrls: listOwnerPhotoUrls(
+      db,
+      shoeId,
+      listBlockedUserIds(db, viewer.id),
+      OWNER_PHOTO_COUNT,
+    ),
   };
 }

@@ -43,7 +43,7 @@ export function WishlistList({
           extraDetail={
             mutualOwnerCount > 0 ? `${formatNumber(availableCount)}\u00A0available` : undefined
           }
-          pill={describeMatches(item)}
+          pill={shoe.status === 'approved' ? describeMatches(item) : undefined}
           onPress={() => (availableCount > 0 ? onSeeOwners(shoe.id, sizes) : onOpenShoe(shoe.id))}
           action={
             <IconButton

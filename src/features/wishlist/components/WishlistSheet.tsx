@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { MAX_WISHLIST_SIZES } from '../../../core/api/generated/constants';
 import type { Shoe } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Column, Row, Section } from '../../../ui/components/Layout';
+import { Section } from '../../../ui/components/Layout';
 import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
-import { ShoeTile } from '../../../ui/components/ShoeTile';
-import { Text } from '../../../ui/components/Text';
 import { SizeGrid } from '../../catalogue/components/SizeGrid';
 import { SIZE_SCALE_LABELS } from '../../catalogue/sizes';
+import { ShoeHeading } from '../../closet/components/ShoeHeading';
 import { useWishlistEditor, type WishlistEditor, type WishlistTarget } from '../useWishlistEditor';
-import { formatSizeList } from '../wishlist.messages';
 
 interface EditorProps {
   shoe: Shoe;
@@ -21,22 +19,7 @@ function SizeSelection({ shoe, editor }: EditorProps): ReactElement {
   const { isNew, sizes, toggleSize } = editor;
   return (
     <>
-      <Row gap={14}>
-        <ShoeTile url={shoe.stockImageUrl} size={84} />
-        <Column flex={1} gap={2}>
-          <Text variant="overline" colour="secondaryText">
-            {isNew ? 'Wishlist' : 'On your Wishlist'}
-          </Text>
-          <Text role="heading" variant="heading" numberOfLines={3}>
-            {shoe.name}
-          </Text>
-          <Text variant="caption" colour="secondaryText" aria-live="polite">
-            {sizes.length > 0
-              ? formatSizeList(sizes, shoe.sizeCategory)
-              : 'Pick at least one size.'}
-          </Text>
-        </Column>
-      </Row>
+      <ShoeHeading shoe={shoe} overline={isNew ? 'Wishlist' : 'On your Wishlist'} />
       <Section title={`Sizes you’d take · ${SIZE_SCALE_LABELS[shoe.sizeCategory]}`}>
         <SizeGrid
           role="checkbox"
@@ -57,6 +40,7 @@ function EditorActions({ shoe, editor }: EditorProps): ReactElement {
       {hasTooManySizes && (
         <Notice tone="danger" message={`Pick up to ${MAX_WISHLIST_SIZES} sizes.`} />
       )}
+      {sizes.length === 0 && <Notice message="Pick at least one size." />}
       <ErrorNotice error={saving.error ?? removal.error} />
       <OfflineNote action="change your Wishlist" />
       <Button

@@ -3,37 +3,50 @@ import { Keyboard } from 'react-native';
 import type { Shoe } from '../../../core/api/generated/types';
 import { IconButton } from '../../../ui/components/IconButton';
 import { QueryView } from '../../../ui/components/QueryView';
-import { useSheet } from '../../../ui/components/Sheet';
+import { Sheet, useSheet } from '../../../ui/components/Sheet';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { useCurrentUser } from '../../account/useAccount';
 import { ShoeSearchList } from '../../catalogue/components/ShoeSearchList';
+import { UnlistedShoeForm } from '../../catalogue/components/UnlistedShoeForm';
+import { parseSearchQuery } from '../../catalogue/shoeForm';
 import { getMySize } from '../../catalogue/sizes';
 import { useWishlistSummary } from '../useWishlist';
 import type { WishlistTarget } from '../useWishlistEditor';
 import { WishlistSheet } from './WishlistSheet';
 
-interface WishlistShoeSearchProps {
-  onOpenShoe(shoe: Shoe): void;
-  onAddUnlistedShoe(query: string): void;
-}
-
 /** Catalogue search with a heart on each row, filled for the shoes already on the Wishlist. */
-export function WishlistShoeSearch(props: WishlistShoeSearchProps): ReactElement {
+export function WishlistShoeSearch(): ReactElement {
   const user = useCurrentUser();
   const summaryQuery = useWishlistSummary();
-  const sheet = useSheet<WishlistTarget>();
+  const wishlistSheet = useSheet<WishlistTarget>();
+  const unlistedShoeSheet = useSheet<string>();
 
-  function renderHeart(shoe: Shoe, savedSizes: number[] = []): ReactElement {
-    const isSaved = savedSizes.length > 0;
+  function getSavedSizes(shoe: Shoe): number[] {
+    return summaryQuery.data?.sizesByShoeId[shoe.id] ?? [];
+  }
+
+  function openSizes(shoe: Shoe): void {
+    Keyboard.dismiss();
+    wishlistSheet.openSheet({
+      shoe,
+      savedSizes: getSavedSizes(shoe),
+      suggestedSizeUS: getMySize(user, shoe),
+    });
+  }
+
+  async function handleShoeCreated(shoe: Shoe): Promise<void> {
+    await unlistedShoeSheet.closeSheet();
+    openSizes(shoe);
+  }
+
+  function renderHeart(shoe: Shoe): ReactElement {
+    const isSaved = getSavedSizes(shoe).length > 0;
     return (
       <IconButton
         icon={isSaved ? 'heart' : 'heart-outline'}
         variant={isSaved ? 'accent' : 'muted'}
         label={isSaved ? `Edit Wishlist sizes of ${shoe.name}` : `Add ${shoe.name} to Wishlist`}
-        onPress={() => {
-          Keyboard.dismiss();
-          sheet.openSheet({ shoe, savedSizes, suggestedSizeUS: getMySize(user, shoe) });
-        }}
+        onPress={() => openSizes(shoe)}
       />
     );
   }
@@ -41,14 +54,23 @@ export function WishlistShoeSearch(props: WishlistShoeSearchProps): ReactElement
   return (
     <>
       <QueryView query={summaryQuery} skeleton={<ListSkeleton />}>
-        {({ sizesByShoeId }) => (
+        {() => (
           <ShoeSearchList
-            renderAction={shoe => renderHeart(shoe, sizesByShoeId[shoe.id])}
-            {...props}
+            renderAction={renderHeart}
+            onOpenShoe={openSizes}
+            onAddUnlistedShoe={unlistedShoeSheet.openSheet}
           />
         )}
       </QueryView>
-      <WishlistSheet controller={sheet} />
+      <WishlistSheet controller={wishlistSheet} />
+      <Sheet controller={unlistedShoeSheet} title="Add an unlisted shoe">
+        <UnlistedShoeForm
+          isInSheet
+          notice="It goes on your Wishlist now. Collectors can list it once our team has checked these details."
+          initialValues={parseSearchQuery(unlistedShoeSheet.value ?? '')}
+          onCreated={handleShoeCreated}
+        />
+      </Sheet>
     </>
   );
 }

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Shoe } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Row } from '../../../ui/components/Layout';
+import { Footer } from '../../../ui/components/Screen';
+import { useSheet } from '../../../ui/components/Sheet';
+import { QuickAddSheet, type PairPreset } from '../../closet/components/QuickAddSheet';
+
+interface ShoeActionsProps {
+  shoe: Shoe;
+  sizeUS: number;
+  onOpenPairForm(preset: PairPreset): void;
+  onSeeOwners(): void;
+}
+
+export function ShoeActions({
+  shoe,
+  sizeUS,
+  onOpenPairForm,
+  onSeeOwners,
+}: ShoeActionsProps): ReactElement {
+  const quickAddSheet = useSheet<Shoe>();
+  return (
+    <>
+      <Footer>
+        <Row gap={8} align="stretch" wraps>
+          <Button
+            label="Add to Closet"
+            variant="secondary"
+            onPress={() => quickAddSheet.openSheet(shoe)}
+            style={styles.secondaryAction}
+          />
+          {shoe.status === 'approved' && (
+            <Button label="See owners" onPress={onSeeOwners} style={styles.primaryAction} />
+          )}
+        </Row>
+      </Footer>
+      <QuickAddSheet
+        controller={quickAddSheet}
+        initialSizeUS={sizeUS}
+        onOpenFullForm={onOpenPairForm}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryAction: { flexGrow: 1 },
+  primaryAction: { flexGrow: 5 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { ShoeDetail } from '../../../core/api/generated/types';
+import { Column } from '../../../ui/components/Layout';
+import { Text } from '../../../ui/components/Text';
+import { joinDetails } from '../../../ui/format/text';
+import { formatCalendarDate } from '../../../ui/format/time';
+import { PhotoCarousel } from '../../media/components/PhotoCarousel';
+
+export function ShoeOverview({ detail }: { detail: ShoeDetail }): ReactElement {
+  return (
+    <Column gap={14}>
+      <PhotoCarousel
+        urls={[detail.stockImageUrl, ...detail.ownerPhotoUrls]}
+        isIllustration={detail.isIllustration}
+      />
+      <Column gap={3}>
+        <Text variant="overline" colour="secondaryText" selectable>
+          {joinDetails(detail.brand, detail.sku)}
+        </Text>
+        <Text role="heading" variant="heading">
+          {detail.name}
+        </Text>
+        <Text variant="caption" colour="secondaryText">
+          {joinDetails(
+            detail.colourway,
+            detail.releaseDate && `Released ${formatCalendarDate(detail.releaseDate)}`,
+          )}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
