@@ -403,8 +403,8 @@ CREATE TABLE `shipments` (
 	CONSTRAINT "shipments_dispatched" CHECK(kind = 'inbound' OR shipped_at IS NULL OR (tracking_number IS NOT NULL AND status NOT IN ('pending', 'voided')))
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `shipments_trackingNumber_unique` ON `shipments` (`tracking_number`);--> statement-breakpoint
 CREATE INDEX `shipments_trade` ON `shipments` (`trade_id`,`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `shipments_tracking_number` ON `shipments` (upper("tracking_number"));--> statement-breakpoint
 CREATE UNIQUE INDEX `shipments_one_inbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind = 'inbound';--> statement-breakpoint
 CREATE UNIQUE INDEX `shipments_one_active_outbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind <> 'inbound' AND status NOT IN ('voided', 'replaced');--> statement-breakpoint
 CREATE TABLE `blocks` (
@@ -511,6 +511,7 @@ CREATE TABLE `trade_sides` (
 	`is_late` integer DEFAULT false NOT NULL,
 	`pairs_preview` text NOT NULL,
 	`status_pill` text NOT NULL,
+	`headline` text DEFAULT '' NOT NULL,
 	`needs_action` integer DEFAULT false NOT NULL,
 	`is_settled` integer DEFAULT false NOT NULL,
 	`notification_key` text,

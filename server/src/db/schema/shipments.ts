@@ -37,7 +37,7 @@ export const shipments = sqliteTable(
     status: text({ enum: SHIPMENT_STATUSES }).notNull(),
     /** The trader's end of the route. A return without one is held at the centre. */
     address: text({ mode: 'json' }).$type<Address>(),
-    trackingNumber: text().unique(),
+    trackingNumber: text(),
     /** Set when the label is bought. Null for a tracking number that an authenticator typed. */
     carrier: text(),
     createdAt: integer().notNull(),
@@ -48,6 +48,7 @@ export const shipments = sqliteTable(
   table => [
     referenceTradeSide(table),
     index('shipments_trade').on(table.tradeId, table.id),
+    uniqueIndex('shipments_tracking_number').on(sql`upper(${table.trackingNumber})`),
     uniqueIndex('shipments_one_inbound')
       .on(table.tradeId, table.userId)
       .where(sql`kind = 'inbound'`),

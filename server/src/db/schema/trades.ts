@@ -114,6 +114,7 @@ export const tradeSides = sqliteTable(
     pairsPreview: text({ mode: 'json' }).$type<PairsPreview>().notNull(),
     // Settlement derives the remaining columns, so that a list of trades needs no other rows.
     statusPill: text({ mode: 'json' }).$type<StatusPill>().notNull(),
+    headline: text().notNull().default(''),
     needsAction: integer({ mode: 'boolean' }).notNull().default(false),
     isSettled: integer({ mode: 'boolean' }).notNull().default(false),
     /** Identifies the last situation that the member was notified of. */

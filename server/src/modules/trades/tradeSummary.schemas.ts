@@ -32,6 +32,7 @@ export const tradeSummarySchema = z
     code: z.string().meta({ description: 'The short code, such as 7K4M-92QX.' }),
     status: tradeStatusSchema,
     statusPill: statusPillSchema,
+    headline: z.string(),
     needsAction: z.boolean(),
     deadlineAt: timestampSchema.nullable(),
     otherMember: memberSummarySchema,

@@ -1,0 +1,55 @@
+import type { AppContext } from '../../context.js';
+import { sumCents } from '../../money.js';
+import { updateClosetItemRow } from '../closet/closet.repository.js';
+import { WILLINGNESS } from '../closet/closet.rules.js';
+import { recordPriceHistory, type NewPriceHistory } from '../market/estimates.service.js';
+import { updateUser } from '../members/members.repository.js';
+import { removeWishlistSize } from '../wishlist/wishlistEntries.service.js';
+import { calculateCashAdjustedValue } from './cashAdjustedValue.rules.js';
+import { getOtherSide, type SideState, type TradeState } from './tradeState.rules.js';
+
+function sumEstimates(side: SideState): number {
+  return sumCents(side.pairs, pair => pair.snapshot.estimatedValueCents);
+}
+
+function listPriceHistory(state: TradeState, side: SideState): NewPriceHistory[] {
+  const { id: tradeId, cashCents, primaryPayerId } = state.trade;
+  const valuation = {
+    sideEstimateCents: sumEstimates(side),
+    otherEstimateCents: sumEstimates(getOtherSide(state, side)),
+    receivedCashCents: side.userId === primaryPayerId ? -cashCents : cashCents,
+  };
+  return side.pairs.map(({ shoeId, sizeUS, snapshot }) => ({
+    shoeId,
+    sizeUS,
+    tradeId,
+    cashCents,
+    valueCents: calculateCashAdjustedValue(snapshot.estimatedValueCents, valuation),
+  }));
+}
+
+function transferPairs(context: AppContext, sender: SideState, recipientId: string): void {
+  const now = context.clock.getTime();
+  for (const { itemId } of sender.pairs) {
+    const item = updateClosetItemRow(context.db, itemId, {
+      ownerId: recipientId,
+      willingness: WILLINGNESS.untouchable,
+      importJobId: null,
+      verifiedAt: now,
+      createdAt: now,
+    });
+    // A lost pair is archived, and its recipient still wants one.
+    if (item.archivedAt === null) {
+      removeWishlistSize(context, recipientId, item.shoeId, item.sizeUS);
+    }
+  }
+}
+
+/** Runs once, in the transaction that moves the trade to `complete`. */
+export function completeTrade(context: AppContext, state: TradeState): void {
+  for (const side of state.sides) {
+    transferPairs(context, side, getOtherSide(state, side).userId);
+    updateUser(context.db, side.userId, { completedTrades: side.user.completedTrades + 1 });
+    recordPriceHistory(context, listPriceHistory(state, side));
+  }
+}
