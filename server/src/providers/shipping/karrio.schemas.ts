@@ -35,7 +35,11 @@ export const shipmentListSchema = z.object({ results: z.array(shipmentSchema) })
 
 export const documentSchema = z.object({ base64: z.string() });
 
-export const trackerSchema = z.object({ tracking_number: z.string(), status: z.string() });
+export const trackerSchema = z.object({
+  tracking_number: z.string(),
+  status: z.string(),
+  events: z.array(z.object({ code: z.string().nullish() })).nullish(),
+});
 
 export type KarrioTracker = z.infer<typeof trackerSchema>;
 

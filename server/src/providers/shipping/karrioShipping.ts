@@ -11,34 +11,15 @@ import {
   webhookEventSchema,
   type KarrioSettings,
   type KarrioShipment,
-  type KarrioTracker,
 } from './karrio.schemas.js';
+import { toTrackingEvent } from './karrioTracking.js';
 import { PAGE_HEIGHT, PAGE_WIDTH, renderLabelDocument } from './labelDocument.js';
-import type { LabelRequest, ShippingProvider, TrackingEvent } from './ShippingProvider.js';
+import type { LabelRequest, ShippingProvider } from './ShippingProvider.js';
 
 /** Karrio's UPS and FedEx connectors return no image, which the label document needs. */
 const CARRIER = { code: 'usps', name: 'USPS' };
 
 const PARCEL_DIMENSIONS = { length: 16, width: 12, height: 8, dimension_unit: 'IN' };
-
-/** A tracker status that is absent here says nothing of where the parcel is. */
-const STATUSES_BY_TRACKER_STATUS = new Map<string, TrackingEvent['status']>([
-  ['picked_up', 'in_transit'],
-  ['in_transit', 'in_transit'],
-  ['on_hold', 'in_transit'],
-  ['delivery_delayed', 'in_transit'],
-  ['out_for_delivery', 'in_transit'],
-  ['ready_for_pickup', 'in_transit'],
-  // The carrier tries again after a failed attempt.
-  ['delivery_failed', 'in_transit'],
-  ['delivered', 'delivered'],
-  ['return_to_sender', 'undeliverable'],
-]);
-
-function toTrackingEvent(tracker: KarrioTracker): TrackingEvent | undefined {
-  const status = STATUSES_BY_TRACKER_STATUS.get(tracker.status);
-  return status && { trackingNumber: tracker.tracking_number, status };
-}
 
 function toKarrioAddress(address: Address): object {
   return {
