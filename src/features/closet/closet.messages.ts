@@ -1,8 +1,8 @@
 import { WILLINGNESS } from '../../core/api/generated/constants';
-import type { ClosetItem, Condition, Willingness } from '../../core/api/generated/types';
+import type { ClosetItem, Condition, PairOffer, Willingness } from '../../core/api/generated/types';
 import type { SheetOption } from '../../ui/components/OptionSheet';
 import { formatEstimate } from '../../ui/format/money';
-import { joinDetails } from '../../ui/format/text';
+import { formatUsername, joinDetails } from '../../ui/format/text';
 import { formatSizeWithScale } from '../catalogue/sizes';
 
 export const CONDITION_LABELS: Record<Condition, string> = {
@@ -50,4 +50,9 @@ export function describePair(pair: Pick<ClosetItem, 'shoe' | 'sizeUS' | 'conditi
 /** Undefined for a shoe that awaits approval, which has no estimate yet. */
 export function formatKnownEstimate(cents: number): string | undefined {
   return cents > 0 ? formatEstimate(cents) : undefined;
+}
+
+/** "Offer from @ana". */
+export function describeOffer(offer: PairOffer): string {
+  return `Offer ${offer.isReceived ? 'from' : 'to'} ${formatUsername(offer.counterparty.username)}`;
 }

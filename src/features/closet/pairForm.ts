@@ -4,38 +4,34 @@ import {
   MAX_FLAW_NOTE_LENGTH,
   WILLINGNESS,
 } from '../../core/api/generated/constants';
-import type { Condition, Shoe, User, Willingness } from '../../core/api/generated/types';
+import type {
+  ClosetItemChanges,
+  PairDetail,
+  PairOffer,
+  Shoe,
+  User,
+} from '../../core/api/generated/types';
 import { getMySize } from '../catalogue/sizes';
 import { CONDITION_OPTIONS } from './closet.messages';
 
-export interface PairFormValues {
-  sizeUS: number | null;
-  condition: Condition;
-  hasBox: boolean;
-  willingness: Willingness;
-  flawNote: string;
-  photoUrls: string[];
-}
+export const pairFormSchema = z.object({
+  sizeUS: z.number('Choose the size on the box.'),
+  condition: z.literal(CONDITION_OPTIONS.map(option => option.value)),
+  hasBox: z.boolean(),
+  willingness: z.literal(Object.values(WILLINGNESS)),
+  flawNote: z.string().check(z.trim(), z.maxLength(MAX_FLAW_NOTE_LENGTH)),
+});
 
-export const pairFormSchema = z
-  .object({
-    sizeUS: z.number('Choose the size on the box.'),
-    condition: z.literal(CONDITION_OPTIONS.map(option => option.value)),
-    hasBox: z.boolean(),
-    willingness: z.literal(Object.values(WILLINGNESS)),
-    flawNote: z.string().check(z.trim(), z.maxLength(MAX_FLAW_NOTE_LENGTH)),
-    photoUrls: z.array(z.string()),
-  })
-  .check(
-    z.refine(pair => pair.condition === 'deadstock' || pair.photoUrls.length > 0, {
-      path: ['photoUrls'],
-      error: 'Add at least one photo of a used pair.',
-    }),
-  );
+/** What a valid form submits. */
+export type PairFields = z.infer<typeof pairFormSchema> & { photoUrls: string[] };
 
-export type PairFields = z.infer<typeof pairFormSchema>;
+/** What the form holds while it is being filled in. */
+export type PairDraft = Omit<PairFields, 'sizeUS'> & { sizeUS: number | null };
 
-/** An Open deadstock pair with its box and the stock image, in the member's size. */
+/** Photos have their own state, in `usePhotoUploads`. */
+export type PairFormValues = Omit<PairDraft, 'photoUrls'>;
+
+/** An Open deadstock pair with its box, in the member's size. */
 export function createDefaultValues(user: User, shoe: Shoe): PairFormValues {
   return {
     sizeUS: getMySize(user, shoe),
@@ -43,12 +39,37 @@ export function createDefaultValues(user: User, shoe: Shoe): PairFormValues {
     hasBox: true,
     willingness: WILLINGNESS.open,
     flawNote: '',
-    photoUrls: [],
   };
 }
 
-export function hasListingChanged(previous: PairFormValues, next: PairFormValues): boolean {
-  return LISTING_FIELDS.some(
-    field => JSON.stringify(previous[field]) !== JSON.stringify(next[field]),
-  );
+export function toPairFields(pair: PairDetail): PairFields {
+  const { sizeUS, condition, hasBox, willingness, flawNote, photoUrls } = pair;
+  return { sizeUS, condition, hasBox, willingness, flawNote: flawNote ?? '', photoUrls };
+}
+
+export function pickChangedFields<Fields extends PairDraft>(
+  previous: Fields,
+  next: Fields,
+): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const name in next) {
+    if (JSON.stringify(next[name]) !== JSON.stringify(previous[name])) {
+      changes[name] = next[name];
+    }
+  }
+  return changes;
+}
+
+export function hasChangedFields(previous: PairDraft, next: PairDraft): boolean {
+  return Object.keys(pickChangedFields(previous, next)).length > 0;
+}
+
+/** The pending offers that saving `changes` would expire. */
+export function listExpiringOffers(pair: PairDetail, changes: ClosetItemChanges): PairOffer[] {
+  if (LISTING_FIELDS.some(field => field in changes)) {
+    return pair.pendingOffers;
+  }
+  return changes.willingness === WILLINGNESS.untouchable
+    ? pair.pendingOffers.filter(offer => offer.isReceived)
+    : [];
 }

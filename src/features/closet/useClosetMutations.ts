@@ -51,14 +51,18 @@ export function useConfirmListing(itemId: string): ApiMutation<ClosetItem> {
   });
 }
 
-export function useDeletePair(itemId: string): ApiMutation<void> {
+/** `onDeleted` finishes before the refetch, which would replace the pair's screen with a 404. */
+export function useDeletePair(itemId: string, onDeleted: () => Promise<void>): ApiMutation<void> {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: api => deletePair(api, itemId),
     invalidates: AFFECTED_ROOTS,
     successMessage: 'Pair deleted',
     errorDisplay: 'inline',
-    onSuccess: () => removeCachedItems(queryClient, [itemId]),
+    onSuccess() {
+      removeCachedItems(queryClient, [itemId]);
+      return onDeleted();
+    },
   });
 }
 

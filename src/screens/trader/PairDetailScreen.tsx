@@ -1,7 +1,60 @@
 import type { ReactElement } from 'react';
+import type { PairDetail } from '../../core/api/generated/types';
+import { useCurrentUser } from '../../features/account/useAccount';
+import { MemberPairDetail } from '../../features/closet/components/MemberPairDetail';
+import { OwnPairDetail } from '../../features/closet/components/OwnPairDetail';
+import { PairDetailSkeleton } from '../../features/closet/components/PairOverview';
+import { PairQueryView } from '../../features/closet/components/PairQueryView';
+import { usePairDetail } from '../../features/closet/useCloset';
 import { Screen } from '../../ui/components/Screen';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function PairDetailScreen(): ReactElement {
-  return <Screen title="PairDetail" />;
+export function PairDetailScreen({
+  navigation,
+  route,
+}: TraderScreenProps<'PairDetail'>): ReactElement {
+  const { itemId } = route.params;
+  const user = useCurrentUser();
+  const query = usePairDetail(itemId);
+
+  function renderPair(pair: PairDetail): ReactElement {
+    const { shoeId, ownerId } = pair;
+    const openShoe = (): void => navigation.push('ShoeDetail', { shoeId });
+    return ownerId === user.id ? (
+      <OwnPairDetail
+        pair={pair}
+        hasLoadedOffers={!query.isPlaceholderData}
+        onRefresh={query.refetch}
+        onEdit={() => navigation.push('EditPair', { itemId })}
+        onOpenShoe={openShoe}
+        onOpenOffer={offerId => navigation.push('OfferDetail', { offerId })}
+        onOpenTrade={tradeId => navigation.push('TradeDetail', { tradeId })}
+        onFindSizeSwap={sizeUS =>
+          navigation.push('ShoeOwners', { shoeId, sizes: [sizeUS], swapItemId: itemId })
+        }
+        onDeleted={navigation.goBack}
+      />
+    ) : (
+      <MemberPairDetail
+        pair={pair}
+        onRefresh={query.refetch}
+        onOpenShoe={openShoe}
+        onOpenOwner={() => navigation.push('MemberProfile', { userId: ownerId })}
+        onMakeOffer={() =>
+          navigation.push('OfferBuilder', { toUserId: ownerId, toItemIds: [itemId] })
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasTileHeader={query.data !== undefined && query.error?.status !== 404}
+      onBack={navigation.goBack}
+    >
+      <PairQueryView query={query} skeleton={<PairDetailSkeleton />} onBack={navigation.goBack}>
+        {renderPair}
+      </PairQueryView>
+    </Screen>
+  );
 }

@@ -44,7 +44,7 @@ function QuickAddForm({
     initialValues: { ...defaultValues, sizeUS: initialSizeUS ?? defaultValues.sizeUS },
     schema: pairFormSchema,
     async onSubmit(fields) {
-      const item = await addPair.mutateAsync({ ...fields, shoeId: shoe.id });
+      const item = await addPair.mutateAsync({ ...fields, shoeId: shoe.id, photoUrls: [] });
       await controller.closeSheet();
       onAdded?.(item);
     },

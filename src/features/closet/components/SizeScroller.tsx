@@ -7,20 +7,31 @@ import { SizeButton } from '../../catalogue/components/SizeGrid';
 
 const VISIBLE_COUNT = 5;
 const GAP = 8;
+const MIN_WIDTH_WITH_DETAIL = 68;
 
 interface SizeScrollerProps {
   sizeCategory: SizeCategory;
   value: number | null;
   onChange(sizeUS: number): void;
+  /** A second line under each size, such as "6 pairs". */
+  getDetail?(sizeUS: number): string;
 }
 
 /** One scrolling row of every size, which opens with `value` in the middle. */
-export function SizeScroller({ sizeCategory, value, onChange }: SizeScrollerProps): ReactElement {
+export function SizeScroller({
+  sizeCategory,
+  value,
+  onChange,
+  getDetail,
+}: SizeScrollerProps): ReactElement {
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const sizes: readonly number[] = SIZES_BY_CATEGORY[sizeCategory];
   const [initialIndex] = useState(() => sizes.findIndex(size => size === value));
-  const stride = (width - 2 * GUTTER + GAP) / VISIBLE_COUNT;
+  const stride = Math.max(
+    (width - 2 * GUTTER + GAP) / VISIBLE_COUNT,
+    getDetail ? MIN_WIDTH_WITH_DETAIL + GAP : 0,
+  );
   const initialOffset = Math.max(0, initialIndex - Math.floor(VISIBLE_COUNT / 2)) * stride;
 
   return (
@@ -40,6 +51,7 @@ export function SizeScroller({ sizeCategory, value, onChange }: SizeScrollerProp
             sizeUS={sizeUS}
             sizeCategory={sizeCategory}
             isSelected={sizeUS === value}
+            detail={getDetail?.(sizeUS)}
             onPress={onChange}
           />
         </View>

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { MAX_WANTED_BY_COUNT } from '../../../core/api/generated/constants';
+import { Icon } from '../../../ui/components/Icon';
+import { Column, Row } from '../../../ui/components/Layout';
+import { Stat } from '../../../ui/components/Stat';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { formatEstimate } from '../../../ui/format/money';
+import { formatCount, formatNumber } from '../../../ui/format/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
+import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
+
+/** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
+function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): ReactElement[] {
+  const styles = useStyles();
+  const { needsCorrectionCount, needsPhotosCount } = summary;
+  const tasks = [
+    {
+      state: 'needs_correction',
+      icon: 'keyboard-return',
+      pairCount: needsCorrectionCount,
+      label: `${formatCount(needsCorrectionCount, 'pair')} came back`,
+    },
+    {
+      state: 'needs_photos',
+      icon: 'camera-outline',
+      pairCount: needsPhotosCount,
+      label: `${formatCount(needsPhotosCount, 'pair needs', 'pairs need')} photos`,
+    },
+  ] as const;
+
+  return tasks
+    .filter(task => task.pairCount > 0)
+    .map(({ state, icon, label }) => {
+      const isActive = filters.state === state;
+      return (
+        <Touchable
+          key={state}
+          role="checkbox"
+          aria-label={label}
+          aria-checked={isActive}
+          onPress={() =>
+            onChangeFilters({ sort: filters.sort, state: isActive ? undefined : state })
+          }
+          style={[styles.task, isActive && styles.activeTask]}
+        >
+          <Icon name={icon} size={18} colour="accentPillText" />
+          <Text variant="captionStrong" colour="accentPillText" style={styles.taskLabel}>
+            {label}
+          </Text>
+          <Icon name={isActive ? 'close' : 'chevron-right'} size={18} colour="accentPillText" />
+        </Touchable>
+      );
+    });
+}
+
+/** The totals and filters above the grid. */
+export function ClosetHeader(props: ClosetFilterProps): ReactElement {
+  const styles = useStyles();
+  const { estimatedValueCents, openToTradeCount, wantedByCount } = props.summary;
+  return (
+    <Column gap={10} style={styles.header}>
+      <Row wraps gap={8} justify="space-between">
+        <Stat label="Estimated value" value={formatEstimate(estimatedValueCents)} />
+        <Stat label="Open to trade" value={formatNumber(openToTradeCount)} />
+        <Stat
+          label="Wanted by"
+          value={formatNumber(wantedByCount) + (wantedByCount === MAX_WANTED_BY_COUNT ? '+' : '')}
+        />
+      </Row>
+      <ClosetFilterBar {...props} />
+      <TaskFilters {...props} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  header: { paddingBottom: 14 },
+  task: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colours.accentSurface,
+    backgroundColor: colours.accentSurface,
+  },
+  activeTask: { borderColor: colours.accent },
+  taskLabel: { flex: 1 },
+}));
