@@ -98,6 +98,15 @@ export function listPendingOffersForItem(context: AppContext, itemId: string): O
     .filter(offer => !isOverdue(offer, now));
 }
 
+export function expireOverdueOffersOfMember(context: AppContext, userId: string): void {
+  const now = context.clock.getTime();
+  context.transactions.runAtomically(() =>
+    listPendingRowsByMember(context.db, userId)
+      .filter(offer => isOverdue(offer, now))
+      .forEach(offer => expireOverdueOffer(context, offer)),
+  );
+}
+
 /** Works in batches and yields between them, so that a backlog does not block requests. */
 export async function expireOverdueOffers(context: AppContext): Promise<void> {
   const expireBatch = (): number => {

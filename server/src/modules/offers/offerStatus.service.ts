@@ -4,7 +4,7 @@ import { publishEvent } from '../../realtime/events.js';
 import { saveOfferStatus } from './offers.repository.js';
 
 type StatusChange = Pick<OfferRow, 'status'> &
-  Partial<Pick<OfferRow, 'expiryReason' | 'updatedAt'>>;
+  Partial<Pick<OfferRow, 'expiryReason' | 'tradeId' | 'updatedAt'>>;
 
 /** Moves a pending offer to its final status and publishes the change to both members. */
 export function changeOfferStatus(

@@ -1,4 +1,4 @@
-import type { OfferExpiryReason } from '../../db/schema/offers.js';
+import type { OfferExpiryReason, OfferRow } from '../../db/schema/offers.js';
 import { OFFER_LIFETIME_HOURS } from './offers.rules.js';
 
 export const EXPIRY_MESSAGES: Record<OfferExpiryReason, string> = {
@@ -8,3 +8,10 @@ export const EXPIRY_MESSAGES: Record<OfferExpiryReason, string> = {
   pair_unavailable: 'One of its pairs is no longer up for trade.',
   member_unavailable: 'You can no longer trade with this collector.',
 };
+
+/** Why an offer that is no longer pending cannot be answered. */
+export function describeFinalStatus({ status, expiryReason }: OfferRow): string {
+  return expiryReason
+    ? `This offer has expired. ${EXPIRY_MESSAGES[expiryReason]}`
+    : `This offer has already been ${status}.`;
+}

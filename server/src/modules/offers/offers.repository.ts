@@ -34,6 +34,20 @@ export function findOffer(db: Database, id: string): OfferRow | undefined {
   return selectOfferById(db).get({ id });
 }
 
+const selectNegotiation = memoisePerDatabase(db =>
+  db
+    .select()
+    .from(offers)
+    .where(eq(offers.negotiationId, sql.placeholder('negotiationId')))
+    .orderBy(offers.id)
+    .prepare(),
+);
+
+/** Oldest first. */
+export function listNegotiationRows(db: Database, negotiationId: string): OfferRow[] {
+  return selectNegotiation(db).all({ negotiationId });
+}
+
 const selectOfferItems = memoisePerDatabase(db =>
   db
     .select({ side: offerItems.side, snapshot: offerItems.snapshot })
