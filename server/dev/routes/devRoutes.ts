@@ -6,6 +6,7 @@ import { createMailboxRoutes } from './mailbox.routes.js';
 import { createPaymentRoutes } from './payments.routes.js';
 import { createProviderFaultRoutes } from './providerFaults.routes.js';
 import { sessionRoutes } from './sessions.routes.js';
+import { createShipmentRoutes } from './shipments.routes.js';
 import { createSupportRoutes } from './support.routes.js';
 
 export function createDevRoutes(standIns: StandIns): RouteDefinition[] {
@@ -15,6 +16,7 @@ export function createDevRoutes(standIns: StandIns): RouteDefinition[] {
     ...createMailboxRoutes(standIns),
     ...createClockRoutes(standIns),
     ...createPaymentRoutes(standIns),
+    ...createShipmentRoutes(standIns),
     ...createSupportRoutes(standIns),
     ...createProviderFaultRoutes(standIns),
   ];

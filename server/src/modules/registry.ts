@@ -18,6 +18,7 @@ import { shipmentsModule } from './shipments/shipments.module.js';
 import { socialModule } from './social/social.module.js';
 import { supportModule } from './support/support.module.js';
 import { tradesModule } from './trades/trades.module.js';
+import { webhooksModule } from './webhooks/webhooks.module.js';
 import { wishlistModule } from './wishlist/wishlist.module.js';
 
 export const modules: AppModule[] = [
@@ -31,6 +32,8 @@ export const modules: AppModule[] = [
   importsModule,
   marketModule,
   offersModule,
+  // Before trades, so that the tracking poll runs before shipping deadlines are applied.
+  webhooksModule,
   tradesModule,
   paymentsModule,
   shipmentsModule,

@@ -56,3 +56,7 @@ export async function startProviderServer(router) {
 export function toWebhook({ body, headers }) {
   return { body: Buffer.from(body), getHeader: name => headers[name] };
 }
+
+export function postWebhook(api, providerName, { body, headers }) {
+  return api.post(`/webhooks/${providerName}`).type('json').set(headers).send(body);
+}

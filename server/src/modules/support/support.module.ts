@@ -1,4 +1,5 @@
 import type { AppModule } from '../AppModule.js';
+import { supportRoutes } from './support.routes.js';
 import { MAX_SUPPORT_MESSAGE_LENGTH } from './support.rules.js';
 import {
   pollSupportConversations,
@@ -8,7 +9,7 @@ import {
 
 export const supportModule: AppModule = {
   name: 'support',
-  routes: [],
+  routes: supportRoutes,
   jobs: [pollSupportConversations],
   outboxHandlers: { [SUPPORT_SYNC_TASK]: syncConversation },
   constants: { MAX_SUPPORT_MESSAGE_LENGTH },
