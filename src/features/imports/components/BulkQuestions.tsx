@@ -1,0 +1,103 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { ImportRow } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Card, Column, Row } from '../../../ui/components/Layout';
+import { Text } from '../../../ui/components/Text';
+import { formatCount } from '../../../ui/format/text';
+import { useColours } from '../../../ui/theme';
+import { CONDITION_OPTIONS } from '../../closet/closet.messages';
+import type { ImportDraft } from '../useImportDraft';
+
+function QuestionCard({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ title: string; message: string }>): ReactElement {
+  const colours = useColours();
+  return (
+    <Card gap={10} style={{ borderColor: colours.accent }}>
+      <Column gap={2}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" colour="secondaryText">
+          {message}
+        </Text>
+      </Column>
+      <Row gap={8} wraps>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+/** The questions that one tap answers for many rows. */
+export function BulkQuestions({
+  rows,
+  draft,
+}: {
+  rows: ImportRow[];
+  draft: ImportDraft;
+}): ReactElement {
+  const { settings, updateSettings, addCorrections } = draft;
+  const errorRows = rows.filter(row => row.status === 'error');
+  const missingConditionCount = errorRows.filter(row => row.isConditionMissing).length;
+  const matchedRows = errorRows.filter(row => row.isStrongMatch);
+  const duplicateRows = rows.filter(row => row.skipReason === 'duplicate');
+
+  return (
+    <>
+      {matchedRows.length > 1 && (
+        <QuestionCard
+          title={`We recognised ${formatCount(matchedRows.length, 'name')}`}
+          message="Each has one clear match, shown below."
+        >
+          <Button
+            label={`Confirm ${formatCount(matchedRows.length, 'match', 'matches')}`}
+            isCompact
+            onPress={() =>
+              addCorrections(
+                matchedRows.map(({ row, suggestedShoeIds }) => ({
+                  row,
+                  shoeId: suggestedShoeIds[0],
+                })),
+              )
+            }
+          />
+        </QuestionCard>
+      )}
+      {missingConditionCount > 1 && (
+        <QuestionCard
+          title={`${formatCount(missingConditionCount, 'row')} have no condition`}
+          message="Choose one for all of them. You can still change each row."
+        >
+          {CONDITION_OPTIONS.map(({ value, label }) => (
+            <Button
+              key={value}
+              label={`All ${label.toLowerCase()}`}
+              variant="muted"
+              isCompact
+              isLoading={settings.defaults?.condition === value}
+              onPress={() =>
+                updateSettings({ defaults: { ...settings.defaults, condition: value } })
+              }
+            />
+          ))}
+        </QuestionCard>
+      )}
+      {duplicateRows.length > 1 && (
+        <QuestionCard
+          title={`${formatCount(duplicateRows.length, 'row')} are already in your Closet`}
+          message="We’ll skip them, unless they’re extra pairs."
+        >
+          <Button
+            label="Include them all"
+            variant="muted"
+            isCompact
+            onPress={() =>
+              addCorrections(duplicateRows.map(({ row }) => ({ row, isIncluded: true })))
+            }
+          />
+        </QuestionCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { ImportRow, Shoe } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Icon } from '../../../ui/components/Icon';
+import { Column, Row } from '../../../ui/components/Layout';
+import { ShoeTile } from '../../../ui/components/ShoeTile';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { joinDetails } from '../../../ui/format/text';
+import { createThemedStyles, useColours } from '../../../ui/theme';
+import type { RowChanges } from '../corrections';
+import { formatRowDetails, formatSource, SKIP_REASON_LABELS } from '../imports.messages';
+
+export interface PreviewRowProps {
+  row: ImportRow;
+  shoe: Shoe | undefined;
+  isPending: boolean;
+  onEdit(): void;
+  onChange(changes: RowChanges): void;
+}
+
+/** A row that is ready or skipped. */
+export function PreviewRow({
+  row,
+  shoe,
+  isPending,
+  onEdit,
+  onChange,
+}: PreviewRowProps): ReactElement {
+  const styles = useStyles();
+  const colours = useColours();
+  const title = shoe?.name ?? (formatSource(row) || 'No shoe');
+  const details = shoe && formatRowDetails(row, shoe);
+  const skipLabel = row.skipReason && SKIP_REASON_LABELS[row.skipReason];
+  const readyMark = isPending ? (
+    <ActivityIndicator color={colours.accent} />
+  ) : (
+    <Icon name="check-circle" colour="success" />
+  );
+
+  return (
+    <Row gap={8} style={styles.row}>
+      <Touchable
+        aria-label={joinDetails(`Edit row ${row.row}`, title, details, skipLabel)}
+        onPress={onEdit}
+        style={styles.summary}
+      >
+        {shoe && <ShoeTile url={shoe.stockImageUrl} size={56} />}
+        <Column flex={1}>
+          <Text
+            variant="bodyStrong"
+            colour={skipLabel ? 'secondaryText' : 'text'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {details !== undefined && (
+            <Text variant="caption" colour="secondaryText">
+              {details}
+            </Text>
+          )}
+          {skipLabel !== null && (
+            <Text variant="caption" colour="accentText">
+              {joinDetails(`Row ${row.row}`, skipLabel)}
+            </Text>
+          )}
+        </Column>
+        {skipLabel === null && readyMark}
+      </Touchable>
+      {skipLabel !== null && (
+        <Button
+          label="Include"
+          aria-label={`Include row ${row.row}`}
+          variant="muted"
+          isCompact
+          isLoading={isPending}
+          onPress={() => onChange({ isIncluded: true })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  row: { borderBottomWidth: 1, borderBottomColor: colours.border },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+}));
