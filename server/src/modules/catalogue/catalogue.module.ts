@@ -1,6 +1,8 @@
 import type { AppModule } from '../AppModule.js';
 import { catalogueRoutes } from './catalogue.routes.js';
 import { SHOE_LIMITS } from './catalogue.schemas.js';
+import { refreshPopularityRanks } from './popularity.service.js';
+import { shoeReviewRoutes } from './shoeReview.routes.js';
 import {
   DEFAULT_WOMEN_SIZE_OFFSET,
   SIZE_SUFFIXES,
@@ -10,7 +12,8 @@ import {
 
 export const catalogueModule: AppModule = {
   name: 'catalogue',
-  routes: catalogueRoutes,
+  routes: [...catalogueRoutes, ...shoeReviewRoutes],
+  jobs: [refreshPopularityRanks],
   constants: {
     DEFAULT_WOMEN_SIZE_OFFSET,
     SHOE_LIMITS,

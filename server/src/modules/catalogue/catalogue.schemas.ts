@@ -10,6 +10,7 @@ export const SHOE_LIMITS = {
   maxColourwayLength: 120,
   maxSkuLength: 80,
   maxQueryLength: 120,
+  maxReasonLength: 200,
   minValueCents: 100,
   maxValueCents: 10_000_000,
 };

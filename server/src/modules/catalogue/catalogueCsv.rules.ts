@@ -13,6 +13,8 @@ import {
 import { findHexColour } from './colours.rules.js';
 import { PALETTE_ROLES } from './illustration.rules.js';
 
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 const PALETTE_MESSAGE = `Give ${PALETTE_ROLES.length} colour words or #RRGGBB values: ${PALETTE_ROLES.join(', ')}.`;
 
 const paletteSchema = z
@@ -76,6 +78,9 @@ function parseRow(
       rowNumber,
       message: 'The row has more cells than the header. Quote cells with commas.',
     };
+  }
+  if (cells.some(cell => cell.includes(REPLACEMENT_CHARACTER))) {
+    return { rowNumber, message: 'The row is not valid UTF-8. Save the file as CSV UTF-8.' };
   }
   const entries = columns.map((column, index) => [column, cells[index]]);
   const result = recordSchema.safeParse(Object.fromEntries(entries.filter(([, cell]) => cell)));

@@ -122,8 +122,7 @@ export async function importCatalogueFile(
   csvPath: string,
   options: CatalogueImportOptions,
 ): Promise<CatalogueImportReport> {
-  const csv = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(csvPath));
-  const { records, errors } = parseCatalogueCsv(csv);
+  const { records, errors } = parseCatalogueCsv(await readFile(csvPath, 'utf8'));
   const importer = new CatalogueImporter(context, options, errors);
 
   const rows: ImportRow[] = [];

@@ -42,12 +42,25 @@ function listColours(colourway: string): string[] {
     .flatMap(part => splitWords(part).map(findHexColour).find(Boolean) ?? []);
 }
 
+/** The only colour of a "Triple Black" name or a "White/White" colourway. */
+function findMonochromeColour(name: string, colourwayColours: string[]): string | undefined {
+  const isRepeatedColour = colourwayColours.length > 1 && new Set(colourwayColours).size === 1;
+  return isRepeatedColour
+    ? colourwayColours[0]
+    : findHexColour(/triple (\w+)/i.exec(name)?.[1] ?? '');
+}
+
 export function derivePalette(name: string, colourway: string): string[] {
-  const nameColours = splitWords(name).flatMap(word => findHexColour(word) ?? []);
   const colourwayColours = listColours(colourway);
-  const colours =
-    colourwayColours.length > 1 ? colourwayColours : [...colourwayColours, ...nameColours];
-  const [base = LIGHT_GREY, overlay = base, accent = overlay] = new Set(colours);
+  const monochromeColour = findMonochromeColour(name, colourwayColours);
+  if (monochromeColour) {
+    return PALETTE_ROLES.map(() => monochromeColour);
+  }
+  const nameColours = splitWords(name).flatMap(word => findHexColour(word) ?? []);
+  const [base = LIGHT_GREY, overlay = base, accent = overlay] = new Set([
+    ...colourwayColours,
+    ...nameColours,
+  ]);
   const coloursByRole = {
     base,
     overlay,
@@ -56,7 +69,7 @@ export function derivePalette(name: string, colourway: string): string[] {
     tongue: base,
     lace: base,
     lining: overlay,
-    midsole: colours.length > 1 && base === overlay ? base : WHITE,
+    midsole: WHITE,
     outsole: overlay,
   };
   return PALETTE_ROLES.map(role => coloursByRole[role]);

@@ -36,6 +36,7 @@ export function saveShoe(
     estimatedValueCents: input.estimatedValueCents,
     status: input.status ?? 'approved',
     submittedById: input.submittedById ?? null,
+    declinedAt: input.declinedAt ?? null,
     popularityRank: input.popularityRank ?? getNextPopularityRank(db),
     createdAt: input.createdAt ?? clock.getTime(),
   };
