@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useActionCounts } from '../features/trade-list/useTradeList';
 import { ClosetScreen } from '../screens/trader/ClosetScreen';
 import { FeedScreen } from '../screens/trader/FeedScreen';
 import { ProfileScreen } from '../screens/trader/ProfileScreen';
@@ -16,12 +17,17 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TraderTabs(): ReactElement {
+  const { offerCount, tradeCount } = useActionCounts();
   return (
     <Tabs.Navigator screenOptions={STACK_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Search" component={SearchScreen} />
       <Tabs.Screen name="Closet" component={ClosetScreen} />
-      <Tabs.Screen name="Trades" component={TradesScreen} />
+      <Tabs.Screen
+        name="Trades"
+        component={TradesScreen}
+        options={{ tabBarBadge: offerCount + tradeCount }}
+      />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

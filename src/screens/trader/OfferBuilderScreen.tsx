@@ -1,7 +1,24 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/components/Screen';
+import { OfferBuilder } from '../../features/offers/components/OfferBuilder';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function OfferBuilderScreen(): ReactElement {
-  return <Screen title="OfferBuilder" />;
+export function OfferBuilderScreen({
+  navigation,
+  route,
+}: TraderScreenProps<'OfferBuilder'>): ReactElement {
+  const {
+    toUserId,
+    fromItemIds = [],
+    toItemIds = [],
+    cashCents = 0,
+    cashPayer = 'none',
+  } = route.params;
+  return (
+    <OfferBuilder
+      initialDraft={{ toUserId, fromItemIds, toItemIds, cashCents, cashPayer }}
+      onBack={navigation.goBack}
+      onSent={() => navigation.popTo('Tabs', { screen: 'Trades', params: { segment: 'sent' } })}
+      onAddPair={() => navigation.navigate('AddToCloset')}
+    />
+  );
 }

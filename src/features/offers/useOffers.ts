@@ -1,0 +1,94 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApi } from '../../core/api/ApiContext';
+import type { Offer, OfferDetail, OfferQuote, Trade } from '../../core/api/generated/types';
+import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
+import { usePagedQuery } from '../../core/queries/usePagedQuery';
+import type { PagedQuery } from '../../ui/components/PagedList';
+import { offerKeys } from './offers.keys';
+import {
+  acceptOffer,
+  closeOffer,
+  fetchOffer,
+  fetchOfferPage,
+  fetchOfferQuote,
+  sendOffer,
+  type OfferDraft,
+  type OfferSegment,
+} from './offers.service';
+
+export function useOfferList(segment: OfferSegment): PagedQuery<Offer> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: offerKeys.list(segment),
+    fetchPage: cursor => fetchOfferPage(api, segment, cursor),
+  });
+}
+
+export function useOffer(offerId: string): UseQueryResult<OfferDetail> {
+  const api = useApi();
+  return useQuery({ queryKey: offerKeys.detail(offerId), queryFn: () => fetchOffer(api, offerId) });
+}
+
+/** While a new selection is priced, `data` is the previous quote and `isPlaceholderData` is true. */
+export function useOfferQuote(draft: OfferDraft): UseQueryResult<OfferQuote> {
+  const api = useApi();
+  const query = {
+    toUserId: draft.toUserId,
+    parentOfferId: draft.parentOfferId,
+    fromItemIds: draft.fromItemIds.join(),
+    toItemIds: draft.toItemIds.join(),
+  };
+  return useQuery({
+    queryKey: offerKeys.quote(query),
+    queryFn: () => fetchOfferQuote(api, query),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    meta: { persistence: 'never' },
+  });
+}
+
+export function useSendOffer(successMessage: string): ApiMutation<Offer, OfferDraft> {
+  return useApiMutation({
+    mutationFn: sendOffer,
+    invalidates: ['offers', 'trades', 'closet', 'feed'],
+    errorDisplay: 'inline',
+    successMessage,
+  });
+}
+
+export function useAcceptOffer(
+  offerId: string,
+  onSuccess: (trade: Trade) => Promise<void>,
+): ApiMutation<Trade> {
+  return useApiMutation({
+    mutationFn: api => acceptOffer(api, offerId),
+    invalidates: ['offers', 'trades', 'closet', 'market', 'feed'],
+    errorDisplay: 'inline',
+    onSuccess,
+  });
+}
+
+export function useCloseOffer(
+  offerId: string,
+  action: 'decline' | 'cancel',
+  onSuccess: () => Promise<void>,
+): ApiMutation<Offer> {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: api => closeOffer(api, offerId, action),
+    invalidates: ['offers', 'trades', 'closet'],
+    errorDisplay: 'inline',
+    onSuccess(offer) {
+      queryClient.setQueryData<OfferDetail>(
+        offerKeys.detail(offerId),
+        detail => detail && { ...detail, ...offer },
+      );
+      return onSuccess();
+    },
+  });
+}

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import type { Offer } from '../../../core/api/generated/types';
+import { PagedList } from '../../../ui/components/PagedList';
+import type { PillProps } from '../../../ui/components/Pill';
+import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
+import { joinDetails } from '../../../ui/format/text';
+import { OfferPreview } from '../../offers/components/OfferPreview';
+import { describeCash, OFFER_STATUS_PILLS } from '../../offers/offers.messages';
+import type { OfferSegment } from '../../offers/offers.service';
+import { getViewerPairs } from '../../offers/offerTerms';
+import { useOfferList } from '../../offers/useOffers';
+import { SummaryCard } from './SummaryCard';
+
+function getOfferPill(offer: Offer): PillProps {
+  if (offer.status !== 'pending') {
+    return OFFER_STATUS_PILLS[offer.status];
+  }
+  return offer.viewerSide === 'to' ? { label: 'Your move', tone: 'accent' } : { label: 'Pending' };
+}
+
+function describeOfferKind({ parentOfferId, viewerSide, isSizeSwap }: Offer): string {
+  const kind = `${viewerSide === 'from' ? 'Your' : 'Their'} ${parentOfferId ? 'counter' : 'offer'}`;
+  return joinDetails(kind, isSizeSwap && 'Size swap');
+}
+
+interface OfferCardProps {
+  offer: Offer;
+  onOpenOffer(offerId: string): void;
+}
+
+const OfferCard = memo(function OfferCardContent({
+  offer,
+  onOpenOffer,
+}: OfferCardProps): ReactElement {
+  const { give, get } = getViewerPairs(offer);
+  const [giveNames, getNames] = [give, get].map(pairs =>
+    pairs.map(pair => pair.shoe.name).join(', '),
+  );
+  return (
+    <SummaryCard
+      member={offer.counterparty}
+      subtitle={describeOfferKind(offer)}
+      pill={getOfferPill(offer)}
+      pairsLabel={`You give ${giveNames} and get ${getNames}`}
+      cashLabel={describeCash(offer.cashCents, offer.cashPayer === offer.viewerSide)}
+      note={offer.expiryMessage}
+      deadline={offer.status === 'pending' ? offer.expiresAt : null}
+      updatedAt={offer.updatedAt}
+      onPress={() => onOpenOffer(offer.id)}
+    >
+      <OfferPreview offer={offer} />
+    </SummaryCard>
+  );
+});
+
+interface OfferListProps extends Pick<OfferCardProps, 'onOpenOffer'> {
+  segment: OfferSegment;
+  emptyState: ReactElement;
+}
+
+export function OfferList({ segment, emptyState, onOpenOffer }: OfferListProps): ReactElement {
+  const query = useOfferList(segment);
+  return (
+    <PagedList
+      query={query}
+      getKey={offer => offer.id}
+      renderItem={offer => <OfferCard offer={offer} onOpenOffer={onOpenOffer} />}
+      skeleton={<SwapCardsSkeleton />}
+      emptyState={emptyState}
+    />
+  );
+}
