@@ -18,7 +18,10 @@ const CENTRE_ADDRESS: Address = {
 };
 
 function formatAddress({ name, line1, line2, city, state, postalCode }: Address): string {
-  return [name, line1, line2, `${city}, ${state} ${postalCode}`].filter(Boolean).join('\n');
+  return [name, line1, line2, `${city}, ${state} ${postalCode}`]
+    .filter(Boolean)
+    .join('\n')
+    .normalize();
 }
 
 /** The production label document, with a drawn page in place of a carrier's label. */
@@ -47,7 +50,7 @@ export async function renderSampleLabel(
     drawHeading('FROM', 64);
     document.font('regular').fontSize(9).text(formatAddress(sender), { height: 68 });
     drawHeading('SHIP TO', 156);
-    document.fontSize(14).text(formatAddress(recipient), { height: 120 });
+    document.fontSize(12).text(formatAddress(recipient), { height: 120 });
     drawHeading(`TRACKING ${trackingNumber}`, 300);
     document.image(barcode, { width: CONTENT_WIDTH, height: 80 });
   });

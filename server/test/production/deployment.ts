@@ -37,28 +37,41 @@ export async function startDeployment(releaseDirectory) {
     mailbox,
     hyperswitch,
     karrio,
-    runCommand: (...commandArguments) => runReleaseCommand(releaseDirectory, settings, commandArguments),
+    runCommand: (...commandArguments) =>
+      runReleaseCommand(releaseDirectory, settings, commandArguments),
   };
 }
 
 async function signIn(deployment, email) {
   await deployment.api.post('/auth/code').send({ email });
   const [code] = /\d{6}/.exec(deployment.mailbox.listMessages(email)[0].text);
-  const { token, user } = (await deployment.api.post('/auth/verify').send({ email, code }).expect(200)).body;
+  const { token, user } = (
+    await deployment.api.post('/auth/verify').send({ email, code }).expect(200)
+  ).body;
   return { id: user.id, email, code, token, api: createApiClient(deployment, token) };
 }
 
 export async function addPhotographedPair(trader) {
   const [shoe] = (await trader.api.get('/shoes?query=panda+dunk').expect(200)).body.items;
   const photoUrls = [await uploadPhoto(trader)];
-  const pair = { shoeId: shoe.id, sizeUS: 10, condition: 'used', hasBox: true, willingness: 1, photoUrls };
+  const pair = {
+    shoeId: shoe.id,
+    sizeUS: 10,
+    condition: 'used',
+    hasBox: true,
+    willingness: 1,
+    photoUrls,
+  };
   return (await trader.api.post('/closet').send(pair).expect(201)).body;
 }
 
 /** A trader with a profile, an address and one `pair`. */
 export async function signUpTrader(deployment, username) {
   const trader = await signIn(deployment, `${username}@example.com`);
-  await trader.api.patch('/account').send({ username, sizeUS: 10, favouriteBrands: [] }).expect(200);
+  await trader.api
+    .patch('/account')
+    .send({ username, sizeUS: 10, favouriteBrands: [] })
+    .expect(200);
   await trader.api.put('/account/address').send(ADDRESS).expect(200);
   return { ...trader, pair: await addPhotographedPair(trader) };
 }

@@ -6,9 +6,21 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { uploadPhoto } from '../media.js';
 import { ADDRESS, createApiClient } from '../members.js';
 import { acceptOffer, sendOnePairOffer } from '../offers.js';
+import { readAllPages } from '../pages.js';
 import { postWebhook } from '../providerServers/providerServer.js';
-import { addPhotographedPair, signUpAuthenticator, signUpTrader, startDeployment } from './deployment.js';
-import { buildRelease, runReleaseCommand, SERVER_DIRECTORY, startRelease, WAIT_OPTIONS } from './release.js';
+import {
+  addPhotographedPair,
+  signUpAuthenticator,
+  signUpTrader,
+  startDeployment,
+} from './deployment.js';
+import {
+  buildRelease,
+  runReleaseCommand,
+  SERVER_DIRECTORY,
+  startRelease,
+  WAIT_OPTIONS,
+} from './release.js';
 
 vi.setConfig({ testTimeout: 240_000, hookTimeout: 240_000 });
 
@@ -31,13 +43,20 @@ async function startInspectedTrade(deployment) {
 
   const readTrade = async trader => (await trader.api.get(`/trades/${id}`).expect(200)).body;
   const readOwnSide = async trader => (await readTrade(trader)).sides.find(side => side.isMine);
-  const postScan = (trackingNumber, status) => postWebhook(api, 'shipping', karrio.scanParcel(trackingNumber, status)).expect(204);
+  const postScan = (trackingNumber, status) =>
+    postWebhook(api, 'shipping', karrio.scanParcel(trackingNumber, status)).expect(204);
   const postAction = (trader, action, body) =>
-    authenticator.api.post(`/inspections/${id}/sides/${trader.id}/${action}`).send(body).expect(200);
-  const postVerdict = (trader, verdict) => postAction(trader, 'verdict', { items: [{ itemId: trader.pair.id, ...verdict }] });
+    authenticator.api
+      .post(`/inspections/${id}/sides/${trader.id}/${action}`)
+      .send(body)
+      .expect(200);
+  const postVerdict = (trader, verdict) =>
+    postAction(trader, 'verdict', { items: [{ itemId: trader.pair.id, ...verdict }] });
 
   for (const trader of [payer, payee]) {
-    const { paymentId, clientParameters } = (await trader.api.post(`/trades/${id}/checkout`).expect(200)).body;
+    const { paymentId, clientParameters } = (
+      await trader.api.post(`/trades/${id}/checkout`).expect(200)
+    ).body;
     hyperswitch.confirmPayment(clientParameters);
     await trader.api.post(`/trades/${id}/pay`).send({ paymentId }).expect(200);
     await postScan((await readOwnSide(trader)).inboundTracking, 'in_transit');
@@ -56,10 +75,16 @@ async function startInspectedTrade(deployment) {
 }
 
 it('names every required setting of .env.example when none is set', async () => {
-  const requiredNames = readFileSync(join(SERVER_DIRECTORY, '.env.example'), 'utf8').match(/^\w+/gm);
-  const { code, stderr } = await runReleaseCommand(releaseDirectory, {}, ['dist/main.js']).catch(error => error);
+  const requiredNames = readFileSync(join(SERVER_DIRECTORY, '.env.example'), 'utf8').match(
+    /^\w+/gm,
+  );
+  const { code, stderr } = await runReleaseCommand(releaseDirectory, {}, ['dist/main.js']).catch(
+    error => error,
+  );
   expect(code).toBe(1);
-  expect(stderr.trim().split('\n').sort()).toEqual(requiredNames.map(name => `Missing setting ${name}`).sort());
+  expect(stderr.trim().split('\n').sort()).toEqual(
+    requiredNames.map(name => `Missing setting ${name}`).sort(),
+  );
 });
 
 it('serves no /dev route', async () => {
@@ -74,25 +99,42 @@ it('completes a trade and pays out its cash', async () => {
   const { payee, readTrade, postVerdict, deliverParcels } = await startInspectedTrade(deployment);
   await postVerdict(payee, { result: 'pass' });
   await deliverParcels();
-  await expect.poll(() => readTrade(payee), WAIT_OPTIONS).toMatchObject({ status: 'complete', payouts: [{ claimUrl: expect.stringContaining('/payout-claim') }] });
+  await expect
+    .poll(() => readTrade(payee), WAIT_OPTIONS)
+    .toMatchObject({
+      status: 'complete',
+      payouts: [{ claimUrl: expect.stringContaining('/payout-claim') }],
+    });
 
   const [payout] = hyperswitch.payouts.values();
   payout.status = 'success';
-  await postWebhook(api, 'payments', hyperswitch.createWebhook('payout_success', payout)).expect(204);
-  await expect.poll(() => readTrade(payee), WAIT_OPTIONS).toMatchObject({ payouts: [{ status: 'succeeded' }] });
+  await postWebhook(api, 'payments', hyperswitch.createWebhook('payout_success', payout)).expect(
+    204,
+  );
+  await expect
+    .poll(() => readTrade(payee), WAIT_OPTIONS)
+    .toMatchObject({ payouts: [{ status: 'succeeded' }] });
   expect([...hyperswitch.payouts.values()]).toMatchObject([{ amount: 4000 }]);
 });
 
 it('refunds a trade whose other pair fails, and returns both pairs', async () => {
   const deployment = await startDeployment(releaseDirectory);
-  const { payer, payee, authenticator, readTrade, postVerdict, deliverParcels } = await startInspectedTrade(deployment);
+  const { payer, payee, authenticator, readTrade, postVerdict, deliverParcels } =
+    await startInspectedTrade(deployment);
   const photoUrls = [await uploadPhoto(authenticator)];
-  await postVerdict(payee, { result: 'fail', reason: 'defect', note: 'The left sole is split.', photoUrls });
+  await postVerdict(payee, {
+    result: 'fail',
+    reason: 'defect',
+    note: 'The left sole is split.',
+    photoUrls,
+  });
   await deliverParcels();
 
   expect((await readTrade(payer)).status).toBe('refunded');
   expect([...deployment.hyperswitch.refunds.values()]).toMatchObject([{ amount: 7500 }]);
-  expect((await payer.api.get('/closet')).body.items).toMatchObject([{ id: payer.pair.id, locked: false }]);
+  expect((await payer.api.get('/closet')).body.items).toMatchObject([
+    { id: payer.pair.id, locked: false },
+  ]);
 });
 
 it('logs no token, code, address or secret, even when a provider fails', async () => {
@@ -134,15 +176,20 @@ it('restores a backup that was taken under writes', async () => {
   const backupDirectory = join(releaseDirectory, 'backup');
   const pairIds = [trader.pair.id];
   let isBackupRunning = true;
-  const backup = deployment.runCommand('dist/cli/backup.js', backupDirectory).finally(() => (isBackupRunning = false));
+  const backup = deployment
+    .runCommand('dist/cli/backup.js', backupDirectory)
+    .finally(() => (isBackupRunning = false));
   while (isBackupRunning) {
     pairIds.push((await addPhotographedPair(trader)).id);
   }
   await backup;
 
-  const restored = await startRelease(releaseDirectory, { ...deployment.settings, DATA_DIRECTORY: backupDirectory });
+  const restored = await startRelease(releaseDirectory, {
+    ...deployment.settings,
+    DATA_DIRECTORY: backupDirectory,
+  });
   const api = createApiClient(restored, trader.token);
-  const pairs = await listAllItems(api, '/closet');
+  const pairs = await readAllPages({ api }, '/closet');
   expect(pairs.map(({ id }) => id).sort()).toEqual(pairIds.slice(0, Math.max(pairs.length, 1)));
   for (const { photoUrls } of pairs) {
     await api.get(photoUrls[0]).expect(200);

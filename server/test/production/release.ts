@@ -18,8 +18,16 @@ function runNode(nodeArguments, options) {
 /** Compiles the server into a temporary directory, where only its production dependencies resolve. */
 export async function buildRelease() {
   const releaseDirectory = mkdtempSync(join(tmpdir(), 'crosslace-release-'));
-  const compilerArguments = ['-p', 'tsconfig.build.json', '--noCheck', '--outDir', join(releaseDirectory, 'dist')];
-  await runNode(['node_modules/typescript/bin/tsc', ...compilerArguments], { cwd: SERVER_DIRECTORY });
+  const compilerArguments = [
+    '-p',
+    'tsconfig.build.json',
+    '--noCheck',
+    '--outDir',
+    join(releaseDirectory, 'dist'),
+  ];
+  await runNode(['node_modules/typescript/bin/tsc', ...compilerArguments], {
+    cwd: SERVER_DIRECTORY,
+  });
   for (const name of ['package.json', 'assets', 'migrations']) {
     cpSync(join(SERVER_DIRECTORY, name), join(releaseDirectory, name), { recursive: true });
   }

@@ -17,7 +17,9 @@ it('creates an authenticator for a new e-mail address', () => {
 });
 
 it('refuses to grant the role to a trader', () => {
-  expect(() => grantAuthenticatorRole(context, createTrader(server).email)).toThrow('trader profile');
+  expect(() => grantAuthenticatorRole(context, createTrader(server).email)).toThrow(
+    'trader profile',
+  );
 });
 
 it('revokes the role and ends its sessions', async () => {
@@ -28,5 +30,7 @@ it('revokes the role and ends its sessions', async () => {
 });
 
 it('refuses to revoke the role of an unknown address', () => {
-  expect(() => revokeAuthenticatorRole(context, 'nobody@example.com')).toThrow('not an authenticator');
+  expect(() => revokeAuthenticatorRole(context, 'nobody@example.com')).toThrow(
+    'not an authenticator',
+  );
 });

@@ -24,7 +24,7 @@ function getFontPath(fileName: string): string {
 }
 
 async function drawPackingSlip(document: PDFKit.PDFDocument, request: LabelRequest): Promise<void> {
-  const qrCode = await renderQrCode({ bcid: 'qrcode', text: request.qrPayload, scale: 6 });
+  const qrCode = await renderQrCode({ bcid: 'qrcode', text: request.qrPayload, scale: 3 });
   const centred = { align: 'center' } as const;
   document.font('semibold').fontSize(20).text('Crosslace', centred);
   document.font('regular').fontSize(11).text('Packing slip', centred);
@@ -47,7 +47,8 @@ export async function renderLabelDocument(
     margin: PAGE_MARGIN,
     info: { Title: `Crosslace label ${request.tradeCode}` },
   });
-  // The standard PDF fonts lack letters such as Ł and ễ.
+  // The standard PDF fonts lack letters such as Ł and ễ. These are Latin, Greek and Cyrillic
+  // subsets of Inter without its layout tables, which are slow to parse for every document.
   document.registerFont('regular', getFontPath('Inter-Regular.ttf'));
   document.registerFont('semibold', getFontPath('Inter-SemiBold.ttf'));
   drawCarrierLabel(document);
