@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
+import { BlockedMemberList } from '../../features/social/components/BlockedMemberList';
 import { Screen } from '../../ui/components/Screen';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function BlockedMembersScreen(): ReactElement {
-  return <Screen title="BlockedMembers" />;
+export function BlockedMembersScreen({
+  navigation,
+}: TraderScreenProps<'BlockedMembers'>): ReactElement {
+  return (
+    <Screen title="Blocked collectors" onBack={navigation.goBack}>
+      <BlockedMemberList onOpenMember={userId => navigation.push('MemberProfile', { userId })} />
+    </Screen>
+  );
 }

@@ -1,0 +1,72 @@
+import { createTrader, createUniqueName } from '../../test/apiFixtures';
+import { createMutualMatch } from '../../test/feedFixtures';
+import { addPair } from '../../test/pairFixtures';
+import { API_URL } from '../support/addresses';
+import { captureScreen } from '../support/captureScreen';
+import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+
+test('a collector’s profile', async ({ openApp }) => {
+  const { viewer, owner } = await createMutualMatch(API_URL, { username: createUniqueName('ana') });
+  await addPair(owner, 'FV5029-141', { willingness: 3 });
+  const follower = await createTrader(API_URL, { username: createUniqueName('grail_hunters') });
+  await follower.api.put(`/follows/${owner.id}`);
+  const page = await openApp(viewer, `/app/members/${owner.id}`);
+  await expect(getVisibleText(page, 'You want this')).toBeVisible();
+  await captureScreen(page, 'social-profile');
+
+  await pressControl(page, `Follow @${owner.username}`);
+  await pressControl(page, 'Wishlist', 'tab');
+  await expect(getVisibleText(page, 'You have this pair')).toBeVisible();
+  await captureScreen(page, 'social-profile-wishlist');
+
+  await pressControl(page, 'Followers: 2');
+  await expect(getVisibleText(page, `@${follower.username}`)).toBeVisible();
+  await captureScreen(page, 'social-followers');
+  await pressControl(page, 'Following', 'tab');
+  await expect(getVisibleText(page, 'Not following anyone yet')).toBeVisible();
+  await captureScreen(page, 'social-following-empty');
+  await pressControl(page, 'Back');
+
+  await pressControl(page, 'Report or block');
+  await captureScreen(page, 'social-menu');
+  await pressControl(page, /^Report ·/);
+  await pressControl(page, 'Spam', 'radio');
+  await captureScreen(page, 'social-report');
+  await pressControl(page, 'Send report');
+  await expect(getVisibleText(page, 'Report sent')).toBeVisible();
+
+  await pressControl(page, 'Report or block');
+  await pressControl(page, /^Block ·/);
+  await expect(page.getByRole('button', { name: 'Block collector' })).toBeVisible();
+  await captureScreen(page, 'social-block');
+  await pressControl(page, 'Block collector');
+  await expect(getVisibleText(page, 'You blocked this collector.')).toBeVisible();
+  await expect(getVisibleText(page, 'Collector blocked')).toBeHidden();
+  await captureScreen(page, 'social-profile-blocked');
+});
+
+test('a Trusted profile with the longest username and an empty Closet', async ({ openApp }) => {
+  const member = await createTrader(API_URL, {
+    username: createUniqueName('WWW_collector'),
+    favouriteBrands: ['New Balance', 'Nike', 'Jordan', 'adidas', 'Converse', 'Vans'],
+  });
+  const viewer = await createTrader(API_URL);
+  const profile = await viewer.api.get(`/members/${member.id}`);
+  const page = await openApp(viewer);
+  await page.route(`${API_URL}/members/${member.id}`, route =>
+    route.fulfill({
+      json: {
+        ...profile,
+        trusted: true,
+        completedTrades: 1204,
+        followerCount: 10_000,
+        followingCount: 2000,
+      },
+    }),
+  );
+  await page.goto(`/app/members/${member.id}`);
+  await expect(getVisibleText(page, 'No pairs on show')).toBeVisible();
+  await captureScreen(page, 'social-profile-trusted');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'social-profile-offline');
+});

@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createTrader } from '../../../../test/apiFixtures';
+import { createMutualMatch } from '../../../../test/feedFixtures';
+import { addPair } from '../../../../test/pairFixtures';
+import { API_URL, createTestDevice, pressControl, renderApp } from '../../../../test/renderApp';
+
+it('sends a For you card’s offer unchanged from the builder', async () => {
+  const { viewer, owner } = await createMutualMatch(API_URL);
+  const [match] = (await viewer.api.get('/feed/for-you')).items;
+  renderApp(createTestDevice({ member: viewer }));
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Offer / }))[0]);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send offer' })).toBeEnabled());
+  await pressControl('Send offer');
+  await screen.findByRole('heading', { name: 'Trades' });
+  expect((await owner.api.get('/offers?segment=received')).items).toMatchObject([match.offer]);
+});
+
+it('asks a member with an empty Closet to add a pair', async () => {
+  renderApp(createTestDevice({ member: await createTrader(API_URL) }));
+  await pressControl('Add a pair to trade');
+  expect(await screen.findByRole('heading', { name: 'Add to Closet' })).toBeOnTheScreen();
+});
+
+it('shows a followed collector’s new pair after a pull to refresh', async () => {
+  const viewer = await createTrader(API_URL);
+  const owner = await createTrader(API_URL);
+  await viewer.api.put(`/follows/${owner.id}`);
+  renderApp(createTestDevice({ member: viewer }));
+  await pressControl('Following', 'tab');
+  await screen.findByText('Nothing new yet');
+  const pair = await addPair(owner, 'CP9654');
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(await screen.findByText(pair.shoe.name)).toBeOnTheScreen();
+});
+
+it('suggests collectors while Following is empty', async () => {
+  const { viewer } = await createMutualMatch(API_URL);
+  renderApp(createTestDevice({ member: viewer }));
+  await pressControl('Following', 'tab');
+  expect(await screen.findByText('Collectors to follow')).toBeOnTheScreen();
+});
+
+it('shows cached cards after an offline launch', async () => {
+  const { viewer, owner } = await createMutualMatch(API_URL);
+  const device = renderApp(createTestDevice({ member: viewer }));
+  await waitFor(() => expect(device.storedValues.get('query-cache')).toContain(owner.username));
+  screen.unmount();
+  device.setOnline(false);
+  renderApp(device);
+  expect((await screen.findAllByText('You both want this'))[0]).toBeOnTheScreen();
+  expect(screen.getByText(/offline/i)).toBeOnTheScreen();
+});

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Activity, ClosetActivity, WishlistActivity } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Row } from '../../../ui/components/Layout';
+import { MemberIdentity } from '../../../ui/components/MemberIdentity';
+import { ShoeTile } from '../../../ui/components/ShoeTile';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { joinDetails } from '../../../ui/format/text';
+import { formatTimeAgo } from '../../../ui/format/time';
+import { ShoeRow } from '../../catalogue/components/ShoeRow';
+import { formatSizeList } from '../../wishlist/wishlist.messages';
+import { describeActivity } from '../feed.messages';
+import type { FeedActions } from '../FeedActions';
+import { FeedCard } from './FeedCard';
+import { FeedPairRow } from './FeedPairRow';
+
+interface ActivityProps<Entry> {
+  activity: Entry;
+  actions: FeedActions;
+}
+
+function AddedPairs({ activity, actions }: ActivityProps<ClosetActivity>): ReactElement {
+  const { pairs, pairCount, member } = activity;
+  const [firstPair] = pairs;
+  if (firstPair && pairCount === 1) {
+    return <FeedPairRow pair={firstPair} onOpenPair={actions.openPair} />;
+  }
+  return (
+    <>
+      <Row gap={8} align="flex-start">
+        {pairs.map(pair => (
+          <Touchable key={pair.id} onPress={() => actions.openPair(pair.id)} style={styles.preview}>
+            <ShoeTile url={pair.coverUrl} aspectRatio={1.2} />
+            <Text variant="badge" numberOfLines={3}>
+              {pair.shoe.name}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+      {pairCount > pairs.length && (
+        <Button
+          label="See their Closet"
+          variant="muted"
+          isCompact
+          onPress={() => actions.openMember(member.id)}
+        />
+      )}
+    </>
+  );
+}
+
+function WishlistShoe({ activity, actions }: ActivityProps<WishlistActivity>): ReactElement {
+  const { shoe, sizes } = activity;
+  return (
+    <ShoeRow
+      shoe={shoe}
+      detail={`Wants ${formatSizeList(sizes, shoe.sizeCategory)}`}
+      onPress={() => actions.openShoe(shoe.id)}
+    />
+  );
+}
+
+export function ActivityCard({
+  activity,
+  actions,
+  now,
+}: ActivityProps<Activity> & { now: number }): ReactElement {
+  const { member, createdAt } = activity;
+  return (
+    <FeedCard>
+      <Row>
+        <MemberIdentity
+          member={member}
+          detail={joinDetails(describeActivity(activity), formatTimeAgo(createdAt, now))}
+          onPress={() => actions.openMember(member.id)}
+        />
+      </Row>
+      {activity.type === 'closet' ? (
+        <AddedPairs activity={activity} actions={actions} />
+      ) : (
+        <WishlistShoe activity={activity} actions={actions} />
+      )}
+    </FeedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, gap: 6 },
+});

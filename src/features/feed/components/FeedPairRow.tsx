@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { ClosetItem } from '../../../core/api/generated/types';
+import { Text } from '../../../ui/components/Text';
+import { joinDetails } from '../../../ui/format/text';
+import { formatKnownEstimate } from '../../closet/closet.messages';
+import { PairRow } from '../../closet/components/PairRow';
+import { getPairStatus } from '../../closet/pairStatus';
+
+interface FeedPairRowProps {
+  pair: ClosetItem;
+  onOpenPair(itemId: string): void;
+}
+
+export function FeedPairRow({ pair, onOpenPair }: FeedPairRowProps): ReactElement {
+  return (
+    <PairRow pair={pair} imageSize={96} onPress={() => onOpenPair(pair.id)}>
+      <Text variant="captionStrong">
+        {joinDetails(formatKnownEstimate(pair.estimatedValueCents), getPairStatus(pair).label)}
+      </Text>
+    </PairRow>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import type { MemberProfile } from '../../../core/api/generated/types';
+import { Avatar } from '../../../ui/components/Avatar';
+import { Column, Row } from '../../../ui/components/Layout';
+import { Pill } from '../../../ui/components/Pill';
+import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
+import { Stat } from '../../../ui/components/Stat';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { formatNumber, formatUsername, joinDetails } from '../../../ui/format/text';
+import { formatDate } from '../../../ui/format/time';
+import { createThemedStyles } from '../../../ui/theme';
+import { radii } from '../../../ui/tokens';
+import { FOLLOW_LIST_SEGMENTS } from '../social.messages';
+import type { FollowListName } from '../social.service';
+
+const AVATAR_SIZE = 72;
+/** A longer username does not fit beside the avatar in the heading type. */
+const MAX_HEADING_USERNAME_LENGTH = 14;
+
+interface ProfileHeaderProps {
+  profile: MemberProfile;
+  onOpenFollowList(listName: FollowListName): void;
+}
+
+/** A member's identity and counts. It has no actions, so it also serves the member's own profile. */
+export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps): ReactElement {
+  const styles = useStyles();
+  const username = formatUsername(profile.username);
+  const followCounts = {
+    followers: formatNumber(profile.followerCount),
+    following: formatNumber(profile.followingCount),
+  };
+  return (
+    <Column gap={14}>
+      <Row gap={14}>
+        <Avatar member={profile} size={AVATAR_SIZE} />
+        <Column flex={1} gap={3}>
+          <Text
+            role="heading"
+            variant={username.length > MAX_HEADING_USERNAME_LENGTH ? 'navigation' : 'heading'}
+          >
+            {username}
+          </Text>
+          <Text variant="caption" colour="secondaryText">
+            {joinDetails(
+              profile.sizeUS !== null && `US ${profile.sizeUS}`,
+              `Joined ${formatDate(profile.createdAt)}`,
+            )}
+          </Text>
+          {profile.favouriteBrands.length > 0 && (
+            <Text variant="caption" colour="secondaryText" numberOfLines={2}>
+              Collects {profile.favouriteBrands.join(', ')}
+            </Text>
+          )}
+          {profile.trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
+        </Column>
+      </Row>
+      <Row justify="space-between" gap={8} wraps style={styles.counts}>
+        <Stat label="Trades" value={formatNumber(profile.completedTrades)} />
+        {FOLLOW_LIST_SEGMENTS.map(({ value: listName, label }) => (
+          <Touchable
+            key={listName}
+            aria-label={`${label}: ${followCounts[listName]}`}
+            onPress={() => onOpenFollowList(listName)}
+          >
+            <Stat label={label} value={followCounts[listName]} />
+          </Touchable>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function ProfileSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Row gap={14}>
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.round} />
+        <Column flex={1} gap={10}>
+          <SkeletonBlock width="60%" height={22} />
+          <SkeletonBlock width="80%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={70} />
+      <SkeletonBlock height={46} />
+      <SkeletonBlock height={200} />
+    </Skeleton>
+  );
+}
+
+const useStyles = createThemedStyles(colours => ({
+  counts: {
+    paddingHorizontal: 18,
+    paddingVertical: 12,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colours.border,
+  },
+}));
