@@ -56,3 +56,15 @@ export async function addPair(member, sku, overrides = {}) {
     ...overrides,
   });
 }
+
+/** Sends `pair`'s owner an offer of a new pair of `sender`'s, and resolves to the offer. */
+export async function requestPair(sender, pair) {
+  const offeredPair = await addPair(sender, 'BB550WT1');
+  return sender.api.post('/offers', {
+    toUserId: pair.ownerId,
+    fromItemIds: [offeredPair.id],
+    toItemIds: [pair.id],
+    cashCents: 0,
+    cashPayer: 'none',
+  });
+}

@@ -62,7 +62,9 @@ export function usePairDetail(itemId: string): UseQueryResult<PairDetail> {
     queryFn: () => fetchPair(api, itemId),
     placeholderData() {
       const item = findCachedItem(queryClient, itemId);
-      return item && { ...item, owner: user, isOnWishlist: false, pendingOffers: [] };
+      return (
+        item && { ...item, owner: user, isOnWishlist: false, pendingOffers: [], latestFail: null }
+      );
     },
   });
 }

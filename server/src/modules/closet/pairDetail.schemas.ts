@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas.js';
+import { pastFailSchema } from '../inspections/inspections.schemas.js';
 import { memberSummarySchema } from '../members/members.schemas.js';
 import { memberClosetItemSchema } from './closet.schemas.js';
 
@@ -16,6 +17,9 @@ export const pairDetailSchema = memberClosetItemSchema
   .extend({
     owner: memberSummarySchema,
     pendingOffers: z.array(pairOfferSchema).meta({ description: 'Empty for all but the owner.' }),
+    latestFail: pastFailSchema
+      .nullable()
+      .meta({ description: 'For the owner of a pair with an inspection hold.' }),
   })
   .meta({ id: 'PairDetail' });
 

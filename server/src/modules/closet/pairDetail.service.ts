@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { formatTimestamp } from '../../time.js';
+import { findLatestFail } from '../inspections/failHistory.service.js';
 import { getMemberSummary } from '../members/members.service.js';
 import { listPendingOffersForItem } from '../offers/offerExpiry.service.js';
 import { getCounterpartyId } from '../offers/offers.rules.js';
@@ -35,5 +36,6 @@ export function getPairDetail(context: AppContext, viewerId: string, itemId: str
     ...toMemberClosetItem(context, row, viewerId),
     owner: getMemberSummary(context, row.ownerId),
     pendingOffers: isOwner ? listPairOffers(context, row) : [],
+    latestFail: isOwner && row.inspectionHold ? (findLatestFail(context, row.id) ?? null) : null,
   };
 }

@@ -6,6 +6,7 @@ import { usePairEditor } from '../usePairEditor';
 import { usePairForm } from '../usePairForm';
 import { OfferExpirySheet } from './OfferExpirySheet';
 import { PairForm } from './PairForm';
+import { ReturnCard } from './ReturnCard';
 
 export function EditPairForm({
   pair,
@@ -32,6 +33,7 @@ export function EditPairForm({
         submitLabel="Save changes"
         allowsMissingPhotos={pair.needsPhotos}
       >
+        <ReturnCard pair={pair} />
       </PairForm>
       <OfferExpirySheet editor={editor} />
       <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitted} />

@@ -12,6 +12,7 @@ import { OwnPairActions, type OwnPairActionsProps } from './OwnPairActions';
 import { PairNotices } from './PairNotices';
 import { PairOfferList } from './PairOfferList';
 import { MarketDataRow, PairOverview } from './PairOverview';
+import { ReturnCard } from './ReturnCard';
 import { WillingnessField } from './WillingnessField';
 
 /** Saves on each press. */
@@ -62,6 +63,7 @@ export function OwnPairDetail({
     <>
       <ScrollBody onRefresh={onRefresh}>
         <PairOverview pair={pair}>
+          <ReturnCard pair={pair} onOpenTrade={onOpenTrade} />
           <PairNotices pair={pair} />
         </PairOverview>
         {pair.isOfferable && <WillingnessSwitch pair={pair} disabled={!hasLoadedOffers} />}

@@ -8,8 +8,6 @@ import { useColours } from '../../../ui/theme';
 import { mediaKeys } from '../media.keys';
 import { downloadPrivatePhoto } from '../media.service';
 
-const PRIVATE_PHOTO_CACHE_MS = 60_000;
-
 interface PhotoProps {
   url: string;
   resolution: ImageResolution;
@@ -36,7 +34,7 @@ function PrivatePhoto({ url, resolution, resizeMode }: PhotoProps): ReactElement
     queryKey: mediaKeys.privatePhoto(url, resolution),
     queryFn: () => downloadPrivatePhoto(api, url, resolution),
     staleTime: Infinity,
-    gcTime: PRIVATE_PHOTO_CACHE_MS,
+    gcTime: 0,
     meta: { persistence: 'never' },
   });
   return uri === undefined ? (
