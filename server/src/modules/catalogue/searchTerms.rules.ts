@@ -98,3 +98,9 @@ export function buildNameOrSkuExpression(query: string): string {
     ...parseSkuCodes(query).map(code => `sku_terms: ${formatPrefixTerm(code)}`),
   ].join(' OR ');
 }
+
+/** Lets FTS5 skip most shoes of other brands before each match is compared with `brand`. */
+export function restrictToBrand(expression: string, brand: string | null): string {
+  const brandTerms = splitWords(brand ?? '').map(word => `"${word}"`);
+  return [`(${expression})`, ...brandTerms].join(' AND ');
+}

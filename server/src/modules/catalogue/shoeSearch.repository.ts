@@ -2,6 +2,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { shoes } from '../../db/schema/catalogue.js';
 import { isApprovedOrOwnShoe } from './catalogue.repository.js';
+import { restrictToBrand } from './searchTerms.rules.js';
 import type { MatchableShoe } from './ShoeMatcher.js';
 
 export type ShoeFilter = {
@@ -76,7 +77,10 @@ export function listMatchingShoeIds(
   expression: string,
   filter: ShoeFilter,
 ): RankedShoeId[] {
-  return getStatements(db).selectMatching.all({ ...filter, expression });
+  return getStatements(db).selectMatching.all({
+    ...filter,
+    expression: restrictToBrand(expression, filter.brand),
+  });
 }
 
 export function listMatchableShoes(db: Database): MatchableShoe[] {

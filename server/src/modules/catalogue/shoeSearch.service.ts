@@ -25,6 +25,8 @@ export interface RankedShoe extends Omit<NameMatch, 'shoeId'> {
   shoe: Shoe;
 }
 
+type SearchStrategy = (filter: ShoeFilter) => RankedShoeId[];
+
 const MAX_SKU_SUGGESTION_COUNT = 3;
 
 /** The index of the strategy that found the first page, and the last popularity rank shown. */
@@ -33,17 +35,17 @@ const sortKeySchema = z.tuple([z.int(), z.int()]);
 const getShoeMatcher = memoisePerRevision(db => new ShoeMatcher(listMatchableShoes(db)));
 
 /** Ways to match `query`, strictest first: name or SKU, any field, partial numbers, misspellings. */
-function listStrategies(db: Database, query: string, filter: ShoeFilter): (() => RankedShoeId[])[] {
+function listStrategies(db: Database, query: string): SearchStrategy[] {
   const words = extractKeywords(query);
   if (words.length === 0) {
-    return query.trim() === '' ? [() => listPopularShoeIds(db, filter)] : [];
+    return query.trim() === '' ? [filter => listPopularShoeIds(db, filter)] : [];
   }
   const correctWords = (): string[] => words.map(word => getShoeMatcher(db).correctWord(word));
   return [
-    () => listMatchingShoeIds(db, buildNameOrSkuExpression(query), filter),
-    () => listMatchingShoeIds(db, buildWordsExpression(words), filter),
-    () => listMatchingShoeIds(db, buildPrefixExpression(words), filter),
-    () => listMatchingShoeIds(db, buildWordsExpression(correctWords()), filter),
+    filter => listMatchingShoeIds(db, buildNameOrSkuExpression(query), filter),
+    filter => listMatchingShoeIds(db, buildWordsExpression(words), filter),
+    filter => listMatchingShoeIds(db, buildPrefixExpression(words), filter),
+    filter => listMatchingShoeIds(db, buildWordsExpression(correctWords()), filter),
   ];
 }
 
@@ -54,17 +56,24 @@ export function searchShoes(
   { query = '', brand, sizeUS, cursor, limit }: ShoeSearchQuery,
 ): Page<Shoe> {
   const [cursorStrategyIndex, afterRank = 0] = decodeCursor(cursor, sortKeySchema) ?? [];
-  const strategies = listStrategies(context.db, query, {
+  const strategies = listStrategies(context.db, query);
+  const filter = {
     viewerId,
     brand: brand ? resolveBrand(listBrands(context), brand) : null,
     sizeUS: sizeUS ?? null,
     afterRank,
     limit: limit + 1,
-  });
+  };
+  const isFiltered = filter.brand !== null || filter.sizeUS !== null;
+  const probeFilter = { ...filter, brand: null, sizeUS: null, limit: 1 };
 
   for (const [strategyIndex, listMatches] of strategies.entries()) {
-    const rows = !cursor || strategyIndex === cursorStrategyIndex ? listMatches() : [];
-    if (rows.length > 0) {
+    if (cursor && strategyIndex !== cursorStrategyIndex) {
+      continue;
+    }
+    const rows = listMatches(filter);
+    // A filter only narrows: "jordan 1" in a size that nobody has must not become Jordan 11.
+    if (rows.length > 0 || (isFiltered && listMatches(probeFilter).length > 0)) {
       return createPage(
         rows,
         limit,

@@ -109,6 +109,12 @@ describe('GET /shoes', () => {
     },
   );
 
+  it('does not loosen the query when a filter excludes its matches', async () => {
+    const { server, member, shoes, searchSkus } = setUpSearch();
+    createPair(server, member, { shoeId: shoes.find(shoe => shoe.sku === CONCORD).id, sizeUS: 9 });
+    expect(await searchSkus({ query: 'jordan 1', sizeUS: 9 })).toEqual([]);
+  });
+
   it.each(['', 'jordan', 'jordon'])('pages through %j without repeats or gaps', async query => {
     const { member, searchSkus } = setUpSearch();
     const pagedSkus = [];

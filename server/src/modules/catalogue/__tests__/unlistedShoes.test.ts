@@ -18,16 +18,14 @@ async function setUpSubmission() {
   const owner = createTrader(server);
   const staff = createAuthenticator(server);
   const { body: shoe } = await owner.api.post('/shoes').send(UNLISTED_SHOE).expect(201);
-  const { body: pair } = await owner.api
-    .post('/closet')
-    .send({
-      shoeId: shoe.id,
-      sizeUS: 10.5,
-      condition: 'deadstock',
-      hasBox: true,
-      willingness: 1,
-      photoUrls: [],
-    });
+  const { body: pair } = await owner.api.post('/closet').send({
+    shoeId: shoe.id,
+    sizeUS: 10.5,
+    condition: 'deadstock',
+    hasBox: true,
+    willingness: 1,
+    photoUrls: [],
+  });
   const reviewShoe = (action, body) => staff.api.post(`/shoes/${shoe.id}/${action}`).send(body);
   return { server, owner, staff, otherMember: createTrader(server), shoe, pair, reviewShoe };
 }
