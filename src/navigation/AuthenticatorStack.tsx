@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ApproveShoeScreen } from '../screens/authenticator/ApproveShoeScreen';
 import { CatalogueReviewScreen } from '../screens/authenticator/CatalogueReviewScreen';
 import { ConsoleScreen } from '../screens/authenticator/ConsoleScreen';
+import { MergeShoeScreen } from '../screens/authenticator/MergeShoeScreen';
 import type { AuthenticatorStackParams } from '../screens/authenticator/routes';
 import { AUTHENTICATOR_LINKS, useLinking } from './linking';
 import { NavigationRoot, STACK_OPTIONS } from './NavigationRoot';
@@ -15,6 +17,8 @@ export function AuthenticatorStack(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Console" component={ConsoleScreen} />
         <Stack.Screen name="CatalogueReview" component={CatalogueReviewScreen} />
+        <Stack.Screen name="ApproveShoe" component={ApproveShoeScreen} />
+        <Stack.Screen name="MergeShoe" component={MergeShoeScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -1,8 +1,16 @@
 import type { ApiClient } from '../../core/api/client';
-import type { Shoe, UnlistedShoe } from '../../core/api/generated/types';
+import type {
+  Shoe,
+  ShoeApproval,
+  ShoeMerge,
+  ShoeSubmission,
+  UnlistedShoe,
+} from '../../core/api/generated/types';
 import type { Page, QueryOf } from '../../core/api/operations';
 
 export type ShoeSearch = Pick<QueryOf<'searchShoes'>, 'query' | 'brand' | 'sizeUS'>;
+
+export type ShoeFilters = Omit<ShoeSearch, 'query'>;
 
 export async function fetchBrands(api: ApiClient): Promise<string[]> {
   return (await api.get('/brands')).items;
@@ -18,4 +26,23 @@ export function searchShoes(
 
 export function submitUnlistedShoe(api: ApiClient, shoe: UnlistedShoe): Promise<Shoe> {
   return api.post('/shoes', { body: shoe });
+}
+
+export function fetchShoeSubmissions(
+  api: ApiClient,
+  cursor: string | undefined,
+): Promise<Page<ShoeSubmission>> {
+  return api.get('/shoe-submissions', { query: { cursor } });
+}
+
+export function approveShoe(api: ApiClient, id: string, approval: ShoeApproval): Promise<Shoe> {
+  return api.post('/shoes/{id}/approve', { path: { id }, body: approval });
+}
+
+export function mergeShoe(api: ApiClient, id: string, merge: ShoeMerge): Promise<Shoe> {
+  return api.post('/shoes/{id}/merge', { path: { id }, body: merge });
+}
+
+export function declineShoe(api: ApiClient, id: string, reason: string): Promise<void> {
+  return api.post('/shoes/{id}/decline', { path: { id }, body: { reason } });
 }

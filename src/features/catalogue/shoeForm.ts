@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { SHOE_LIMITS } from '../../core/api/generated/constants';
 import type { SizeCategory, UnlistedShoe } from '../../core/api/generated/types';
+import { formatEstimate } from '../../ui/format/money';
 
 export type ShoeFormValues = Required<UnlistedShoe>;
 
@@ -17,6 +18,19 @@ export const shoeFormSchema = z.object({
   colourway: defineRequiredText('Enter the colourway.'),
   sku: defineRequiredText('Enter the SKU from the box or size tag.'),
   sizeCategory: z.custom<SizeCategory>(),
+});
+
+const { minValueCents, maxValueCents } = SHOE_LIMITS;
+const VALUE_MESSAGE = `Enter whole dollars from ${formatEstimate(minValueCents)} to ${formatEstimate(maxValueCents)}.`;
+
+export const approvalFormSchema = z.extend(shoeFormSchema, {
+  valueDollars: z.pipe(
+    z.string().check(z.trim(), z.regex(/^\d+$/, VALUE_MESSAGE)),
+    z.coerce
+      .number<string>()
+      .check(z.gte(minValueCents / 100, VALUE_MESSAGE), z.lte(maxValueCents / 100, VALUE_MESSAGE)),
+  ),
+  releaseDate: z.string().check(z.trim()),
 });
 
 /** Turns a search that found nothing into the form's SKU or name. */

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
+import { SubmissionQueue } from '../../features/catalogue/components/SubmissionQueue';
 import { Screen } from '../../ui/components/Screen';
+import type { AuthenticatorScreenProps } from './routes';
 
-// TODO: not built yet.
-export function CatalogueReviewScreen(): ReactElement {
-  return <Screen title="CatalogueReview" />;
+export function CatalogueReviewScreen({
+  navigation,
+}: AuthenticatorScreenProps<'CatalogueReview'>): ReactElement {
+  return (
+    <Screen title="Unlisted shoes" onBack={navigation.goBack}>
+      <SubmissionQueue
+        onOpenSubmission={submission => navigation.navigate('ApproveShoe', { submission })}
+      />
+    </Screen>
+  );
 }

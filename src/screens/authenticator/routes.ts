@@ -1,8 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Shoe, ShoeSubmission } from '../../core/api/generated/types';
 
 export type AuthenticatorStackParams = {
   Console: undefined;
   CatalogueReview: undefined;
+  ApproveShoe: { submission: ShoeSubmission };
+  MergeShoe: { shoe: Shoe };
 };
 
 export type AuthenticatorScreenProps<Name extends keyof AuthenticatorStackParams> =

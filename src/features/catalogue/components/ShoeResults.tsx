@@ -6,14 +6,14 @@ import { Column, Divider, Section } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
-import type { ShoeSearch } from '../catalogue.service';
+import type { ShoeFilters } from '../catalogue.service';
 import { useShoeSearch } from '../useShoeSearch';
 import { ShoeRow } from './ShoeRow';
 
 export interface ShoeResultsProps {
   /** The search field's text, as typed. */
   searchText: string;
-  filters?: Omit<ShoeSearch, 'query'>;
+  filters?: ShoeFilters;
   header?: ReactNode;
   /** Replaces the default state for no results. */
   emptyState?: ReactElement;
@@ -36,7 +36,12 @@ export function ShoeResults({
   const shoes = useShoeSearch({ ...filters, query });
   const renderShoe = useCallback(
     (shoe: Shoe) => (
-      <ShoeRow shoe={shoe} action={renderAction?.(shoe)} onPress={() => onOpenShoe(shoe)} />
+      <ShoeRow
+        shoe={shoe}
+        action={renderAction?.(shoe)}
+        hasChevron={!renderAction}
+        onPress={() => onOpenShoe(shoe)}
+      />
     ),
     [renderAction, onOpenShoe],
   );

@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Shoe } from '../../../core/api/generated/types';
+import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Pill, type PillProps } from '../../../ui/components/Pill';
 import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
-import { formatEstimate } from '../../../ui/format/money';
 import { joinDetails } from '../../../ui/format/text';
+import { describeShoe } from '../catalogue.messages';
 
 interface ShoeRowProps {
   shoe: Shoe;
@@ -18,14 +19,11 @@ interface ShoeRowProps {
   onPress?(): void;
   /** A control at the end of the row, outside its touch area. */
   action?: ReactNode;
+  hasChevron?: boolean;
   imageSize?: number;
 }
 
 const IN_REVIEW_PILL: PillProps = { tone: 'accent', label: 'In review' };
-
-function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
-  return joinDetails(sku, status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`);
-}
 
 /** Children go under the detail line. */
 export function ShoeRow({
@@ -34,6 +32,7 @@ export function ShoeRow({
   pill = shoe.status === 'pending' ? IN_REVIEW_PILL : undefined,
   onPress,
   action,
+  hasChevron,
   imageSize = 72,
   children,
 }: PropsWithChildren<ShoeRowProps>): ReactElement {
@@ -48,6 +47,7 @@ export function ShoeRow({
         {pill && <Pill {...pill} />}
         {children}
       </Column>
+      {hasChevron && <Icon name="chevron-right" colour="secondaryText" />}
     </>
   );
 

@@ -12,6 +12,8 @@ import { ShoeFields } from './ShoeFields';
 
 interface UnlistedShoeFormProps {
   initialValues?: Partial<ShoeFormValues>;
+  /** Says what happens to the shoe. The default is for the Closet. */
+  notice?: string;
   /** Leaves scrolling to the enclosing sheet. By default the form fills a screen. */
   isInSheet?: boolean;
   /** `shoe` is an approved one when the catalogue already had the SKU. */
@@ -20,6 +22,7 @@ interface UnlistedShoeFormProps {
 
 export function UnlistedShoeForm({
   initialValues = {},
+  notice = 'Your pair goes in your Closet now. Others can see it and trade for it once our team has checked these details.',
   isInSheet,
   onCreated,
 }: UnlistedShoeFormProps): ReactElement {
@@ -33,10 +36,7 @@ export function UnlistedShoeForm({
 
   const fields = (
     <>
-      <Notice
-        icon="shield-check-outline"
-        message="Your pair goes in your Closet now. Others can see it and trade for it once our team has checked these details."
-      />
+      <Notice icon="shield-check-outline" message={notice} />
       <ShoeFields form={form} />
     </>
   );

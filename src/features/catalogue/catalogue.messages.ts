@@ -1,0 +1,25 @@
+import type { Shoe, ShoeSubmission } from '../../core/api/generated/types';
+import { formatEstimate } from '../../ui/format/money';
+import { formatUsername, joinDetails } from '../../ui/format/text';
+import { formatDate } from '../../ui/format/time';
+import { formatSize } from './sizes';
+
+/** "DD1391-100 · about $85". A pending shoe has no value yet. */
+export function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
+  return joinDetails(sku, status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`);
+}
+
+/** "@solemara · US 9, 10.5 · Jan 6". */
+export function describeSubmission({
+  shoe,
+  submittedBy,
+  submittedAt,
+  sizes,
+}: ShoeSubmission): string {
+  const sizeList = sizes.map(size => formatSize(size, shoe.sizeCategory)).join(', ');
+  return joinDetails(
+    submittedBy && formatUsername(submittedBy.username),
+    sizeList && `US ${sizeList}`,
+    formatDate(submittedAt),
+  );
+}
