@@ -1,9 +1,9 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import Config from 'react-native-config';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeServices } from './src/core/device/native/nativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices(`https://${Config.API_HOST}`);
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,9 +1,11 @@
 import { AppRegistry } from 'react-native';
-import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { DevApp } from '../devtools/DevApp';
 import { createBrowserServices } from './browserServices';
 
 const services = createBrowserServices();
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => (
+  <DevApp services={services} switchStorage={localStorage} />
+));
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

@@ -58,7 +58,12 @@ const context = createContext(
 loadStarterCatalogue(context);
 
 const devApp = express()
-  .use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600 }))
+  .use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600, exposedHeaders: 'Date' }))
+  .use((_request, response, next) => {
+    // The app's countdowns follow this header, so it must show the adjustable clock.
+    response.set('Date', new Date(context.clock.getTime()).toUTCString());
+    next();
+  })
   .use(createHttpApp(context, [...routes, ...createDevRoutes(standIns)]));
 
 const server = await startServer(context, devApp).catch((error: NodeJS.ErrnoException) => {

@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
+import { recordServerTime } from '../../ui/hooks/useCurrentTime';
 import { toAppError } from '../errors/AppError';
 import type { paths } from './generated/types';
 import type { Method, PathOf, RequestArguments, SuccessBody } from './operations';
@@ -66,7 +67,12 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
 
   async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
     try {
-      return (await http.request<Result>(config)).data;
+      const response = await http.request<Result>(config);
+      // A file can come from the HTTP cache with its original Date header.
+      if (config.responseType !== 'blob') {
+        recordServerTime(Date.parse(String(response.headers.date)));
+      }
+      return response.data;
     } catch (error) {
       const appError = toAppError(error);
       if (appError.status === 401) {

@@ -1,0 +1,38 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '../../src/core/device/ServicesContext';
+import type { AppError } from '../../src/core/errors/AppError';
+import { useToast } from '../../src/ui/components/Toast';
+import { callDevRoute } from '../devApi';
+
+export function useDevList<Item>(path: string): UseQueryResult<Item[]> {
+  const { apiUrl } = useServices();
+  return useQuery({
+    // The dev tools have their own query client, so the app's key roots do not apply.
+    queryKey: [path] as QueryKey,
+    queryFn: async () => (await callDevRoute<{ items: Item[] }>(apiUrl, path)).items,
+    networkMode: 'always',
+    retry: false,
+  });
+}
+
+export function useDevAction<Result>(path: string): UseMutationResult<Result, AppError, object> {
+  const { apiUrl } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: (body: object) => callDevRoute<Result>(apiUrl, path, body),
+    networkMode: 'always',
+    onSuccess() {
+      showToast('Done');
+      queryClient.invalidateQueries();
+    },
+    onError: error => showToast(error.message, 'danger'),
+  });
+}

@@ -1,0 +1,35 @@
+import { downloadFile, readFile } from '@dr.pogodin/react-native-fs';
+import { pick } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
+import { nativeDocuments } from '../nativeDocuments';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  stat: async () => ({ size: 3 }),
+  readFile: jest.fn(),
+  downloadFile: jest.fn(),
+}));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  types: { csv: ['text/csv'] },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+  pick: jest.fn(),
+  keepLocalCopy: async () => [{ status: 'success', localUri: 'file:///App%20Cache/import.csv' }],
+}));
+
+it('reads the local copy of a content URI', async () => {
+  pick.mockResolvedValue([{ uri: 'content://documents/1', name: 'pairs.csv' }]);
+  await (await nativeDocuments.pickSpreadsheet()).readText();
+  expect(readFile).toHaveBeenCalledWith('file:///App Cache/import.csv', 'utf8');
+});
+
+it('resolves to null when the picker is cancelled', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await nativeDocuments.pickSpreadsheet()).toBeNull();
+});
+
+it('does not open a PDF whose download was refused', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 404 }) });
+  await expect(nativeDocuments.openPdf({ fileName: 'label.pdf' })).rejects.toThrow('404');
+  expect(viewDocument).not.toHaveBeenCalled();
+});
