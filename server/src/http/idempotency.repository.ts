@@ -29,3 +29,7 @@ export const insertIdempotencyRecord = createPreparedInsert(idempotencyRecords);
 export function deleteIdempotencyRecordsBefore(db: Database, createdBefore: number): void {
   db.delete(idempotencyRecords).where(lt(idempotencyRecords.createdAt, createdBefore)).run();
 }
+
+export function deleteUserIdempotencyRecords(db: Database, userId: string): void {
+  db.delete(idempotencyRecords).where(eq(idempotencyRecords.userId, userId)).run();
+}

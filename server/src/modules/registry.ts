@@ -9,6 +9,7 @@ import { feedModule } from './feed/feed.module.js';
 import { healthModule } from './health/health.module.js';
 import { importsModule } from './imports/imports.module.js';
 import { inspectionsModule } from './inspections/inspections.module.js';
+import { linksModule } from './links/links.module.js';
 import { marketModule } from './market/market.module.js';
 import { mediaModule } from './media/media.module.js';
 import { notificationsModule } from './notifications/notifications.module.js';
@@ -25,6 +26,7 @@ export const modules: AppModule[] = [
   healthModule,
   authModule,
   accountModule,
+  linksModule,
   catalogueModule,
   mediaModule,
   closetModule,

@@ -1,4 +1,5 @@
 export const accountKeys = {
   user: ['account', 'user'] as const,
   usernameAvailability: (username: string) => ['account', 'username', username] as const,
+  deletionBlockers: ['trades', 'deletion-blockers'] as const,
 };

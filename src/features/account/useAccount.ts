@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../core/api/ApiContext';
-import type { ProfileChanges, User } from '../../core/api/generated/types';
+import type { AddressInput, ProfileChanges, User } from '../../core/api/generated/types';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { createRequiredContext } from '../../ui/createRequiredContext';
 import { accountKeys } from './account.keys';
-import { fetchAccount, updateProfile } from './account.service';
+import { fetchAccount, saveAddress, updateProfile } from './account.service';
 
 /** The signed-in user. Every screen after sign-in renders inside its provider. */
 export const [CurrentUserContext, useCurrentUser] =
@@ -25,6 +25,17 @@ export function useUpdateProfile(): ApiMutation<User, ProfileChanges> {
     mutationFn: updateProfile,
     invalidates: ['feed', 'members', 'market', 'catalogue'],
     errorDisplay: 'inline',
+    onSuccess: user => queryClient.setQueryData(accountKeys.user, user),
+  });
+}
+
+export function useSaveAddress(): ApiMutation<User, AddressInput> {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: saveAddress,
+    invalidates: ['trades'],
+    errorDisplay: 'inline',
+    successMessage: 'Address saved',
     onSuccess: user => queryClient.setQueryData(accountKeys.user, user),
   });
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../core/api/client';
 import type { Session } from '../../core/api/generated/types';
 import type { BodyOf } from '../../core/api/operations';
+import type { AppleSignInService } from '../../core/device/services';
 
 export async function requestSignInCode(api: ApiClient, email: string): Promise<void> {
   await api.post('/auth/code', { body: { email } });
@@ -15,4 +16,18 @@ export function verifySignInCode(
 
 export function revokeSession(api: ApiClient): Promise<void> {
   return api.delete('/auth/session');
+}
+
+export function revokeAllSessions(api: ApiClient): Promise<void> {
+  return api.delete('/auth/sessions');
+}
+
+/** Resolves to null if the member cancels. */
+export async function signInWithApple(
+  api: ApiClient,
+  apple: AppleSignInService,
+): Promise<Session | null> {
+  const { nonce } = await api.post('/auth/apple/nonce');
+  const identityToken = await apple.requestIdentityToken(nonce);
+  return identityToken ? api.post('/auth/apple', { body: { identityToken, nonce } }) : null;
 }

@@ -1,6 +1,7 @@
 import { useApi } from '../../core/api/ApiContext';
+import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { useSession } from '../../stores/session.store';
-import { revokeSession } from './auth.service';
+import { revokeAllSessions, revokeSession } from './auth.service';
 
 /** Signs out at once, offline too. A session that the server is not told about expires unused. */
 export function useSignOut(): () => Promise<void> {
@@ -10,4 +11,14 @@ export function useSignOut(): () => Promise<void> {
     revokeSession(api).catch(() => undefined);
     return endSession();
   };
+}
+
+export function useSignOutEverywhere(): ApiMutation<void> {
+  const endSession = useSession(state => state.endSession);
+  return useApiMutation({
+    mutationFn: revokeAllSessions,
+    errorDisplay: 'inline',
+    successMessage: 'Signed out on every device',
+    onSuccess: endSession,
+  });
 }

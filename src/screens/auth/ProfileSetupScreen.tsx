@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { ProfileForm } from '../../features/account/components/ProfileForm';
 import { useSignOut } from '../../features/auth/useSignOut';
 import { IconButton } from '../../ui/components/IconButton';
-import { Column } from '../../ui/components/Layout';
 import { Screen } from '../../ui/components/Screen';
-import { Text } from '../../ui/components/Text';
+import { TitleBlock } from '../../ui/components/TitleBlock';
 
 export function ProfileSetupScreen(): ReactElement {
   const signOut = useSignOut();
@@ -14,12 +13,10 @@ export function ProfileSetupScreen(): ReactElement {
       actions={<IconButton icon="logout" label="Sign out" onPress={signOut} />}
     >
       <ProfileForm submitLabel="Continue">
-        <Column gap={6}>
-          <Text role="heading" variant="title">
-            Let’s get you laced up
-          </Text>
-          <Text colour="secondaryText">Your size and brands decide which trades we suggest.</Text>
-        </Column>
+        <TitleBlock
+          title="Let’s get you laced up"
+          message="Your size and brands decide which trades we suggest."
+        />
       </ProfileForm>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeviceSignInButtons } from '../../features/auth/components/DeviceSignInButtons';
 import { EmailForm } from '../../features/auth/components/EmailForm';
 import { WelcomeHero } from '../../features/auth/components/WelcomeHero';
 import { Screen, ScrollBody } from '../../ui/components/Screen';
@@ -10,6 +11,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
       <ScrollBody gap={10}>
         <WelcomeHero />
         <EmailForm onCodeSent={email => navigation.navigate('VerifyCode', { email })} />
+        <DeviceSignInButtons />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
+import { AccountDeletion } from '../../features/account/components/AccountDeletion';
 import { Screen } from '../../ui/components/Screen';
+import type { TraderScreenProps } from './routes';
 
-// TODO: not built yet.
-export function DeleteAccountScreen(): ReactElement {
-  return <Screen title="DeleteAccount" />;
+export function DeleteAccountScreen({
+  navigation,
+}: TraderScreenProps<'DeleteAccount'>): ReactElement {
+  return (
+    <Screen title="Delete account" onBack={navigation.goBack}>
+      <AccountDeletion onOpenTrade={tradeId => navigation.navigate('TradeDetail', { tradeId })} />
+    </Screen>
+  );
 }

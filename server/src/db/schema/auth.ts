@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './users.js';
 
 export const signInCodes = sqliteTable(
@@ -30,3 +30,38 @@ export const sessions = sqliteTable(
 );
 
 export type SessionRow = typeof sessions.$inferSelect;
+
+/** Single-use values that bind a passkey response or an Apple token to one attempt. */
+export const authChallenges = sqliteTable('auth_challenges', {
+  challenge: text().primaryKey(),
+  /** `passkey-sign-in`, `apple-sign-in` or `passkey-registration:<user id>`. */
+  purpose: text().notNull(),
+  expiresAt: integer().notNull(),
+});
+
+export const passkeys = sqliteTable(
+  'passkeys',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    credentialId: text().notNull().unique(),
+    publicKey: blob({ mode: 'buffer' }).notNull(),
+    signatureCount: integer().notNull(),
+    name: text().notNull(),
+    createdAt: integer().notNull(),
+    lastUsedAt: integer(),
+  },
+  table => [index('passkeys_user').on(table.userId)],
+);
+
+export type PasskeyRow = typeof passkeys.$inferSelect;
+
+export const appleIdentities = sqliteTable('apple_identities', {
+  /** The `sub` claim, which stays the same if the member changes their Apple e-mail address. */
+  subject: text().primaryKey(),
+  userId: text()
+    .notNull()
+    .references(() => users.id),
+});

@@ -1,13 +1,18 @@
+import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import {
+  avatarSchema,
+  deletionBlockerSchema,
   profileChangesSchema,
   usernameAvailabilitySchema,
   usernameQuerySchema,
   userSchema,
 } from './account.schemas.js';
 import { getAccount, isUsernameAvailable, updateProfile } from './account.service.js';
+import { deleteAccount, listDeletionBlockers } from './accountDeletion.service.js';
 import { addressSchema } from './address.schemas.js';
 import { saveAddress } from './address.service.js';
+import { replaceAvatar } from './avatar.service.js';
 
 export const accountRoutes = [
   defineRoute({
@@ -51,5 +56,37 @@ export const accountRoutes = [
     body: addressSchema,
     response: userSchema,
     handler: ({ context, user, body }) => saveAddress(context, user, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/account/avatar',
+    operationId: 'replaceAvatar',
+    summary: 'Set or remove my profile photo',
+    access: 'trader',
+    body: avatarSchema,
+    response: userSchema,
+    handler: ({ context, user, body }) => replaceAvatar(context, user, body.avatarUrl),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/account/deletion-blockers',
+    operationId: 'listDeletionBlockers',
+    summary: 'List the unsettled trades that block deleting my account',
+    access: 'session',
+    response: createPageSchema(deletionBlockerSchema),
+    handler: ({ context, user }) => ({
+      items: listDeletionBlockers(context, user.id),
+      nextCursor: null,
+    }),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/account',
+    operationId: 'deleteAccount',
+    summary: 'Delete my account and anonymise its history',
+    access: 'session',
+    response: null,
+    errors: { 409: 'A trade is unsettled.' },
+    handler: ({ context, user }) => deleteAccount(context, user),
   }),
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '../../db/schema/users.js';
 import { timestampSchema } from '../../http/schemas.js';
 import { brandSchema, sizeSchema } from '../catalogue/catalogue.schemas.js';
+import { mediaUrlSchema } from '../media/media.schemas.js';
 import { memberSummarySchema } from '../members/members.schemas.js';
 import { MAX_FAVOURITE_BRANDS, USERNAME_RULE } from './account.rules.js';
 import { addressSchema } from './address.schemas.js';
@@ -43,3 +44,11 @@ export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 export const usernameQuerySchema = z.object({ username: usernameSchema });
 
 export const usernameAvailabilitySchema = z.object({ isAvailable: z.boolean() });
+
+export const avatarSchema = z.object({ avatarUrl: mediaUrlSchema.nullable() });
+
+export const deletionBlockerSchema = z
+  .object({ tradeId: z.string(), code: z.string(), statusLabel: z.string() })
+  .meta({ id: 'DeletionBlocker' });
+
+export type DeletionBlocker = z.infer<typeof deletionBlockerSchema>;

@@ -16,3 +16,7 @@ export function upsertAddress(db: Database, userId: string, address: Address): v
   const row = { ...address, userId, line2: address.line2 || null };
   db.insert(addresses).values(row).onConflictDoUpdate({ target: addresses.userId, set: row }).run();
 }
+
+export function deleteAddress(db: Database, userId: string): void {
+  db.delete(addresses).where(eq(addresses.userId, userId)).run();
+}

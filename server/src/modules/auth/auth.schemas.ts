@@ -28,3 +28,7 @@ export const sessionSchema = z
   .meta({ id: 'Session' });
 
 export type Session = z.infer<typeof sessionSchema>;
+
+export const appleNonceSchema = z.object({ nonce: z.string().max(100) });
+
+export const appleSignInSchema = appleNonceSchema.extend({ identityToken: z.string().max(8192) });

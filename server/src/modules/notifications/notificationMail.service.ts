@@ -1,12 +1,13 @@
 import type { AppContext } from '../../context.js';
 import type { OutboxTaskRow } from '../../db/schema/infrastructure.js';
 import type { NotificationRow } from '../../db/schema/notifications.js';
+import type { LinkSection } from '../links/links.rules.js';
 import { getUser } from '../members/members.service.js';
 import { findNotification } from './notifications.repository.js';
 
 export const NOTIFICATION_MAIL_TASK = 'notification.mail';
 
-const LINK_PATHS: Record<NotificationRow['subjectType'], string> = {
+const LINK_PATHS: Record<NotificationRow['subjectType'], LinkSection> = {
   offer: 'offers',
   trade: 'trades',
   support: 'support',

@@ -85,3 +85,12 @@ export function deleteUserNotifications(db: Database, userId: string): void {
   db.delete(notifications).where(eq(notifications.userId, userId)).run();
   db.delete(notificationSettings).where(eq(notificationSettings.userId, userId)).run();
 }
+
+/** Deletes other members' notifications whose text names `@username`. It scans the table. */
+export function deleteNotificationsMentioning(db: Database, username: string): void {
+  // A username has no GLOB metacharacters. It can contain a dot, so a full stop is removed first.
+  const text = sql`replace(${notifications.title} || ' ' || ${notifications.body} || ' ', '. ', ' ')`;
+  db.delete(notifications)
+    .where(sql`${text} GLOB ${`*@${username}[^A-Za-z0-9_.]*`}`)
+    .run();
+}

@@ -4,10 +4,10 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '../../../core/api/generated/constants';
 import { Button } from '../../../ui/components/Button';
-import { Column } from '../../../ui/components/Layout';
 import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { useRequestSignInCode, useVerifySignInCode } from '../useEmailSignIn';
 import { CodeInput } from './CodeInput';
 
@@ -36,15 +36,15 @@ export function CodeForm({ email }: { email: string }): ReactElement {
   return (
     <>
       <ScrollBody gap={20}>
-        <Column gap={8}>
-          <Text role="heading" variant="title">
-            Check your e-mail
-          </Text>
-          <Text colour="secondaryText">
-            Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for{' '}
-            {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
-          </Text>
-        </Column>
+        <TitleBlock
+          title="Check your e-mail"
+          message={
+            <>
+              Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for{' '}
+              {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+            </>
+          }
+        />
         <CodeInput
           code={code}
           isInvalid={verification.error?.field === 'code'}

@@ -1,0 +1,68 @@
+import type { AppContext } from '../../context.js';
+import type { UserRow } from '../../db/schema/users.js';
+import { ApiError } from '../../http/ApiError.js';
+import { deleteUserIdempotencyRecords } from '../../http/idempotency.repository.js';
+import { deleteUserCredentials } from '../auth/credentials.repository.js';
+import { revokeAllSessions } from '../auth/sessions.service.js';
+import { deleteMemberCloset } from '../closet/closetRemoval.service.js';
+import { deleteImportData } from '../imports/imports.service.js';
+import { updateUser } from '../members/members.repository.js';
+import {
+  deleteNotificationsMentioning,
+  deleteUserNotifications,
+} from '../notifications/notifications.repository.js';
+import { expireOffersOfMember } from '../offers/offerExpiry.service.js';
+import { deleteSocialData } from '../social/socialDeletion.service.js';
+import { deleteSupportData } from '../support/support.service.js';
+import { anonymiseTradeHistory } from '../trades/anonymisation.service.js';
+import { listUnsettledTrades } from '../trades/trades.service.js';
+import { deleteUserWishlist } from '../wishlist/wishlist.repository.js';
+import type { DeletionBlocker } from './account.schemas.js';
+import { deleteAddress } from './address.repository.js';
+import { replaceAvatar } from './avatar.service.js';
+
+export function listDeletionBlockers(context: AppContext, userId: string): DeletionBlocker[] {
+  return listUnsettledTrades(context, userId).map(trade => ({
+    tradeId: trade.id,
+    code: trade.code,
+    statusLabel: trade.statusPill.label,
+  }));
+}
+
+/** Removes the member's personal data. The anonymised row stays, because trades refer to it. */
+export function deleteAccount(context: AppContext, user: UserRow): void {
+  const { db, clock } = context;
+  const [blocker] = listDeletionBlockers(context, user.id);
+  if (blocker) {
+    throw new ApiError(
+      409,
+      'active_trade',
+      `Trade ${blocker.code} is still active. You can delete your account once its parcels and money are settled.`,
+    );
+  }
+
+  expireOffersOfMember(context, user.id);
+  replaceAvatar(context, user, null);
+  deleteMemberCloset(context, user.id);
+  deleteUserWishlist(db, user.id);
+  deleteImportData(context, user.id);
+  deleteSocialData(context, user.id);
+  deleteSupportData(context, user.id);
+  deleteAddress(db, user.id);
+  deleteUserCredentials(db, user.id);
+  updateUser(db, user.id, {
+    email: null,
+    username: null,
+    sizeUS: null,
+    favouriteBrands: [],
+    pushToken: null,
+    deletedAt: clock.getTime(),
+  });
+  anonymiseTradeHistory(context, user.id);
+  deleteUserNotifications(db, user.id);
+  if (user.username !== null) {
+    deleteNotificationsMentioning(db, user.username);
+  }
+  deleteUserIdempotencyRecords(db, user.id);
+  revokeAllSessions(context, user.id);
+}

@@ -1,0 +1,53 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { appleIdentities, passkeys, type PasskeyRow } from '../../db/schema/auth.js';
+
+export function insertPasskey(db: Database, row: typeof passkeys.$inferInsert): PasskeyRow {
+  return db.insert(passkeys).values(row).returning().get();
+}
+
+export function findPasskeyByCredentialId(
+  db: Database,
+  credentialId: string,
+): PasskeyRow | undefined {
+  return db.select().from(passkeys).where(eq(passkeys.credentialId, credentialId)).get();
+}
+
+export function listPasskeyRows(db: Database, userId: string): PasskeyRow[] {
+  return db
+    .select()
+    .from(passkeys)
+    .where(eq(passkeys.userId, userId))
+    .orderBy(desc(passkeys.id))
+    .all();
+}
+
+export function updatePasskey(
+  db: Database,
+  id: string,
+  changes: Partial<PasskeyRow>,
+): PasskeyRow | undefined {
+  return db.update(passkeys).set(changes).where(eq(passkeys.id, id)).returning().get();
+}
+
+export function deletePasskey(db: Database, userId: string, id: string): PasskeyRow | undefined {
+  return db
+    .delete(passkeys)
+    .where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)))
+    .returning()
+    .get();
+}
+
+export function findAppleUserId(db: Database, subject: string): string | undefined {
+  return db.select().from(appleIdentities).where(eq(appleIdentities.subject, subject)).get()
+    ?.userId;
+}
+
+export function insertAppleIdentity(db: Database, subject: string, userId: string): void {
+  db.insert(appleIdentities).values({ subject, userId }).run();
+}
+
+export function deleteUserCredentials(db: Database, userId: string): void {
+  db.delete(passkeys).where(eq(passkeys.userId, userId)).run();
+  db.delete(appleIdentities).where(eq(appleIdentities.userId, userId)).run();
+}

@@ -1,0 +1,3 @@
+export const authKeys = {
+  passkeys: ['account', 'passkeys'] as const,
+};
