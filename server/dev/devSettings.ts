@@ -6,6 +6,7 @@ const DEV_DEFAULTS = {
   DATA_DIRECTORY: fileURLToPath(new URL('../.data', import.meta.url)),
   PUBLIC_URL: 'http://localhost:4000',
   SECRET_KEY: 'development-secret-key-not-for-production',
+  EXTRA_PASSKEY_ORIGINS: `http://localhost:${process.env.PREVIEW_PORT ?? 8082}`,
   LOG_LEVEL: 'warn',
   REQUESTS_PER_MINUTE: 1_000_000,
   SIGN_IN_REQUESTS_PER_MINUTE: 10_000,
