@@ -432,6 +432,7 @@ CREATE TABLE `shipments` (
 --> statement-breakpoint
 CREATE INDEX `shipments_trade` ON `shipments` (`trade_id`,`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `shipments_tracking_number` ON `shipments` (upper("tracking_number"));--> statement-breakpoint
+CREATE INDEX `shipments_moving` ON `shipments` (`id`) WHERE status IN ('pending', 'in_transit') AND tracking_number IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX `shipments_one_inbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind = 'inbound';--> statement-breakpoint
 CREATE UNIQUE INDEX `shipments_one_active_outbound` ON `shipments` (`trade_id`,`user_id`) WHERE kind <> 'inbound' AND status NOT IN ('voided', 'replaced');--> statement-breakpoint
 CREATE TABLE `blocks` (
@@ -556,6 +557,7 @@ CREATE TABLE `trades` (
 	`offer_id` text NOT NULL,
 	`status` text NOT NULL,
 	`cancel_reason` text,
+	`is_size_swap` integer DEFAULT false NOT NULL,
 	`cash_cents` integer NOT NULL,
 	`primary_payer_id` text NOT NULL,
 	`deadline_at` integer,

@@ -49,6 +49,9 @@ export const shipments = sqliteTable(
     referenceTradeSide(table),
     index('shipments_trade').on(table.tradeId, table.id),
     uniqueIndex('shipments_tracking_number').on(sql`upper(${table.trackingNumber})`),
+    index('shipments_moving')
+      .on(table.id)
+      .where(sql`status IN ('pending', 'in_transit') AND tracking_number IS NOT NULL`),
     uniqueIndex('shipments_one_inbound')
       .on(table.tradeId, table.userId)
       .where(sql`kind = 'inbound'`),

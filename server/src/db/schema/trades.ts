@@ -74,6 +74,7 @@ export const trades = sqliteTable(
     offerId: text().notNull().unique(),
     status: text({ enum: TRADE_STATUSES }).notNull(),
     cancelReason: text({ enum: CANCEL_REASONS }),
+    isSizeSwap: integer({ mode: 'boolean' }).notNull().default(false),
     /** Paid by the primary payer. */
     cashCents: integer().notNull(),
     /** The cash payer, or the accepter when there is no cash. */

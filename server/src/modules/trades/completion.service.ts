@@ -1,22 +1,22 @@
 import type { AppContext } from '../../context.js';
-import { sumCents } from '../../money.js';
 import { updateClosetItemRow } from '../closet/closet.repository.js';
 import { WILLINGNESS } from '../closet/closet.rules.js';
 import { recordPriceHistory, type NewPriceHistory } from '../market/estimates.service.js';
 import { updateUser } from '../members/members.repository.js';
+import { sumEstimates } from '../offers/offers.rules.js';
 import { removeWishlistSize } from '../wishlist/wishlistEntries.service.js';
 import { calculateCashAdjustedValue } from './cashAdjustedValue.rules.js';
 import { getOtherSide, type SideState, type TradeState } from './tradeState.rules.js';
 
-function sumEstimates(side: SideState): number {
-  return sumCents(side.pairs, pair => pair.snapshot.estimatedValueCents);
+function getSideEstimateCents(side: SideState): number {
+  return sumEstimates(side.pairs.map(pair => pair.snapshot));
 }
 
 function listPriceHistory(state: TradeState, side: SideState): NewPriceHistory[] {
   const { id: tradeId, cashCents, primaryPayerId } = state.trade;
   const valuation = {
-    sideEstimateCents: sumEstimates(side),
-    otherEstimateCents: sumEstimates(getOtherSide(state, side)),
+    sideEstimateCents: getSideEstimateCents(side),
+    otherEstimateCents: getSideEstimateCents(getOtherSide(state, side)),
     receivedCashCents: side.userId === primaryPayerId ? -cashCents : cashCents,
   };
   return side.pairs.map(({ shoeId, sizeUS, snapshot }) => ({

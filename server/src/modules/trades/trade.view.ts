@@ -26,7 +26,7 @@ import {
   toTradeHeader,
 } from './tradeParts.view.js';
 import type { Trade, TradeSide } from './trades.schemas.js';
-import { getOtherSide, isSizeSwap, type SideState, type TradeState } from './tradeState.rules.js';
+import { getOtherSide, type SideState, type TradeState } from './tradeState.rules.js';
 import { listSidesDue } from './tradeStatus.rules.js';
 
 interface ViewInput {
@@ -78,7 +78,6 @@ export function toTrade(state: TradeState, viewer: SideState, input: ViewInput):
     ...toTradeHeader(trade),
     ...describeSituation(state, viewer),
     offerId: trade.offerId,
-    isSizeSwap: isSizeSwap(sides[0].pairsPreview, sides[1].pairsPreview),
     isSettled: viewer.isSettled,
     deadline: toDeadline(state, viewer),
     allowedActions: listAllowedActions(state, viewer, input),

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import { createId } from '../../db/ids.js';
 import type { TradeRow } from '../../db/schema/trades.js';
 import { retainMedia } from '../media/media.service.js';
+import { isSizeSwap } from '../offers/offers.rules.js';
 import type { PairSnapshot } from '../offers/pairSnapshot.schemas.js';
 import { calculateFeeCents } from '../payments/fees.rules.js';
 import { insertItemLock } from './itemLocks.repository.js';
@@ -87,6 +88,7 @@ export function createTrade(context: AppContext, newTrade: NewTrade): string {
     offerId: newTrade.offerId,
     status: 'awaiting_payment',
     cancelReason: null,
+    isSizeSwap: isSizeSwap(newTrade.sides[0].pairs, newTrade.sides[1].pairs),
     cashCents: newTrade.cashCents,
     primaryPayerId: newTrade.cashPayerId ?? newTrade.accepterId,
     deadlineAt: getPaymentDeadline(now),

@@ -49,6 +49,7 @@ export function toTradeHeader(trade: TradeRow): TradeHeader {
     id: trade.id,
     code: formatTradeCode(trade.code),
     status: trade.status,
+    isSizeSwap: trade.isSizeSwap,
     cashCents: trade.cashCents,
     cashPayerId: getCashPayerId(trade),
     createdAt: formatTimestamp(trade.createdAt),

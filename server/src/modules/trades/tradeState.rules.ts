@@ -4,7 +4,6 @@ import type { ShipmentRow } from '../../db/schema/shipments.js';
 import type { TradePairRow, TradeRow, TradeSideRow } from '../../db/schema/trades.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
-import type { PairsPreview } from './tradeSummary.schemas.js';
 
 export interface SideState extends TradeSideRow {
   user: UserRow;
@@ -52,13 +51,4 @@ export function isOpen(trade: TradeRow): boolean {
 
 export function getCashPayerId(trade: TradeRow): string | null {
   return trade.cashCents > 0 ? trade.primaryPayerId : null;
-}
-
-export function isSizeSwap(first: PairsPreview, second: PairsPreview): boolean {
-  return (
-    first.pairCount === 1 &&
-    second.pairCount === 1 &&
-    first.shoeId === second.shoeId &&
-    first.sizeUS !== second.sizeUS
-  );
 }

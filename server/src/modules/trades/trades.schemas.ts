@@ -127,6 +127,7 @@ export const tradeHeaderSchema = tradeSummarySchema.pick({
   id: true,
   code: true,
   status: true,
+  isSizeSwap: true,
   cashCents: true,
   cashPayerId: true,
   createdAt: true,
@@ -138,7 +139,6 @@ export type TradeHeader = z.infer<typeof tradeHeaderSchema>;
 export const tradeSchema = tradeHeaderSchema
   .extend({
     offerId: z.string(),
-    isSizeSwap: z.boolean(),
     isSettled: z.boolean(),
     situation: z.enum(SITUATIONS).meta({ id: 'TradeSituation' }),
     statusPill: statusPillSchema,

@@ -15,7 +15,7 @@ import {
   type TradeSummaryRow,
 } from './trades.repository.js';
 import type { Trade } from './trades.schemas.js';
-import { getSide, isSizeSwap, type SideState } from './tradeState.rules.js';
+import { getSide, type SideState } from './tradeState.rules.js';
 import { getTradeState } from './tradeState.service.js';
 import type { TradeListQuery, TradeSummary } from './tradeSummary.schemas.js';
 
@@ -55,7 +55,6 @@ function toTradeSummary(row: TradeSummaryRow): TradeSummary {
     otherMember: toMemberSummary(row.otherUser),
     give,
     get,
-    isSizeSwap: isSizeSwap(give, get),
   };
 }
 
