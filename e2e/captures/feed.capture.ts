@@ -45,7 +45,7 @@ test('a new member’s feed', async ({ openApp }) => {
   const page = await openApp(await createTrader(API_URL));
   await captureWhenVisible(page, 'Find your next trade', 'feed-new-member');
   await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 1150);
+  await page.mouse.wheel(0, 1700);
   await captureScreen(page, 'feed-new-member-scrolled');
 
   const pendingRoutes = [];

@@ -1,5 +1,6 @@
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import type { ShoeRow } from '../../db/schema/catalogue.js';
+import { buildMatchingPairsSql } from '../wishlist/matching.repository.js';
 import { SCAN_LIMITS, type CandidatePair } from './feed.rules.js';
 
 // Every scan here has a LIMIT, and CROSS JOIN keeps the limited scan as the outer loop.
@@ -80,6 +81,26 @@ export function listWishlistOwnerIds(
   limit: number,
 ): string[] {
   return selectWishlistOwners(db).all(shoeId, sizeUS, limit);
+}
+
+const selectMutualMembers = memoisePerDatabase(db =>
+  db.$client
+    .prepare<{ viewerId: string; memberIdsJson: string }, string>(
+      `
+    SELECT member.value FROM json_each(:memberIdsJson) AS member
+    WHERE (SELECT 1 ${buildMatchingPairsSql(':viewerId', 'member.value')})
+      AND (SELECT 1 ${buildMatchingPairsSql('member.value', ':viewerId')})`,
+    )
+    .pluck(),
+);
+
+/** The members of `memberIds` who have a pair on the viewer's Wishlist, and the reverse. */
+export function filterMutualMemberIds(
+  db: Database,
+  viewerId: string,
+  memberIds: string[],
+): string[] {
+  return selectMutualMembers(db).all({ viewerId, memberIdsJson: JSON.stringify(memberIds) });
 }
 
 const selectValuedPairs = memoisePerDatabase(db =>

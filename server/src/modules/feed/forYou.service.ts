@@ -53,11 +53,12 @@ export function listForYouFeed(
       return { type: 'shoe', id: row.id, shoe: getShoe(context, row.id) };
     }
     const theirPair = toClosetItem(context, getOwnedItem(context, row.ownerId, row.id), viewer.id);
-    const { myPair, offer } = suggestOffer(theirPair);
+    const { isMutual, myPair, offer } = suggestOffer(theirPair);
     return {
       type: 'match',
       id: row.id,
-      reason: row.reason,
+      // Two members who each own and want the same shoe and size have nothing to swap.
+      reason: row.reason === 'mutual' && !isMutual ? 'on_my_wishlist' : row.reason,
       member: getMemberSummary(context, row.ownerId),
       theirPair,
       myPair,

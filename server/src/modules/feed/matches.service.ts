@@ -6,6 +6,7 @@ import { getEstimatedValueCents } from '../market/estimates.service.js';
 import { listBlockedUserIds } from '../social/blocks.repository.js';
 import { listMatchingPairs } from '../wishlist/matching.repository.js';
 import {
+  filterMutualMemberIds,
   listAvailableSizes,
   listNewestClosetSizes,
   listNewestRequestablePairs,
@@ -33,13 +34,18 @@ function isViewerSize(viewer: UserRow, shoeSize: BrandedShoeSize): boolean {
   return convertProfileSize(viewer.sizeUS, shoeSize) === shoeSize.sizeUS;
 }
 
+/** The newest pair of each size comes before the second newest of any, so that shoes alternate. */
 function listWishlistPairs(db: Database, viewerId: string): CandidatePair[] {
   const sizes = listNewestWishlistSizes(db, viewerId, SCAN_LIMITS.viewerSizes);
   const limitPerSize = Math.max(
     SCAN_LIMITS.pairsPerSize,
     Math.floor(SCAN_LIMITS.wishlistPairs / sizes.length),
   );
-  return sizes.flatMap(size => listNewestRequestablePairs(db, size, limitPerSize));
+  const pairsBySize = sizes.map(size => listNewestRequestablePairs(db, size, limitPerSize));
+  return pairsBySize
+    .flatMap(pairs => [...pairs.entries()])
+    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+    .map(([, pair]) => pair);
 }
 
 function findInterestedMembers(db: Database, viewerId: string): InterestedMembers {
@@ -63,10 +69,8 @@ function* findMutualPairs(
     ...wishlistPairs.map(pair => pair.ownerId),
     ...interestedMembers.keys(),
   ]);
-  for (const ownerId of memberIds) {
-    if (interestedMembers.has(ownerId) || listMatchingPairs(db, viewerId, ownerId).length > 0) {
-      yield* listMatchingPairs(db, ownerId, viewerId).map(pair => ({ ...pair, ownerId }));
-    }
+  for (const ownerId of filterMutualMemberIds(db, viewerId, [...memberIds])) {
+    yield* listMatchingPairs(db, ownerId, viewerId).map(pair => ({ ...pair, ownerId }));
   }
 }
 

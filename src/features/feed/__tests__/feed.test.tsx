@@ -4,12 +4,15 @@ import { createTrader } from '../../../../test/apiFixtures';
 import { createMutualMatch } from '../../../../test/feedFixtures';
 import { addPair } from '../../../../test/pairFixtures';
 import { API_URL, createTestDevice, pressControl, renderApp } from '../../../../test/renderApp';
+import { describeOfferAction } from '../../market/market.messages';
 
 it('sends a For you card’s offer unchanged from the builder', async () => {
   const { viewer, owner } = await createMutualMatch(API_URL);
   const [match] = (await viewer.api.get('/feed/for-you')).items;
   renderApp(createTestDevice({ member: viewer }));
-  fireEvent.press((await screen.findAllByRole('button', { name: /^Offer / }))[0]);
+  fireEvent.press(
+    (await screen.findAllByRole('button', { name: describeOfferAction(match.offer) }))[0],
+  );
   await waitFor(() => expect(screen.getByRole('button', { name: 'Send offer' })).toBeEnabled());
   await pressControl('Send offer');
   await screen.findByRole('heading', { name: 'Trades' });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Activity, ClosetActivity, WishlistActivity } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Row } from '../../../ui/components/Layout';
@@ -14,7 +14,7 @@ import { formatSizeList } from '../../wishlist/wishlist.messages';
 import { describeActivity } from '../feed.messages';
 import type { FeedActions } from '../FeedActions';
 import { FeedCard } from './FeedCard';
-import { FeedPairRow } from './FeedPairRow';
+import { FEED_IMAGE_SIZE, FeedPairRow } from './FeedPairRow';
 
 interface ActivityProps<Entry> {
   activity: Entry;
@@ -56,6 +56,7 @@ function WishlistShoe({ activity, actions }: ActivityProps<WishlistActivity>): R
   return (
     <ShoeRow
       shoe={shoe}
+      imageSize={FEED_IMAGE_SIZE}
       detail={`Wants ${formatSizeList(sizes, shoe.sizeCategory)}`}
       onPress={() => actions.openShoe(shoe.id)}
     />
@@ -80,12 +81,16 @@ export function ActivityCard({
       {activity.type === 'closet' ? (
         <AddedPairs activity={activity} actions={actions} />
       ) : (
-        <WishlistShoe activity={activity} actions={actions} />
+        <View style={styles.shoeRow}>
+          <WishlistShoe activity={activity} actions={actions} />
+        </View>
       )}
     </FeedCard>
   );
 }
 
 const styles = StyleSheet.create({
+  // Cancels the vertical padding that ShoeRow has for lists.
+  shoeRow: { marginVertical: -11 },
   preview: { flex: 1, gap: 6 },
 });

@@ -6,6 +6,8 @@ import { formatKnownEstimate } from '../../closet/closet.messages';
 import { PairRow } from '../../closet/components/PairRow';
 import { getPairStatus } from '../../closet/pairStatus';
 
+export const FEED_IMAGE_SIZE = 96;
+
 interface FeedPairRowProps {
   pair: ClosetItem;
   onOpenPair(itemId: string): void;
@@ -13,7 +15,7 @@ interface FeedPairRowProps {
 
 export function FeedPairRow({ pair, onOpenPair }: FeedPairRowProps): ReactElement {
   return (
-    <PairRow pair={pair} imageSize={96} onPress={() => onOpenPair(pair.id)}>
+    <PairRow pair={pair} imageSize={FEED_IMAGE_SIZE} onPress={() => onOpenPair(pair.id)}>
       <Text variant="captionStrong">
         {joinDetails(formatKnownEstimate(pair.estimatedValueCents), getPairStatus(pair).label)}
       </Text>

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { PagedList } from '../../../ui/components/PagedList';
+import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { useCurrentTime } from '../../../ui/hooks/useCurrentTime';
 import { SuggestedCollectors } from '../../social/components/SuggestedCollectors';
 import type { FeedActions } from '../FeedActions';
 import { useFollowingFeed } from '../useFeeds';
 import { ActivityCard } from './ActivityCard';
-import { FeedSkeleton } from './FeedSkeleton';
 
 export function FollowingFeed({ actions }: { actions: FeedActions }): ReactElement {
   const feed = useFollowingFeed();
@@ -19,7 +19,7 @@ export function FollowingFeed({ actions }: { actions: FeedActions }): ReactEleme
       getKey={activity => activity.id}
       renderItem={activity => <ActivityCard activity={activity} actions={actions} now={now} />}
       footer={suggestions}
-      skeleton={<FeedSkeleton />}
+      skeleton={<SwapCardsSkeleton />}
       emptyState={
         <EmptyState
           icon="account-multiple-plus-outline"

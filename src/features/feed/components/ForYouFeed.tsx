@@ -4,6 +4,7 @@ import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { Column, Section } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
+import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { Text } from '../../../ui/components/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
@@ -11,7 +12,6 @@ import { ShoeRow } from '../../catalogue/components/ShoeRow';
 import { SuggestedCollectors } from '../../social/components/SuggestedCollectors';
 import type { FeedActions } from '../FeedActions';
 import { useForYouFeed } from '../useFeeds';
-import { FeedSkeleton } from './FeedSkeleton';
 import { MatchCard } from './MatchCard';
 
 const ADD_PAIR_MESSAGE = 'Add pairs you’d trade and we’ll line up offers that are ready to send.';
@@ -58,7 +58,7 @@ export function ForYouFeed({ actions }: { actions: FeedActions }): ReactElement 
       renderItem={renderItem}
       header={needsPairs ? <AddPairPrompt onPress={actions.openAddToCloset} /> : undefined}
       footer={<SuggestedCollectors onOpenMember={actions.openMember} />}
-      skeleton={<FeedSkeleton />}
+      skeleton={<SwapCardsSkeleton />}
       emptyState={
         <EmptyState title="No matches yet" message={ADD_PAIR_MESSAGE}>
           <Button label="Add a pair to trade" onPress={actions.openAddToCloset} />

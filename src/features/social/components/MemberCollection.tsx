@@ -36,7 +36,7 @@ export function MemberCloset({
         <EmptyState
           icon="shoe-sneaker"
           title="No pairs on show"
-          message="Pairs appear here once they’re added to this Closet."
+          message="This Closet has no public pairs yet."
         />
       }
     />
@@ -62,7 +62,7 @@ export function MemberWishlist({
         <EmptyState
           icon="heart-outline"
           title="Nothing on the Wishlist"
-          message="Shoes appear here once they’re added to this Wishlist."
+          message="No shoes have been added yet."
         />
       }
     />

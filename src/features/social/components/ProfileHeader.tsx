@@ -35,7 +35,7 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
     <Column gap={14}>
       <Row gap={14}>
         <Avatar member={profile} size={AVATAR_SIZE} />
-        <Column flex={1} gap={3}>
+        <Column flex={1} gap={4}>
           <Text
             role="heading"
             variant={username.length > MAX_HEADING_USERNAME_LENGTH ? 'navigation' : 'heading'}

@@ -71,6 +71,22 @@ describe('ranking', () => {
     expect(await readMatches()).toMatchObject([{ reason: 'mutual', myPair: { id: myPair.id } }]);
   });
 
+  it('is not mutual when both members own and want the same shoe and size', async () => {
+    const theirPair = listPair();
+    listPair({ owner: viewer, shoeId: theirPair.shoeId });
+    [viewer.id, theirPair.ownerId].forEach(userId => addToWishlist(userId, theirPair));
+    expect(await readMatches()).toMatchObject([{ reason: 'on_my_wishlist', offer: null }]);
+  });
+
+  it('alternates between Wishlist shoes', async () => {
+    const [olderId, newerId] = [createShoe(server).id, createShoe(server).id];
+    [olderId, olderId, newerId, newerId].forEach(shoeId =>
+      addToWishlist(viewer.id, listPair({ shoeId })),
+    );
+    const shoeIds = (await readMatches()).map(match => match.theirPair.shoeId);
+    expect(shoeIds).toEqual([newerId, olderId, newerId, olderId]);
+  });
+
   it('converts my size for a women’s shoe', async () => {
     listPair({ shoe: { sizeCategory: 'women' }, sizeUS: 10.5 });
     const fittingPair = listPair({ shoe: { sizeCategory: 'women' }, sizeUS: 12 });
