@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { readFileSync, rmSync } from 'node:fs';
-import { request as createRequest } from 'node:http';
+import { Agent, request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { uploadPhoto } from '../media.js';
@@ -156,18 +156,21 @@ it('logs no token, code, address or secret, even when a provider fails', async (
   expect(privateValues.filter(value => logs.includes(value))).toEqual([]);
 });
 
-it('answers a request in progress before it exits on SIGTERM', async () => {
+it('answers a request in progress on SIGTERM, then closes its connection and exits', async () => {
   const { url, child, exitCode, waitForLog, mailbox } = await startDeployment(releaseDirectory);
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
   const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
-  const request = createRequest(`${url}/auth/code`, { method: 'POST', headers, agent: false });
+  const request = createRequest(`${url}/auth/code`, { method: 'POST', headers, agent });
   await once(request, 'continue');
   child.kill('SIGTERM');
   await waitForLog(/Draining/);
 
   const [response] = await once(request.end('{"email":"maya@example.com"}'), 'response');
   response.resume();
-  expect(await exitCode).toBe(0);
   expect(mailbox.listMessages('maya@example.com')).toHaveLength(1);
+  const [nextResponse] = await once(createRequest(`${url}/health`, { agent }).end(), 'response');
+  expect(nextResponse.resume().headers.connection).toBe('close');
+  expect(await exitCode).toBe(0);
 });
 
 it('restores a backup that was taken under writes', async () => {

@@ -58,11 +58,16 @@ async function openAtProvider(
 }
 
 async function forwardMessages(
-  { db, providers }: AppContext,
-  conversationId: string,
-  providerReference: string,
+  context: AppContext,
+  conversation: SupportConversationRow,
 ): Promise<void> {
-  const messages = listAllMessages(db, conversationId).filter(({ author }) => author === 'member');
+  const { db, providers } = context;
+  const messages = listAllMessages(db, conversation.id).filter(({ author }) => author === 'member');
+  if (messages.every(({ isSynced }) => isSynced)) {
+    return;
+  }
+  // Opening again restores a conversation that an agent has deleted.
+  const providerReference = await openAtProvider(context, conversation);
   for (const [index, { id, text, isSynced }] of messages.entries()) {
     if (!isSynced) {
       await providers.support.sendMessage(providerReference, { index, text });
@@ -107,23 +112,26 @@ function scheduleNextPoll({ db, clock }: AppContext, conversationId: string): vo
   updateConversation(db, conversationId, { nextPollAt: calculateNextPollTime(lastMessageAt, now) });
 }
 
-/** Forwards the member's new messages in order, then fetches the agents' replies. */
-export async function syncConversation(context: AppContext, task: OutboxTaskRow): Promise<void> {
-  // Account deletion can remove the conversation before this task or during its provider calls.
-  const conversation = findConversation(context.db, task.subjectId);
-  if (!conversation) {
+/** The app has no screen for replies to a member report, so only a trade's are fetched. */
+async function fetchReplies(context: AppContext, conversationId: string): Promise<void> {
+  const conversation = findConversation(context.db, conversationId);
+  if (conversation?.subjectType !== 'trade' || !conversation.providerReference) {
     return;
   }
-  const reference = conversation.providerReference ?? (await openAtProvider(context, conversation));
-  await forwardMessages(context, conversation.id, reference);
-  if (conversation.subjectType !== 'trade') {
-    return;
-  }
-  const replies = await context.providers.support.listReplies(reference);
+  const replies = await context.providers.support.listReplies(conversation.providerReference);
   context.transactions.runAtomically(() => {
-    if (findConversation(context.db, conversation.id)) {
+    if (findConversation(context.db, conversationId)) {
       saveNewReplies(context, conversation, replies);
-      scheduleNextPoll(context, conversation.id);
+      scheduleNextPoll(context, conversationId);
     }
   });
+}
+
+/** Account deletion can remove the conversation before this task or during its provider calls. */
+export async function syncConversation(context: AppContext, task: OutboxTaskRow): Promise<void> {
+  const conversation = findConversation(context.db, task.subjectId);
+  if (conversation) {
+    await forwardMessages(context, conversation);
+    await fetchReplies(context, conversation.id);
+  }
 }

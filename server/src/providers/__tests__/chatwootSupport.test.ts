@@ -63,6 +63,11 @@ it('lists only the agents’ messages, with attachments as links', async () => {
   ]);
 });
 
+it('lists no replies for a deleted contact', async () => {
+  chatwoot.contacts.clear();
+  expect(await support.listReplies(reference)).toEqual([]);
+});
+
 it('refuses a webhook whose timestamp differs from the signed one', () => {
   const webhook = chatwoot.addReply(reference, 'Hello');
   expect(support.readWebhook(toWebhook(webhook))).toBe(reference);

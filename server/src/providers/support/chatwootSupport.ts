@@ -1,6 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import { baseUrlSchema, createProviderClient, providerSettingsSchema } from '../providerClient.js';
+import {
+  baseUrlSchema,
+  createProviderClient,
+  hasResponseStatus,
+  ProviderError,
+  providerSettingsSchema,
+} from '../providerClient.js';
 import { assertSignature, parseWebhookEvent } from '../webhook.js';
 import type { AgentReply, SupportProvider } from './SupportProvider.js';
 
@@ -67,16 +73,6 @@ export function createChatwootSupport(
     });
   }
 
-  function createConversation(sourceId: string, attributes: object): Promise<Conversation> {
-    return client.sendRequest({
-      operation: 'create conversation',
-      method: 'POST',
-      path: `/contacts/${sourceId}/conversations`,
-      body: { custom_attributes: attributes },
-      responseSchema: conversationSchema,
-    });
-  }
-
   return {
     async openConversation({ conversationId, memberName, attributes }) {
       // Chatwoot returns the existing contact for a `source_id` that it has seen.
@@ -88,7 +84,13 @@ export function createChatwootSupport(
         responseSchema: z.object({ source_id: z.string() }),
       });
       if ((await listConversations(sourceId)).length === 0) {
-        await createConversation(sourceId, attributes);
+        await client.sendRequest({
+          operation: 'create conversation',
+          method: 'POST',
+          path: `/contacts/${sourceId}/conversations`,
+          body: { custom_attributes: attributes },
+          responseSchema: conversationSchema,
+        });
       }
       return sourceId;
     },
@@ -99,8 +101,10 @@ export function createChatwootSupport(
       if (laterMessages.some(({ content }) => content === text)) {
         return;
       }
-      // An agent can delete the conversation.
-      const conversation = conversations[0] ?? (await createConversation(sourceId, {}));
+      const [conversation] = conversations;
+      if (!conversation) {
+        throw new ProviderError('Chatwoot contact has no conversation');
+      }
       await client.sendRequest({
         operation: 'create message',
         method: 'POST',
@@ -110,9 +114,16 @@ export function createChatwootSupport(
       });
     },
     async listReplies(sourceId) {
-      return selectMessages(await listConversations(sourceId), OUTGOING_MESSAGE_TYPE).map(
-        toAgentReply,
-      );
+      try {
+        const conversations = await listConversations(sourceId);
+        return selectMessages(conversations, OUTGOING_MESSAGE_TYPE).map(toAgentReply);
+      } catch (error) {
+        // An agent deleted the contact.
+        if (hasResponseStatus(error, 404)) {
+          return [];
+        }
+        throw error;
+      }
     },
     readWebhook(webhook) {
       const hmac = createHmac('sha256', settings.CHATWOOT_WEBHOOK_SECRET)

@@ -106,21 +106,38 @@ describe('shipping', () => {
 });
 
 describe('support', () => {
-  it('stores a reply once when its webhook repeats', async () => {
-    const chatwoot = await startChatwootServer();
+  let chatwoot, member, messagesPath;
+
+  async function sendMessage(text) {
+    await member.api.post(messagesPath).send({ text }).expect(201);
+    await server.runDueJobs();
+  }
+
+  beforeEach(async () => {
+    chatwoot = await startChatwootServer();
     server.context.providers.support = createChatwootSupport(
       chatwootSettingsSchema.parse(chatwoot.settings),
     );
-    const { id, sender } = await startTrade(server);
-    await sender.api.post(`/trades/${id}/support/messages`).send({ text: 'Question' });
-    await server.runDueJobs();
+    const trade = await startTrade(server);
+    member = trade.sender;
+    messagesPath = `/trades/${trade.id}/support/messages`;
+    await sendMessage('Question');
+  });
 
+  it('stores a reply once when its webhook repeats', async () => {
     const webhook = chatwoot.addReply(...chatwoot.contacts.keys(), 'Answer');
     for (const delivery of [webhook, webhook]) {
       await postWebhook(server.api, 'support', delivery).expect(204);
       await server.runDueJobs();
     }
-    const { body } = await sender.api.get(`/trades/${id}/support/messages`);
+    const { body } = await member.api.get(messagesPath);
     expect(body.items).toMatchObject([{ text: 'Answer', agentName: 'Noor' }, { text: 'Question' }]);
+  });
+
+  it('forwards a message after an agent deleted the contact', async () => {
+    chatwoot.contacts.clear();
+    await sendMessage('Another question');
+    const [{ conversations }] = chatwoot.contacts.values();
+    expect(conversations).toMatchObject([{ messages: [{ content: 'Another question' }] }]);
   });
 });
