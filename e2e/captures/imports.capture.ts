@@ -1,0 +1,95 @@
+import { createTrader } from '../../test/apiFixtures';
+import { API_URL } from '../support/addresses';
+import { captureScreen } from '../support/captureScreen';
+import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+import { chooseSpreadsheet, openImportScreen } from '../support/imports';
+
+const PREVIEW_URL = `${API_URL}/imports/preview`;
+
+const COLLECTION = [
+  'Shoe,Style code,Size,Condition,For trade,Qty,Paid',
+  'Lost and Found,DZ5485-612,10.5,DS,open,1,180',
+  'Zebra,CP9654,10,VNDS no box,,2,220',
+  ',DD1391-120,10,DS,,1,110',
+  'Samba,B75806,,DS,,1,100',
+  'Panda (W),DD1503-101,7M,DS,,1,110',
+  '990v6,M990GL6,11,mint,,1,200',
+  'Fusion 2.0 Moss,F804138,10,DS,,1,150',
+];
+
+async function captureWithText(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, `imports-${name}`);
+}
+
+test('import from file to undo', async ({ openApp }) => {
+  const page = await openApp(await createTrader(API_URL));
+  await openImportScreen(page);
+  await captureWithText(page, 'Bring your whole collection', 'start');
+
+  await chooseSpreadsheet(page, 'my-collection.csv', COLLECTION);
+  await captureWithText(page, '2 ready, 5 to fix', 'preview');
+  await pressControl(page, /^Columns/);
+  await pressControl(page, 'Size: Size');
+  await captureWithText(page, 'Colourway', 'columns');
+  await pressControl(page, 'Done');
+
+  await pressControl(page, 'Edit row 4');
+  await captureWithText(page, 'In your file', 'row-editor');
+  await pressControl(page, 'Search the catalogue');
+  await page.getByLabel('Search shoes').fill('DD1391-102');
+  await captureWithText(page, 'DD1391-102', 'search');
+  await pressControl(page, /DD1391-102/);
+
+  await page.getByRole('group', { name: 'Row 6' }).hover();
+  await page.mouse.wheel(0, 300);
+  await captureWithText(page, 'Add as unlisted', 'problems');
+  await pressControl(page, 'Add as unlisted');
+  await captureWithText(page, 'Add this shoe', 'unlisted');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Skip row 8');
+  await page.mouse.wheel(0, 2000);
+  await captureWithText(page, 'Skipped by you', 'rows');
+
+  await pressControl(page, 'Import 4 pairs');
+  await captureWithText(page, '4 pairs added', 'result');
+  await pressControl(page, 'Import another file');
+  await page.getByText('my-collection.csv').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Recent imports', 'recent');
+  await pressControl(page, 'Undo my-collection.csv');
+  await captureWithText(page, 'Undo this import?', 'undo');
+  await pressControl(page, 'Not now');
+
+  await chooseSpreadsheet(page, 'my-collection.csv', COLLECTION.slice(0, 3));
+  await captureWithText(page, 'Include them all', 'duplicates');
+});
+
+test('import states', async ({ openApp }) => {
+  const page = await openApp(await createTrader(API_URL));
+  await openImportScreen(page);
+  await chooseSpreadsheet(page, 'collection.xlsx', ['']);
+  await captureWithText(page, 'That’s a workbook', 'workbook');
+
+  await chooseSpreadsheet(page, 'header.csv', COLLECTION.slice(0, 1));
+  await captureWithText(page, 'We can’t import that file', 'empty');
+
+  const heldRoute = new Promise(resolve => page.route(PREVIEW_URL, resolve, { times: 1 }));
+  const names = ['yeezy zebra,11', 'jordan 4 military blue,10', 'dunk low,9'];
+  await chooseSpreadsheet(
+    page,
+    'Everything in the spare room, final version.csv',
+    names,
+    'Choose another file',
+  );
+  const route = await heldRoute;
+  await captureScreen(page, 'imports-loading');
+
+  await page.route(PREVIEW_URL, retry => retry.abort(), { times: 1 });
+  await route.abort();
+  await captureWithText(page, 'That didn’t load', 'error');
+  await pressControl(page, 'Try again');
+  await captureWithText(page, 'Confirm 2 matches', 'names');
+
+  await page.context().setOffline(true);
+  await captureWithText(page, 'You’re offline', 'offline');
+});
