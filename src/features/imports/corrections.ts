@@ -16,6 +16,14 @@ export function mergeCorrections(
   return merged;
 }
 
+export function findChangedRows(previous: Corrections, next: Corrections): Set<number> {
+  return new Set(
+    [...next.keys()].filter(
+      row => JSON.stringify(next.get(row)) !== JSON.stringify(previous.get(row)),
+    ),
+  );
+}
+
 function hasProblem(row: ImportRow, { field, groupKey }: ImportProblem): boolean {
   return row.problems.some(problem => problem.field === field && problem.groupKey === groupKey);
 }

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { AppError } from '../../core/errors/AppError';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The comma loses a tie, because it also occurs inside values. */
+const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROW_COUNT = 50;
 /** Excel reads this first line as a directive and does not show it as a row. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t ]*\n/i;

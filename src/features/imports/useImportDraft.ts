@@ -10,7 +10,7 @@ import type {
 } from '../../core/api/generated/types';
 import type { AppError } from '../../core/errors/AppError';
 import type { QueryState } from '../../ui/components/QueryView';
-import { mergeCorrections, type Corrections } from './corrections';
+import { findChangedRows, mergeCorrections, type Corrections } from './corrections';
 import { importKeys } from './imports.keys';
 import { fetchPreview } from './imports.service';
 import type { Spreadsheet } from './readSpreadsheet';
@@ -88,12 +88,7 @@ export function useImportDraft({ id, rows }: Spreadsheet): ImportDraft {
   }, [sheetPreview, correctedPreview]);
 
   const pendingRows = useMemo(
-    () =>
-      new Set(
-        [...corrections.keys()].filter(
-          row => corrections.get(row) !== correctedPreview?.corrections.get(row),
-        ),
-      ),
+    () => findChangedRows(correctedPreview?.corrections ?? NO_CORRECTIONS, corrections),
     [corrections, correctedPreview],
   );
 

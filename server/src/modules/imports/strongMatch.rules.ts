@@ -3,17 +3,33 @@ import { extractKeywords } from '../catalogue/searchTerms.rules.js';
 
 type Candidate = Pick<ShoeRow, 'id' | 'name' | 'nicknames' | 'sizeCategory'>;
 
+const MODEL_WORD_PATTERN = /\d|^(?:low|mid|hi|high|og|retro|sp|se)$/;
+
 /** The words of a shoe's name without qualifiers such as "(2019)" or "(W)". */
 function listNameWords(shoe: Candidate): string[] {
   return extractKeywords(shoe.name.replace(/\(.*?\)/g, ''));
 }
 
-/** A name ends with its colourway, so "Jordan 6" names no shoe even if the catalogue has only one. */
+/** The words after the model, a collaborator's included, or else the name's last word. */
+function listColourwayWords(shoe: Candidate): string[] {
+  const words = listNameWords(shoe);
+  const modelEndIndex = words.slice(0, -1).findLastIndex(word => MODEL_WORD_PATTERN.test(word));
+  return modelEndIndex < 0 ? words.slice(-1) : words.slice(modelEndIndex + 1);
+}
+
+/**
+ * "Jordan 6" names no colourway even if the catalogue has only one. Word order counts, because
+ * "Black White" and "White Black" are different shoes.
+ */
 function namesColourway(shoe: Candidate, queryWords: string[]): boolean {
-  const lastWords = [listNameWords(shoe), ...shoe.nicknames.split(';').map(extractKeywords)].map(
-    words => words.at(-1),
+  const nicknames = shoe.nicknames
+    .split(';')
+    .map(nickname => extractKeywords(nickname).filter(word => !MODEL_WORD_PATTERN.test(word)));
+  return [listColourwayWords(shoe), ...nicknames].some(
+    phrase =>
+      phrase.length > 0 &&
+      queryWords.filter(word => phrase.includes(word)).join() === phrase.join(),
   );
-  return queryWords.some(word => lastWords.includes(word));
 }
 
 /** The id of the one shoe that `name` singles out among `candidates`, which match all its words. */

@@ -50,6 +50,7 @@ it('says how to convert a workbook', async () => {
 
 it('saves the template', async () => {
   const { device } = await openImportScreen();
+  device.services.documents.saveCsv.mockResolvedValue(true);
   await pressControl('Save a template');
   await screen.findByText('Saved crosslace-template.csv');
   expect(device.services.documents.saveCsv).toHaveBeenCalledWith(

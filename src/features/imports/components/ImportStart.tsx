@@ -6,6 +6,7 @@ import { Column, Row } from '../../../ui/components/Layout';
 import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
 import { Footer, Screen, ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { formatNumber } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
@@ -63,15 +64,10 @@ export function ImportStart({ picker, onBack }: ImportStartProps): ReactElement 
   return (
     <Screen title={IMPORT_TITLE} onBack={onBack}>
       <ScrollBody>
-        <Column gap={6}>
-          <Text role="heading" variant="title">
-            Bring your whole collection
-          </Text>
-          <Text colour="secondaryText">
-            Use the spreadsheet you already keep, with its columns in any order. You’ll see every
-            row before anything is added.
-          </Text>
-        </Column>
+        <TitleBlock
+          title="Bring your whole collection"
+          message="Use the spreadsheet you already keep, with its columns in any order. You’ll see every row before anything is added."
+        />
         <Column gap={8}>
           <ExampleSheet />
           <Text variant="caption" colour="secondaryText">

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTrader } from '../../../../test/members.js';
+import { sendOffer } from '../../../../test/offers.js';
 import { createPair } from '../../../../test/pairs.js';
 import { importPairs } from '../imports.service.js';
 import { createImportSetup, listPairs, readFixture, splitRows } from './importSetup.js';
@@ -169,13 +170,7 @@ describe('undo', () => {
     const job = await importSheet(createRows(3), { fileName: 'shelf.csv' });
     const [requestedPair] = await listPairs(member);
     const sender = createTrader(server);
-    await sender.api.post('/offers').send({
-      toUserId: member.id,
-      fromItemIds: [createPair(server, sender).id],
-      toItemIds: [requestedPair.id],
-      cashCents: 0,
-      cashPayer: 'none',
-    });
+    await sendOffer(sender, member, [createPair(server, sender)], [requestedPair]);
 
     await member.api.post(`/imports/${job.id}/undo`).expect(200, { removedCount: 2, keptCount: 1 });
     expect((await member.api.get('/imports')).body.items).toMatchObject([

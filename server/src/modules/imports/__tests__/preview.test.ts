@@ -192,7 +192,7 @@ describe('shoes', () => {
     ]);
   });
 
-  it.each(['jordan 4', 'jordan 4 university blue', 'jordan 1 military blue'])(
+  it.each(['jordan 4', 'jordan 4 blue', 'jordan 4 university blue', 'jordan 1 military blue'])(
     'does not call %s a strong match',
     async name => {
       const { rows } = await createImportSetup().previewSheet(`${name},9,ds`);
