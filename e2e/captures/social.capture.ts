@@ -3,7 +3,7 @@ import { createMutualMatch } from '../../test/feedFixtures';
 import { addPair } from '../../test/pairFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
 
 test('a collector’s profile', async ({ openApp }) => {
   const { viewer, owner } = await createMutualMatch(API_URL, { username: createUniqueName('ana') });
@@ -40,7 +40,7 @@ test('a collector’s profile', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Block collector' })).toBeVisible();
   await captureScreen(page, 'social-block');
   await pressControl(page, 'Block collector');
-  await expect(getVisibleText(page, 'You blocked this collector.')).toBeVisible();
+  await expect(getVisibleText(page, 'You blocked them')).toBeVisible();
   await expect(getVisibleText(page, 'Collector blocked')).toBeHidden();
   await captureScreen(page, 'social-profile-blocked');
 });
@@ -69,4 +69,27 @@ test('a Trusted profile with the longest username and an empty Closet', async ({
   await captureScreen(page, 'social-profile-trusted');
   await page.context().setOffline(true);
   await captureScreen(page, 'social-profile-offline');
+});
+
+test('my own profile and blocked collectors', async ({ openApp }) => {
+  const viewer = await createTrader(API_URL);
+  const member = await createTrader(API_URL, { username: createUniqueName('grail_hunters') });
+  await addPair(viewer, 'DD1391-100');
+  await addPair(viewer, 'M990GL6', { willingness: 2 });
+  await viewer.api.put(`/blocks/${member.id}`);
+  const page = await openApp(viewer);
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('button', { name: /990v6.*Maybe/ })).toBeVisible();
+  await captureScreen(page, 'social-own-profile');
+  await pressControl(page, 'Wishlist', 'tab');
+  await page.getByRole('button', { name: 'Add a shoe' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'social-own-profile-empty');
+
+  await pressControl(page, 'Account');
+  await pressControl(page, 'Blocked collectors');
+  await expect(page.getByRole('button', { name: /^Unblock/ })).toBeVisible();
+  await captureScreen(page, 'social-blocked-list');
+  await pressControl(page, /^Unblock/);
+  await expect(getVisibleText(page, 'No one is blocked')).toBeVisible();
+  await captureScreen(page, 'social-blocked-list-empty');
 });

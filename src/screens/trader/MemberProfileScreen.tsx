@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../features/account/useAccount';
 import { MemberMenu } from '../../features/social/components/MemberMenu';
 import { MemberProfileView } from '../../features/social/components/MemberProfileView';
-import { ProfileSkeleton } from '../../features/social/components/ProfileHeader';
 import { useMemberProfile } from '../../features/social/useMemberProfile';
-import { QueryView } from '../../ui/components/QueryView';
 import { Screen } from '../../ui/components/Screen';
+import { createProfileActions } from './profileActions';
 import type { TraderScreenProps } from './routes';
 
 export function MemberProfileScreen({
@@ -21,24 +20,7 @@ export function MemberProfileScreen({
       onBack={navigation.goBack}
       actions={query.data && !isCurrentUser && <MemberMenu profile={query.data} />}
     >
-      <QueryView query={query} skeleton={<ProfileSkeleton />}>
-        {profile => (
-          <MemberProfileView
-            profile={profile}
-            onRefresh={query.refetch}
-            onOpenPair={itemId => navigation.push('PairDetail', { itemId })}
-            onOpenShoe={shoeId => navigation.push('ShoeDetail', { shoeId })}
-            onOpenFollowList={list => navigation.push('FollowList', { userId, list })}
-            onMakeOffer={() =>
-              navigation.push('OfferBuilder', {
-                toUserId: userId,
-                fromItemIds: profile.myMatchingItemIds.slice(0, 1),
-                toItemIds: profile.theirMatchingItemIds.slice(0, 1),
-              })
-            }
-          />
-        )}
-      </QueryView>
+      <MemberProfileView query={query} actions={createProfileActions(navigation, userId)} />
     </Screen>
   );
 }

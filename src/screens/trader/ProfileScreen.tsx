@@ -1,7 +1,32 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useCurrentUser } from '../../features/account/useAccount';
+import { MemberProfileView } from '../../features/social/components/MemberProfileView';
+import { useMemberProfile } from '../../features/social/useMemberProfile';
+import { IconButton } from '../../ui/components/IconButton';
 import { TabScreen } from '../../ui/components/Screen';
+import { createProfileActions } from './profileActions';
+import type { TraderTabProps } from './routes';
 
-// TODO: not built yet.
-export function ProfileScreen(): ReactElement {
-  return <TabScreen title="Profile" />;
+export function ProfileScreen({ navigation }: TraderTabProps<'Profile'>): ReactElement {
+  const userId = useCurrentUser().id;
+  const query = useMemberProfile(userId);
+  const { refetch } = query;
+  // The tab stays mounted, and other members' follows change its counts.
+  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+
+  return (
+    <TabScreen
+      title="Profile"
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label="Account"
+          variant="header"
+          onPress={() => navigation.navigate('Account')}
+        />
+      }
+    >
+      <MemberProfileView query={query} actions={createProfileActions(navigation, userId)} />
+    </TabScreen>
+  );
 }

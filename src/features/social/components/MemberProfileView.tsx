@@ -1,98 +1,110 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MemberProfile } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Column, Row } from '../../../ui/components/Layout';
+import { EmptyState } from '../../../ui/components/EmptyState';
+import { Row } from '../../../ui/components/Layout';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
-import { Footer } from '../../../ui/components/Screen';
-import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { QueryView, type QueryState } from '../../../ui/components/QueryView';
+import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { TrustedProgress } from '../../account/components/TrustedProgress';
 import { useCurrentUser } from '../../account/useAccount';
+import type { ProfileActions } from '../ProfileActions';
 import { describeMatches } from '../social.messages';
-import type { FollowListName } from '../social.service';
 import { FollowButton } from './FollowButton';
-import { MemberCloset, MemberWishlist, type MemberCollectionProps } from './MemberCollection';
-import { ProfileHeader } from './ProfileHeader';
+import { MemberCollections, type MemberCollectionsProps } from './MemberCollections';
+import { ProfileHeader, ProfileSkeleton } from './ProfileHeader';
 import { UnblockButton } from './UnblockButton';
 
-const SEGMENTS = [
-  { value: 'closet', label: 'Closet' },
-  { value: 'wishlist', label: 'Wishlist' },
-] as const;
-
-const COLLECTIONS = { closet: MemberCloset, wishlist: MemberWishlist };
-
-interface ProfileActionsProps {
+interface ProfileProps extends Omit<MemberCollectionsProps, 'userId'> {
   profile: MemberProfile;
-  onMakeOffer(): void;
 }
 
-function ProfileActions({ profile, onMakeOffer }: ProfileActionsProps): ReactElement {
-  if (profile.isBlocked) {
-    return (
-      <>
-        <Notice icon="account-cancel-outline" message="You blocked this collector." />
-        <UnblockButton member={profile} />
-      </>
-    );
-  }
-  if (!profile.canInteract) {
-    return <Notice message="You can’t follow this collector or send them offers." />;
-  }
+function OwnProfile({ profile, actions, onRefresh }: ProfileProps): ReactElement {
   return (
-    <>
-      <OfflineNote action="follow or send an offer" />
-      <Row gap={8} align="stretch">
-        <FollowButton collector={profile} variant="secondary" style={styles.followButton} />
-        <Button label="Make offer" onPress={onMakeOffer} style={styles.offerButton} />
-      </Row>
-    </>
+    <MemberCollections userId={profile.id} actions={actions} onRefresh={onRefresh}>
+      <ProfileHeader profile={profile} onOpenFollowList={actions.openFollowList} />
+      <Button
+        label="Edit profile"
+        variant="secondary"
+        isCompact
+        onPress={actions.openEditProfile}
+      />
+      <TrustedProgress />
+    </MemberCollections>
   );
 }
 
-interface MemberProfileViewProps
-  extends ProfileActionsProps, Omit<MemberCollectionProps, 'userId' | 'header'> {
-  onOpenFollowList(listName: FollowListName): void;
-}
-
-export function MemberProfileView({
-  profile,
-  onMakeOffer,
-  onOpenFollowList,
-  ...collectionProps
-}: MemberProfileViewProps): ReactElement {
-  const [segment, setSegment] = useState<keyof typeof COLLECTIONS>('closet');
-  const isCurrentUser = useCurrentUser().id === profile.id;
-  const matchSummary = describeMatches(profile);
-  const Collection = COLLECTIONS[segment];
+function BlockedProfile({ profile, actions, onRefresh }: ProfileProps): ReactElement {
   return (
     <>
-      <Collection
-        userId={profile.id}
-        header={
-          <Column gap={12} style={styles.header}>
-            <ProfileHeader profile={profile} onOpenFollowList={onOpenFollowList} />
-            {matchSummary !== null && <Notice tone="accent" icon="heart" message={matchSummary} />}
-            <SegmentedControl
-              label="Collection"
-              segments={SEGMENTS}
-              value={segment}
-              onChange={setSegment}
-            />
-          </Column>
-        }
-        {...collectionProps}
-      />
-      {!isCurrentUser && (
+      <ScrollBody onRefresh={onRefresh}>
+        <ProfileHeader profile={profile} onOpenFollowList={actions.openFollowList} />
+        <EmptyState
+          icon="account-cancel-outline"
+          title={profile.isBlocked ? 'You blocked them' : 'Not available'}
+          message="You can’t follow each other or exchange offers."
+        />
+      </ScrollBody>
+      {profile.isBlocked && (
         <Footer>
-          <ProfileActions profile={profile} onMakeOffer={onMakeOffer} />
+          <OfflineNote action="unblock" />
+          <UnblockButton member={profile} />
         </Footer>
       )}
     </>
   );
 }
 
+function CollectorProfile({ profile, actions, onRefresh }: ProfileProps): ReactElement {
+  const matchSummary = describeMatches(profile);
+  return (
+    <>
+      <MemberCollections userId={profile.id} actions={actions} onRefresh={onRefresh}>
+        <ProfileHeader profile={profile} onOpenFollowList={actions.openFollowList} />
+        {matchSummary !== null && <Notice tone="accent" icon="heart" message={matchSummary} />}
+      </MemberCollections>
+      <Footer>
+        <OfflineNote action="follow or send an offer" />
+        <Row gap={8} align="stretch">
+          <FollowButton collector={profile} variant="secondary" style={styles.followButton} />
+          <Button
+            label="Make offer"
+            onPress={() => actions.openOfferBuilder(profile)}
+            style={styles.offerButton}
+          />
+        </Row>
+      </Footer>
+    </>
+  );
+}
+
+function LoadedProfile(props: ProfileProps): ReactElement {
+  const currentUser = useCurrentUser();
+  if (props.profile.id === currentUser.id) {
+    return <OwnProfile {...props} />;
+  }
+  return props.profile.canInteract ? (
+    <CollectorProfile {...props} />
+  ) : (
+    <BlockedProfile {...props} />
+  );
+}
+
+interface MemberProfileViewProps {
+  query: QueryState<MemberProfile>;
+  actions: ProfileActions;
+}
+
+export function MemberProfileView({ query, actions }: MemberProfileViewProps): ReactElement {
+  return (
+    <QueryView query={query} skeleton={<ProfileSkeleton />}>
+      {profile => <LoadedProfile profile={profile} actions={actions} onRefresh={query.refetch} />}
+    </QueryView>
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { paddingBottom: 12 },
   followButton: { flex: 2 },
   offerButton: { flex: 3 },
 });
