@@ -6,7 +6,7 @@ import { formatEstimate } from '../../ui/format/money';
 export type ShoeFormValues = Required<UnlistedShoe>;
 
 /** A word with three digits in a row and an optional colour suffix: "DD1391-100", "m990gl6". */
-const SKU_PATTERN = /^(?=\w*\d{3})\w{5,}([- ]\w{2,4})?$/;
+const SKU_PATTERN = /^(?=\w*\d{3})\w{6,}(-\w{2,4}| \d{2,3})?$/;
 
 function defineRequiredText(message: string): z.ZodMiniString<string> {
   return z.string().check(z.trim(), z.minLength(1, message));

@@ -9,8 +9,6 @@ export type MatchableShoe = Pick<
 
 export interface NameMatch {
   shoeId: string;
-  /** The share of the query's weight that the shoe matches, up to 1. */
-  score: number;
   matchesAllWords: boolean;
 }
 
@@ -130,7 +128,6 @@ export class ShoeMatcher {
       const shoeTerms = `${nameTerms} ${detailTerms}`.split(' ');
       return {
         shoeId: id,
-        score: (this.scores[shoeIndex] ?? 0) / totalWeight,
         matchesAllWords: terms.every(term => shoeTerms.includes(term)),
       };
     });
