@@ -42,7 +42,10 @@ test('an approval makes the pair tradable with the corrected name', async ({ ope
 });
 
 test('a merge moves the pair to the suggested shoe', async ({ openApp }) => {
-  const { page, readPairAfterReview } = await openSubmission(openApp, { brand: 'Nike', name: 'chunky dunkys' });
+  const { page, readPairAfterReview } = await openSubmission(openApp, {
+    brand: 'Nike',
+    name: 'chunky dunkys',
+  });
   await pressControl(page, /^Nike SB Dunk Low Chunky Dunky/);
   await pressControl(page, 'Merge shoes');
   expect(await readPairAfterReview()).toMatchObject({ shoe: { sku: 'CU3244-100' } });

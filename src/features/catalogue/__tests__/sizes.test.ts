@@ -7,6 +7,9 @@ it.each([
   [6, 'Nike', 'youth', 6],
   [10.5, 'Nike', 'youth', null],
   [null, 'Nike', 'men', null],
-])('converts profile size %s for a %s %s shoe to %s', (sizeUS, brand, sizeCategory, expectedSize) => {
-  expect(getMySize({ sizeUS }, { brand, sizeCategory })).toBe(expectedSize);
-});
+])(
+  'converts profile size %s for a %s %s shoe to %s',
+  (sizeUS, brand, sizeCategory, expectedSize) => {
+    expect(getMySize({ sizeUS }, { brand, sizeCategory })).toBe(expectedSize);
+  },
+);

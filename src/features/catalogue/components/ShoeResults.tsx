@@ -22,6 +22,16 @@ export interface ShoeResultsProps {
   onAddUnlistedShoe?(query: string): void;
 }
 
+const FIRST_PAGE_LENGTH = 20;
+
+/** Changes when new results arrive but not with paging, so that they start at the top. */
+function getResultsKey(shoes: Shoe[] = []): string {
+  return shoes
+    .slice(0, FIRST_PAGE_LENGTH)
+    .map(shoe => shoe.id)
+    .join();
+}
+
 /** The shoes that match `searchText`, or popular shoes while it is empty. */
 export function ShoeResults({
   searchText,
@@ -49,8 +59,7 @@ export function ShoeResults({
 
   return (
     <PagedList
-      // A new search remounts the list, so that its results start at the top.
-      key={JSON.stringify([query, filters])}
+      key={getResultsKey(shoes.data)}
       query={shoes}
       renderItem={renderShoe}
       getKey={shoe => shoe.id}

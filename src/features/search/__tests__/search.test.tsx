@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTrader } from '../../../../test/apiFixtures';
-import { API_URL, createTestDevice, enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import {
+  API_URL,
+  createTestDevice,
+  enterText,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
 import { createUniqueSku } from '../../../../test/shoeFixtures';
 
 async function renderSearch() {
