@@ -62,7 +62,7 @@ const IS_SCANNED_MATCH_SQL = `pair.id >= :scanFloorId
 function buildPairIdsSql(condition: string): string {
   return `
     SELECT pair.id ${FILTERED_PAIRS_SQL} AND pair.id < :beforeId AND ${condition}
-    ORDER BY pair.id DESC LIMIT :limit`;
+    ORDER BY pair.id DESC LIMIT +:limit`;
 }
 
 const getStatements = memoisePerDatabase(({ $client: client }) => ({
@@ -80,7 +80,7 @@ const getStatements = memoisePerDatabase(({ $client: client }) => ({
     .prepare<FilterParameters & { scanLimit: number }, number>(
       `SELECT count(DISTINCT pair.owner_id)
       FROM (SELECT pair.owner_id, pair.size_us ${FILTERED_PAIRS_SQL}
-        ORDER BY pair.id DESC LIMIT :scanLimit) AS pair
+        ORDER BY pair.id DESC LIMIT +:scanLimit) AS pair
       WHERE ${MATCHES_ANY_PAIR_SQL}`,
     )
     .pluck(),
@@ -101,7 +101,7 @@ const getStatements = memoisePerDatabase(({ $client: client }) => ({
     FROM closet_items AS pair
     JOIN shoes ON shoes.id = pair.shoe_id
     LEFT JOIN shoe_size_stats USING (shoe_id, size_us)
-    WHERE pair.is_requestable = 1 AND pair.owner_id = ? LIMIT ?`),
+    WHERE pair.is_requestable = 1 AND pair.owner_id = ? LIMIT +?`),
   selectAnyPair: client.prepare<[string]>(
     'SELECT 1 FROM closet_items WHERE is_requestable = 1 AND owner_id = ? LIMIT 1',
   ),

@@ -29,7 +29,7 @@ const selectNextRecipients = memoisePerDatabase(db =>
     FROM queued_listings AS listing
     CROSS JOIN wishlist_sizes AS wishlist_size USING (shoe_id, size_us)
     WHERE listing.owner_id = ? AND wishlist_size.owner_id > listing.last_recipient_id
-    ORDER BY listing.shoe_id, listing.size_us, wishlist_size.owner_id LIMIT ?`),
+    ORDER BY listing.shoe_id, listing.size_us, wishlist_size.owner_id LIMIT +?`),
 );
 
 export function listNextRecipients(

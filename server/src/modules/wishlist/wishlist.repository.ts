@@ -43,7 +43,7 @@ const selectPage = memoisePerDatabase(db =>
       AND NOT EXISTS (
         SELECT 1 FROM json_each(:keywordsJson) AS keyword
         WHERE NOT instr(' ' || name_terms || ' ' || detail_terms || ' ' || sku_terms, ' ' || keyword.value))
-    ORDER BY item.id DESC LIMIT :limit`),
+    ORDER BY item.id DESC LIMIT +:limit`),
 );
 
 /** Newest first. */
