@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { PastTradeList } from '../../features/market/components/PastTradeList';
+import { PastTradeList, PastTradesSkeleton } from '../../features/market/components/PastTradeList';
 import { useShoeDetail } from '../../features/market/useMarket';
 import { QueryView } from '../../ui/components/QueryView';
 import { Screen } from '../../ui/components/Screen';
-import { ListSkeleton } from '../../ui/components/Skeleton';
 import type { TraderScreenProps } from './routes';
 
 export function ShoeTradeHistoryScreen({
@@ -14,7 +13,7 @@ export function ShoeTradeHistoryScreen({
   const detailQuery = useShoeDetail(shoeId);
   return (
     <Screen title="Trade history" onBack={navigation.goBack}>
-      <QueryView query={detailQuery} skeleton={<ListSkeleton />}>
+      <QueryView query={detailQuery} skeleton={<PastTradesSkeleton />}>
         {detail => (
           <PastTradeList
             detail={detail}

@@ -15,6 +15,16 @@ import { formatSizeWithScale } from '../../catalogue/sizes';
 import { usePastTrades } from '../useMarket';
 import { PastTradeRow } from './PastTradeRow';
 
+export function PastTradesSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: 8 }, (_, index) => (
+        <SkeletonBlock key={index} height={42} />
+      ))}
+    </Skeleton>
+  );
+}
+
 interface PastTradeListProps {
   detail: ShoeDetail;
   onSeeOwners(): void;
@@ -53,13 +63,7 @@ export function PastTradeList({ detail, onSeeOwners }: PastTradeListProps): Reac
             A pair is valued by what it was traded for, cash included.
           </Text>
         }
-        skeleton={
-          <Skeleton>
-            {Array.from({ length: 8 }, (_, index) => (
-              <SkeletonBlock key={index} height={42} />
-            ))}
-          </Skeleton>
-        }
+        skeleton={<PastTradesSkeleton />}
         emptyState={
           <EmptyState
             icon="swap-horizontal"
