@@ -1,6 +1,5 @@
 import { ACCEPTED_CARD_NUMBER } from '../dev/standIns/paymentStandIn.js';
 import { findClosetItem } from '../src/modules/closet/closet.repository.js';
-import { applyTrackingEvent } from '../src/modules/shipments/tracking.service.js';
 import { uploadPhoto } from './media.js';
 import { ADDRESS, createAuthenticator, createTrader } from './members.js';
 import { acceptOffer, sendOffer } from './offers.js';
@@ -80,8 +79,7 @@ export class TradeDriver {
   }
 
   async sendTrackingEvent(trackingNumber, status) {
-    applyTrackingEvent(this.server.context, { trackingNumber, status });
-    await this.server.context.outbox.drainGroup(this.id);
+    await this.server.api.post(`/dev/shipments/${trackingNumber}`).send({ status }).expect(200);
   }
 
   async shipParcel(trader) {

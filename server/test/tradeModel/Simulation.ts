@@ -39,10 +39,14 @@ export class Simulation {
   constructor() {
     this.db = openDatabase(':memory:');
     this.resetProviders();
-    this.shoes = [15_000, 42_000].map(estimatedValueCents => createShoe(this, { estimatedValueCents }));
+    this.shoes = [15_000, 42_000].map(estimatedValueCents =>
+      createShoe(this, { estimatedValueCents }),
+    );
     const client = this.db.$client;
     this.clearStatements = client
-      .prepare("SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'")
+      .prepare(
+        "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+      )
       .pluck()
       .all()
       .filter(name => !client.prepare(`SELECT 1 FROM ${name}`).get())
@@ -50,7 +54,10 @@ export class Simulation {
   }
 
   resetProviders() {
-    this.standIns = createStandIns({ openCollection: openMemoryCollection }, { getTime: () => START_TIME });
+    this.standIns = createStandIns(
+      { openCollection: openMemoryCollection },
+      { getTime: () => START_TIME },
+    );
     this.labelFiles = new Map();
     this.unexpectedErrors = [];
     this.restartServer();
@@ -65,15 +72,22 @@ export class Simulation {
       [...this.clearStatements, ...this.clearStatements].forEach(statement => statement.run());
     });
     this.traders = ['ana', 'ben', 'cam'].map(username => this.createUser(username, 'trader'));
-    this.authenticators = ['dee', 'eli'].map(username => this.createUser(username, 'authenticator'));
-    this.traders.slice(0, -1).forEach(({ id }) => upsertAddress(this.db, id, { ...ADDRESS, name: id }));
+    this.authenticators = ['dee', 'eli'].map(username =>
+      this.createUser(username, 'authenticator'),
+    );
+    this.traders
+      .slice(0, -1)
+      .forEach(({ id }) => upsertAddress(this.db, id, { ...ADDRESS, name: id }));
     const [commonShoe, rareShoe] = this.shoes;
     const pairs = this.traders.flatMap(trader => {
       saveWishlistEntry(this.context, trader.id, rareShoe.id, [10.5]);
-      return [commonShoe, commonShoe, rareShoe].map(shoe => createPair(this, trader, { shoeId: shoe.id }));
+      return [commonShoe, commonShoe, rareShoe].map(shoe =>
+        createPair(this, trader, { shoeId: shoe.id }),
+      );
     });
     this.firstOwnerIds = new Map(pairs.map(pair => [pair.id, pair.ownerId]));
     this.refundableFeeKeys = new Set();
+    this.refundedTradeIds = new Set();
   }
 
   createUser(username, role) {
@@ -98,7 +112,9 @@ export class Simulation {
         }
       }
     };
-    return Object.fromEntries(Object.entries(provider).map(([name, method]) => [name, wrapMethod(method)]));
+    return Object.fromEntries(
+      Object.entries(provider).map(([name, method]) => [name, wrapMethod(method)]),
+    );
   }
 
   releaseResponses() {
@@ -110,7 +126,8 @@ export class Simulation {
   restartServer() {
     this.delaysNextResponse = false;
     this.delayedResponses = [];
-    const recordError = ({ err }) => EXPECTED_TASK_ERROR.test(err.message) || this.unexpectedErrors.push(err);
+    const recordError = ({ err }) =>
+      EXPECTED_TASK_ERROR.test(err.message) || this.unexpectedErrors.push(err);
     const providers = {
       payments: this.wrapProvider(this.standIns.payments),
       shipping: this.wrapProvider(this.standIns.shipping),
@@ -121,7 +138,10 @@ export class Simulation {
       },
     };
     const logger = { warn: recordError, error: recordError };
-    this.context = createContext({ db: this.db, clock: this.standIns.clock, settings: SETTINGS, providers, logger }, outboxHandlers);
+    this.context = createContext(
+      { db: this.db, clock: this.standIns.clock, settings: SETTINGS, providers, logger },
+      outboxHandlers,
+    );
   }
 
   /** Runs `request` until it ends or awaits a delayed response. Resolves to whether it succeeded. */

@@ -1,5 +1,11 @@
-const hasShipment = (kind, status) => ({ rows }) => rows.shipments.some(shipment => shipment.kind === kind && shipment.status === status);
-const hasRow = (name, column, value) => ({ rows }) => rows[name].some(row => row[column] === value);
+const hasShipment =
+  (kind, status) =>
+  ({ rows }) =>
+    rows.shipments.some(shipment => shipment.kind === kind && shipment.status === status);
+const hasRow =
+  (name, column, value) =>
+  ({ rows }) =>
+    rows[name].some(row => row[column] === value);
 
 /** States that the generated sequences must reach, or the invariants would hold vacuously. */
 export const DEEP_STATES = {
@@ -21,6 +27,9 @@ export const DEEP_STATES = {
   onwardLost: hasShipment('onward', 'lost'),
   returnLost: hasShipment('return', 'lost'),
   bothFailed: ({ sides }) => sides.some(side => side.hasFailed && side.other.hasFailed),
-  abortedAfterPassed: ({ sides }) => sides.some(side => side.trade.isAborted && side.shipments.some(({ kind }) => kind === 'onward')),
+  abortedAfterPassed: ({ sides }) =>
+    sides.some(
+      side => side.trade.isAborted && side.shipments.some(({ kind }) => kind === 'onward'),
+    ),
   medianEstimate: ({ rows }) => rows.shoeStats.some(stats => stats.median_value_cents !== null),
 };

@@ -1,14 +1,23 @@
 import assert from 'node:assert/strict';
 import { DAY_MS } from '../../src/time.js';
 import { checkInvariants } from './invariants.js';
-import { changeAddress, decideSideReview, dispatchFrom, passPairs, resendTransfer, resolveParcel } from './requests.js';
+import {
+  changeAddress,
+  decideSideReview,
+  dispatchFrom,
+  passPairs,
+  resendTransfer,
+  resolveParcel,
+} from './requests.js';
 import { readSnapshot } from './snapshot.js';
 
 const MAX_ROUND_COUNT = 10;
 
 /** Does what the console asks for. A deadline or a stall entry covers each expected parcel. */
 function handleQueueEntry(simulation, side, entry) {
-  const subject = [...side.shipments, ...side.refunds, ...side.payouts].find(row => entry.id.startsWith(row.id));
+  const subject = [...side.shipments, ...side.refunds, ...side.payouts].find(row =>
+    entry.id.startsWith(row.id),
+  );
   switch (entry.kind) {
     case 'inspection':
       return passPairs(simulation, side);
@@ -30,11 +39,28 @@ function handleQueueEntry(simulation, side, entry) {
 }
 
 function assertSettled(simulation, { rows }) {
-  assert.deepEqual([...rows.tasks, ...rows.queueEntries, ...rows.locks, ...rows.sides.filter(side => !side.is_settled)], []);
+  assert.deepEqual(
+    [
+      ...rows.tasks,
+      ...rows.queueEntries,
+      ...rows.locks,
+      ...rows.sides.filter(side => !side.is_settled),
+    ],
+    [],
+  );
   const { payments, shipping } = simulation.standIns;
-  assert.deepEqual(payments.getLedger().payments.filter(({ status }) => status === 'authorised'), []);
-  const isUsed = label => rows.shipments.some(shipment => shipment.tracking_number === label.trackingNumber && shipment.shipped_at);
-  assert.deepEqual(shipping.listLabels().filter(label => !label.isVoided && !isUsed(label)), []);
+  assert.deepEqual(
+    payments.getLedger().payments.filter(({ status }) => status === 'authorised'),
+    [],
+  );
+  const isUsed = label =>
+    rows.shipments.some(
+      shipment => shipment.tracking_number === label.trackingNumber && shipment.shipped_at,
+    );
+  assert.deepEqual(
+    shipping.listLabels().filter(label => !label.isVoided && !isUsed(label)),
+    [],
+  );
   assert.equal(simulation.labelFiles.size, 0);
 }
 
@@ -52,7 +78,9 @@ export async function checkFinalSettlement(simulation) {
       break;
     }
     for (const entry of snapshot.rows.queueEntries) {
-      const side = snapshot.sides.find(({ trade_id, user_id }) => trade_id === entry.trade_id && user_id === entry.user_id);
+      const side = snapshot.sides.find(
+        ({ trade_id, user_id }) => trade_id === entry.trade_id && user_id === entry.user_id,
+      );
       await simulation.runRequest(() => handleQueueEntry(simulation, side, entry));
     }
   }

@@ -16,13 +16,21 @@ const sumValues = (rows, getValue) => rows.reduce((total, row) => total + getVal
 const getAmount = row => row.amount_cents ?? row.cash_cents + row.fee_cents;
 const isSucceeded = row => row.status === 'succeeded';
 const isUnresolved = row => row.status === 'unknown' || row.status === 'pending';
-const sumPayouts = (side, kind) => sumValues(side.payouts.filter(payout => payout.kind === kind), getAmount);
+const sumPayouts = (side, kind) =>
+  sumValues(
+    side.payouts.filter(payout => payout.kind === kind),
+    getAmount,
+  );
 
 function checkOneTradePerPair({ rows, sides }) {
-  const openItemIds = sides.filter(side => side.trade.isOpen).flatMap(side => side.pairs.map(pair => pair.item_id));
+  const openItemIds = sides
+    .filter(side => side.trade.isOpen)
+    .flatMap(side => side.pairs.map(pair => pair.item_id));
   assert.equal(new Set(openItemIds).size, openItemIds.length);
   for (const offer of rows.offers) {
-    const tradeIds = rows.trades.filter(trade => trade.offer_id === offer.id).map(trade => trade.id);
+    const tradeIds = rows.trades
+      .filter(trade => trade.offer_id === offer.id)
+      .map(trade => trade.id);
     assert.equal(tradeIds.join(), offer.status === 'accepted' ? offer.trade_id : '');
   }
 }
@@ -32,19 +40,30 @@ function checkLocks({ rows, sides }) {
     sides.some(
       side =>
         side.pairs.some(pair => pair.item_id === itemId) &&
-        [...side.shipments, ...side.other.shipments].some(shipment => shipment.kind === 'onward' && shipment.shipped_at),
+        [...side.shipments, ...side.other.shipments].some(
+          shipment => shipment.kind === 'onward' && shipment.shipped_at,
+        ),
     );
   for (const side of sides) {
     for (const { item_id } of side.pairs) {
-      const isLocked = rows.locks.some(lock => lock.item_id === item_id && lock.trade_id === side.trade_id);
+      const isLocked = rows.locks.some(
+        lock => lock.item_id === item_id && lock.trade_id === side.trade_id,
+      );
       // A late parcel cannot hold a pair that another trade has sent onward.
-      const isExempt = !isLocked && side.trade.isAborted && side.isReceived && isSentOnward(item_id);
-      assert.ok(isExempt || isLocked === (side.trade.isOpen || side.hasUnsettledParcel), `isLocked is ${isLocked}`);
+      const isExempt =
+        !isLocked && side.trade.isAborted && side.isReceived && isSentOnward(item_id);
+      assert.ok(
+        isExempt || isLocked === (side.trade.isOpen || side.hasUnsettledParcel),
+        `isLocked is ${isLocked}`,
+      );
     }
   }
   for (const item of rows.items) {
     const tradeIds = rows.locks.filter(lock => lock.item_id === item.id).map(lock => lock.trade_id);
-    assert.ok(item.lock_trade_id ? tradeIds.includes(item.lock_trade_id) : tradeIds.length === 0, 'lock_trade_id is stale');
+    assert.ok(
+      item.lock_trade_id ? tradeIds.includes(item.lock_trade_id) : tradeIds.length === 0,
+      'lock_trade_id is stale',
+    );
   }
 }
 
@@ -59,7 +78,8 @@ function checkPendingOffers({ rows }) {
 
 /** A fee stays refunded once the rules have made it refundable, so the model remembers that. */
 function getExpectedFeeRefund(side, { refundableFeeKeys }) {
-  const isAtFault = ({ hasFailed, is_late, isOverturned }) => (hasFailed || is_late) && !isOverturned;
+  const isAtFault = ({ hasFailed, is_late, isOverturned }) =>
+    (hasFailed || is_late) && !isOverturned;
   const isKept = !side.trade.isAborted || (isAtFault(side) && !isAtFault(side.other));
   const key = side.trade_id + side.user_id;
   if (side.charge && (!isKept || side.charge.succeeded_after_close || findLostSender(side))) {
@@ -73,14 +93,30 @@ function checkSideMoney(side, simulation) {
   const isPayer = side.user_id === trade.primary_payer_id;
   const cashCents = charge && isPayer ? trade.cash_cents : 0;
   assert.equal(charge && getAmount(charge), charge && cashCents + side.fee_cents);
-  assert.equal(sumValues(side.refunds, refund => refund.cash_cents), trade.isAborted ? cashCents : 0);
-  assert.equal(sumValues(side.refunds, refund => refund.fee_cents), getExpectedFeeRefund(side, simulation));
-  assert.equal(sumPayouts(side, 'cash'), trade.status === 'complete' && !isPayer ? trade.cash_cents : 0);
+  assert.equal(
+    sumValues(side.refunds, refund => refund.cash_cents),
+    trade.isAborted ? cashCents : 0,
+  );
+  assert.equal(
+    sumValues(side.refunds, refund => refund.fee_cents),
+    getExpectedFeeRefund(side, simulation),
+  );
+  assert.equal(
+    sumPayouts(side, 'cash'),
+    trade.status === 'complete' && !isPayer ? trade.cash_cents : 0,
+  );
 
   const sender = findLostSender(side);
   if (sender) {
-    const hasValue = pair => sender.isOverturned || !sender.verdicts.some(({ item_id, reason }) => item_id === pair.item_id && reason === 'not_authentic');
-    assert.equal(sumPayouts(side, 'compensation'), sumValues(sender.pairs.filter(hasValue), pair => pair.value_cents));
+    const hasValue = pair =>
+      sender.isOverturned ||
+      !sender.verdicts.some(
+        ({ item_id, reason }) => item_id === pair.item_id && reason === 'not_authentic',
+      );
+    assert.equal(
+      sumPayouts(side, 'compensation'),
+      sumValues(sender.pairs.filter(hasValue), pair => pair.value_cents),
+    );
   }
 }
 
@@ -89,11 +125,17 @@ function checkProviderRecords(rows, records, idField) {
   const paidRecords = records.filter(isSucceeded);
   for (const record of paidRecords) {
     const row = rows.find(candidate => getReference(candidate) === record[idField]);
-    assert.ok(row && (isSucceeded(row) || isUnresolved(row)), `The provider moved money for an unrecorded ${idField}`);
+    assert.ok(
+      row && (isSucceeded(row) || isUnresolved(row)),
+      `The provider moved money for an unrecorded ${idField}`,
+    );
     assert.equal(record.amountCents, getAmount(row));
   }
   for (const row of rows.filter(isSucceeded)) {
-    assert.ok(paidRecords.some(record => record[idField] === getReference(row)), `The provider lacks a recorded ${idField}`);
+    assert.ok(
+      paidRecords.some(record => record[idField] === getReference(row)),
+      `The provider lacks a recorded ${idField}`,
+    );
   }
 }
 
@@ -108,19 +150,30 @@ function checkMoney({ rows, sides }, simulation) {
 
 function checkSingleCharge({ sides }) {
   for (const side of sides) {
-    assert.ok(side.payments.filter(row => isSucceeded(row) || isUnresolved(row)).length <= 1, 'Two charges');
+    assert.ok(
+      side.payments.filter(row => isSucceeded(row) || isUnresolved(row)).length <= 1,
+      'Two charges',
+    );
     const isCashRefunded = side.refunds.some(refund => refund.cash_cents > 0);
-    assert.ok(!isCashRefunded || sumPayouts(side.other, 'cash') === 0, 'Cash is refunded and paid out');
+    assert.ok(
+      !isCashRefunded || sumPayouts(side.other, 'cash') === 0,
+      'Cash is refunded and paid out',
+    );
   }
 }
 
 function checkOnwardDispatch({ sides }) {
   for (const side of sides) {
-    for (const shipment of side.shipments.filter(({ kind, shipped_at }) => kind === 'onward' && shipped_at)) {
+    for (const shipment of side.shipments.filter(
+      ({ kind, shipped_at }) => kind === 'onward' && shipped_at,
+    )) {
       assert.equal(shipment.addressee_id, side.other.user_id);
       for (const { hasPassed, charge, shipments } of side.trade.sides) {
         assert.ok(hasPassed && charge, 'A side has not passed and paid');
-        assert.ok(shipments.every(({ kind }) => kind !== 'return'), 'The trade also has a return');
+        assert.ok(
+          shipments.every(({ kind }) => kind !== 'return'),
+          'The trade also has a return',
+        );
       }
     }
   }
@@ -136,12 +189,20 @@ function checkReturns({ sides }) {
 function checkCompletion({ rows, sides }, { firstOwnerIds }) {
   const completedSides = sides.filter(side => side.trade.status === 'complete');
   const ownerIds = new Map(firstOwnerIds);
-  completedSides.forEach(side => side.pairs.forEach(pair => ownerIds.set(pair.item_id, side.other.user_id)));
+  completedSides.forEach(side =>
+    side.pairs.forEach(pair => ownerIds.set(pair.item_id, side.other.user_id)),
+  );
   rows.items.forEach(item => assert.equal(item.owner_id, ownerIds.get(item.id)));
   for (const user of rows.users) {
-    assert.equal(user.completed_trades, completedSides.filter(side => side.user_id === user.id).length);
+    assert.equal(
+      user.completed_trades,
+      completedSides.filter(side => side.user_id === user.id).length,
+    );
   }
-  assert.equal(rows.prices.length, sumValues(completedSides, side => side.pairs.length));
+  assert.equal(
+    rows.prices.length,
+    sumValues(completedSides, side => side.pairs.length),
+  );
 }
 
 function getExpectedOpenStatus({ sides, primary_payer_id }) {
@@ -152,27 +213,42 @@ function getExpectedOpenStatus({ sides, primary_payer_id }) {
   if (countSides('isReceived') < 2) {
     return countSides('isShipped') < 2 ? 'awaiting_shipment' : 'in_transit';
   }
-  return countSides('hasUnsettledParcel') === 0 ? 'complete' : ['received', 'authenticating', 'passed'][countSides('hasPassed')];
+  return countSides('hasUnsettledParcel') === 0
+    ? 'complete'
+    : ['received', 'authenticating', 'passed'][countSides('hasPassed')];
 }
 
-function getExpectedStatus(trade) {
+/** `refunded` is final even if a later fail or review adds a refund, so the model remembers it. */
+function getExpectedStatus(trade, { refundedTradeIds }) {
   if (trade.cancel_reason) {
     return 'cancelled';
   }
   if (trade.sides.some(side => side.hasFailed)) {
     const isResolved = side => side.refunds.every(isSucceeded) && !side.payments.some(isUnresolved);
-    return trade.sides.every(isResolved) ? 'refunded' : 'failed';
+    if (trade.sides.every(isResolved)) {
+      refundedTradeIds.add(trade.id);
+    }
+    return refundedTradeIds.has(trade.id) ? 'refunded' : 'failed';
   }
   return getExpectedOpenStatus(trade);
 }
 
-function checkStatusHistory({ rows, trades }) {
+function checkStatusHistory({ rows, trades }, simulation) {
   for (const trade of trades) {
-    const history = rows.statusEvents.filter(event => event.trade_id === trade.id).map(event => event.type);
+    const history = rows.statusEvents
+      .filter(event => event.trade_id === trade.id)
+      .map(event => event.type);
     assert.equal(history[0], 'awaiting_payment');
-    history.slice(1).forEach((status, index) => assert.ok(EXPECTED_TRANSITIONS[history[index]]?.includes(status), `${history[index]} to ${status}`));
+    history
+      .slice(1)
+      .forEach((status, index) =>
+        assert.ok(
+          EXPECTED_TRANSITIONS[history[index]]?.includes(status),
+          `${history[index]} to ${status}`,
+        ),
+      );
     assert.equal(history.at(-1), trade.status);
-    assert.equal(trade.status, getExpectedStatus(trade));
+    assert.equal(trade.status, getExpectedStatus(trade, simulation));
   }
 }
 
@@ -184,13 +260,19 @@ function calculateMedian(values) {
 
 function checkDerivedFigures({ rows, sides }) {
   for (const user of rows.users) {
-    const standingFails = sides.filter(side => side.user_id === user.id && side.hasFailed && !side.isOverturned);
+    const standingFails = sides.filter(
+      side => side.user_id === user.id && side.hasFailed && !side.isOverturned,
+    );
     assert.equal(user.standing_fail_count, standingFails.length);
   }
   for (const stats of rows.shoeStats) {
     const isOfShoe = row => row.shoe_id === stats.shoe_id;
-    const isInSupply = item => !item.archived_at && item.inspection_hold !== 'flagged' && item.willingness <= 2;
-    const values = rows.prices.filter(isOfShoe).slice(-10).map(price => price.value_cents);
+    const isInSupply = item =>
+      !item.archived_at && item.inspection_hold !== 'flagged' && item.willingness <= 2;
+    const values = rows.prices
+      .filter(isOfShoe)
+      .slice(-10)
+      .map(price => price.value_cents);
     assert.equal(stats.supply, rows.items.filter(isOfShoe).filter(isInSupply).length);
     assert.equal(stats.demand, rows.wishlistItems.filter(isOfShoe).length);
     assert.equal(stats.median_value_cents, values.length < 3 ? null : calculateMedian(values));
@@ -202,29 +284,52 @@ function checkUnsettledRows({ rows, sides }) {
   const isQueued = row => rows.queueEntries.some(entry => entry.id.startsWith(row.id));
   assert.ok(rows.payments.filter(isUnresolved).every(hasRetry), 'An unknown charge has no retry');
   for (const transfer of [...rows.refunds, ...rows.payouts].filter(row => !isSucceeded(row))) {
-    assert.ok(isUnresolved(transfer) ? hasRetry(transfer) : isQueued(transfer), `A ${transfer.status} transfer is untracked`);
+    assert.ok(
+      isUnresolved(transfer) ? hasRetry(transfer) : isQueued(transfer),
+      `A ${transfer.status} transfer is untracked`,
+    );
   }
   for (const side of sides) {
     if (side.trade.isOpen && !(side.charge && side.isShipped)) {
       assert.notEqual(side.trade.deadline_at, null);
     }
-    const awaitsOtherSide = side.trade.isOpen && side.hasPassed && !(side.other.hasPassed && side.charge && side.other.charge);
+    const awaitsOtherSide =
+      side.trade.isOpen &&
+      side.hasPassed &&
+      !(side.other.hasPassed && side.charge && side.other.charge);
     if (side.hasUnsettledParcel && !awaitsOtherSide) {
       assert.ok(isQueued(side.outbounds[0] ?? side.inbound), 'An unsettled parcel is in no queue');
     }
   }
-  assert.equal(rows.queueEntries.filter(({ kind }) => kind === 'review').length, rows.reviews.filter(({ outcome }) => !outcome).length);
+  assert.equal(
+    rows.queueEntries.filter(({ kind }) => kind === 'review').length,
+    rows.reviews.filter(({ outcome }) => !outcome).length,
+  );
 }
 
 /** In the order of docs/trade-rules.md. The sequence runner checks replayed requests. */
-const INVARIANTS = [checkOneTradePerPair, checkLocks, checkPendingOffers, checkMoney, checkSingleCharge, checkOnwardDispatch, checkReturns, checkCompletion, checkStatusHistory, checkDerivedFigures, checkUnsettledRows];
+const INVARIANTS = [
+  checkOneTradePerPair,
+  checkLocks,
+  checkPendingOffers,
+  checkMoney,
+  checkSingleCharge,
+  checkOnwardDispatch,
+  checkReturns,
+  checkCompletion,
+  checkStatusHistory,
+  checkDerivedFigures,
+  checkUnsettledRows,
+];
 
 export function checkInvariants(snapshot, simulation) {
   INVARIANTS.forEach((checkInvariant, index) => {
     try {
       checkInvariant(snapshot, simulation);
     } catch (error) {
-      throw new Error(`Invariant ${index + 1} (${checkInvariant.name}): ${error.message}`, { cause: error });
+      throw new Error(`Invariant ${index + 1} (${checkInvariant.name}): ${error.message}`, {
+        cause: error,
+      });
     }
   });
 }

@@ -17,7 +17,11 @@ const RUN_COUNT = Number(process.env.TRADE_MODEL_RUN_COUNT ?? 100);
 const SEED = Number(process.env.TRADE_MODEL_SEED ?? 1);
 
 const choiceArbitrary = fc.noBias(fc.nat());
-const stepArbitrary = fc.record({ commandChoice: choiceArbitrary, argumentChoice: choiceArbitrary, timingChoice: choiceArbitrary });
+const stepArbitrary = fc.record({
+  commandChoice: choiceArbitrary,
+  argumentChoice: choiceArbitrary,
+  timingChoice: choiceArbitrary,
+});
 const sequenceArbitrary = fc.noBias(fc.array(stepArbitrary, { maxLength: 90, size: 'max' }));
 
 /** Reads `choice` as a mixed-radix number, one digit for each pick. */
@@ -31,7 +35,9 @@ function createPicker(choice) {
 }
 
 function pickCommandName(simulation, snapshot, choice) {
-  const weightedNames = Object.entries(COMMANDS).flatMap(([name, [weight, listTargets]]) => (listTargets(snapshot, simulation).length > 0 ? Array(weight).fill(name) : []));
+  const weightedNames = Object.entries(COMMANDS).flatMap(([name, [weight, listTargets]]) =>
+    listTargets(snapshot, simulation).length > 0 ? Array(weight).fill(name) : [],
+  );
   return createPicker(choice)(weightedNames);
 }
 
@@ -64,30 +70,38 @@ async function runStep(simulation, snapshot, step, trace) {
 }
 
 function checkResponses({ context, authenticators }, { trades, sides }) {
-  trades.forEach(({ id }) => inspectionSchema.parse(getInspection(context, authenticators[0].id, id)));
+  trades.forEach(({ id }) =>
+    inspectionSchema.parse(getInspection(context, authenticators[0].id, id)),
+  );
   sides.forEach(side => tradeSchema.parse(getTrade(context, side.user_id, side.trade_id)));
 }
 
-test('the invariants hold after every step, and every trade settles once faults stop', { timeout: 0 }, async ({ annotate }) => {
-  // Rendering the PDFs would cost more than the rest of a sequence.
-  vi.spyOn(sampleLabel, 'renderSampleLabel').mockResolvedValue(Buffer.from('label'));
-  const simulation = new Simulation();
-  const reachCounts = Object.fromEntries(Object.keys(DEEP_STATES).map(name => [name, 0]));
+test(
+  'the invariants hold after every step, and every trade settles once faults stop',
+  { timeout: 0 },
+  async ({ annotate }) => {
+    // Rendering the PDFs would cost more than the rest of a sequence.
+    vi.spyOn(sampleLabel, 'renderSampleLabel').mockResolvedValue(Buffer.from('label'));
+    const simulation = new Simulation();
+    const reachCounts = Object.fromEntries(Object.keys(DEEP_STATES).map(name => [name, 0]));
 
-  const property = fc.asyncProperty(sequenceArbitrary, fc.context(), async (steps, trace) => {
-    simulation.resetState();
-    const reachedStates = new Set();
-    let snapshot = readSnapshot(simulation.db);
-    for (const step of steps) {
-      snapshot = await runStep(simulation, snapshot, step, trace);
-      Object.keys(DEEP_STATES).filter(name => DEEP_STATES[name](snapshot)).forEach(name => reachedStates.add(name));
-    }
-    reachedStates.forEach(name => (reachCounts[name] += 1));
-    checkResponses(simulation, snapshot);
-    await checkFinalSettlement(simulation);
-  });
-  await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, endOnFailure: true });
+    const property = fc.asyncProperty(sequenceArbitrary, fc.context(), async (steps, trace) => {
+      simulation.resetState();
+      const reachedStates = new Set();
+      let snapshot = readSnapshot(simulation.db);
+      for (const step of steps) {
+        snapshot = await runStep(simulation, snapshot, step, trace);
+        Object.keys(DEEP_STATES)
+          .filter(name => DEEP_STATES[name](snapshot))
+          .forEach(name => reachedStates.add(name));
+      }
+      reachedStates.forEach(name => (reachCounts[name] += 1));
+      checkResponses(simulation, snapshot);
+      await checkFinalSettlement(simulation);
+    });
+    await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED });
 
-  await annotate(`Sequences that reached each state: ${JSON.stringify(reachCounts)}`);
-  expect(Object.keys(reachCounts).filter(name => reachCounts[name] === 0)).toEqual([]);
-});
+    await annotate(`Sequences that reached each state: ${JSON.stringify(reachCounts)}`);
+    expect(Object.keys(reachCounts).filter(name => reachCounts[name] === 0)).toEqual([]);
+  },
+);

@@ -46,6 +46,7 @@ export const QUEUE_ENTRY_KINDS = [
   'stalled_parcel',
   'undeliverable_parcel',
   'missing_address',
+  'missing_label',
   'failed_refund',
   'failed_payout',
   'compensation',

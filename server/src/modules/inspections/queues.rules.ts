@@ -2,7 +2,7 @@ import type { QueueEntryKind, QueueEntryRow, QueueName } from '../../db/schema/i
 import type { PayoutRow, RefundRow } from '../../db/schema/payments.js';
 import type { ShipmentRow } from '../../db/schema/shipments.js';
 import type { SideKey } from '../../db/schema/trades.js';
-import { DAY_MS } from '../../time.js';
+import { DAY_MS, HOUR_MS } from '../../time.js';
 import {
   findInbound,
   getStallTime,
@@ -16,6 +16,8 @@ import { getAuthResult } from './verdicts.rules.js';
 const TURNAROUND_MS = DAY_MS;
 /** A refund or payout that is still pending after this time is an exception. */
 const TRANSFER_TIMEOUT_MS = DAY_MS;
+/** So is a label that could not be bought within this time. */
+const LABEL_TIMEOUT_MS = HOUR_MS;
 
 export const QUEUE_ENTRY_TYPES: Record<QueueEntryKind, { queue: QueueName; label: string }> = {
   label_issued: { queue: 'expected', label: 'Not shipped yet' },
@@ -27,6 +29,7 @@ export const QUEUE_ENTRY_TYPES: Record<QueueEntryKind, { queue: QueueName; label
   stalled_parcel: { queue: 'exceptions', label: `No scan for ${STALLED_SHIPMENT_DAYS} days` },
   undeliverable_parcel: { queue: 'exceptions', label: 'Parcel undeliverable' },
   missing_address: { queue: 'exceptions', label: 'Held for an address' },
+  missing_label: { queue: 'exceptions', label: 'Label could not be bought' },
   failed_refund: { queue: 'exceptions', label: 'Refund has not gone through' },
   failed_payout: { queue: 'exceptions', label: 'Payout has not gone through' },
   compensation: { queue: 'exceptions', label: 'Compensation to confirm' },
@@ -46,17 +49,25 @@ function createEntry(
   return { id: `${id}:${kind}`, tradeId, userId, queue, kind, listedAt };
 }
 
-function getPendingEntryKind({ kind, address }: ShipmentRow): QueueEntryKind {
-  if (kind === 'inbound') {
-    return 'label_issued';
+function listPendingShipmentEntries(shipment: ShipmentRow): QueueEntryRow[] {
+  const { kind, address, trackingNumber, createdAt } = shipment;
+  if (!address) {
+    return [createEntry('missing_address', shipment, createdAt)];
   }
-  return address ? `${kind}_parcel` : 'missing_address';
+  const entry = createEntry(
+    kind === 'inbound' ? 'label_issued' : `${kind}_parcel`,
+    shipment,
+    createdAt,
+  );
+  return trackingNumber === null
+    ? [entry, createEntry('missing_label', shipment, createdAt + LABEL_TIMEOUT_MS)]
+    : [entry];
 }
 
 function listShipmentEntries(shipment: ShipmentRow): QueueEntryRow[] {
   const { kind, status, createdAt, shippedAt, lastEventAt } = shipment;
   if (status === 'pending') {
-    return [createEntry(getPendingEntryKind(shipment), shipment, createdAt)];
+    return listPendingShipmentEntries(shipment);
   }
   if (status === 'undeliverable') {
     return [createEntry('undeliverable_parcel', shipment, lastEventAt)];

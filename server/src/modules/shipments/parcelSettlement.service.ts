@@ -9,6 +9,7 @@ import {
   type SideState,
   type TradeState,
 } from '../trades/tradeState.rules.js';
+import { updateShipment } from './shipments.repository.js';
 import { findInbound, findOutboundFrom, isReceived } from './shipments.rules.js';
 import { changeShipmentStatus, createShipment } from './shipments.service.js';
 
@@ -20,6 +21,9 @@ function settleInbound(context: AppContext, { trade }: TradeState, side: SideSta
     createShipment(context, side, { kind: 'inbound', address: side.address });
   } else if (inbound?.status === 'pending' && isAborted(trade)) {
     changeShipmentStatus(context, inbound, 'voided');
+  } else if (inbound?.status === 'pending' && inbound.trackingNumber === null) {
+    // The carrier may be refusing the address, so the next attempt uses any correction.
+    updateShipment(context.db, inbound.id, { address: side.address });
   }
 }
 

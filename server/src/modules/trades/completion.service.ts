@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { updateClosetItemRow } from '../closet/closet.repository.js';
 import { WILLINGNESS } from '../closet/closet.rules.js';
+import { recordClosetActivity } from '../feed/activity.service.js';
 import { recordPriceHistory, type NewPriceHistory } from '../market/estimates.service.js';
 import { updateUser } from '../members/members.repository.js';
 import { sumEstimates } from '../offers/offers.rules.js';
@@ -30,19 +31,21 @@ function listPriceHistory(state: TradeState, side: SideState): NewPriceHistory[]
 
 function transferPairs(context: AppContext, sender: SideState, recipientId: string): void {
   const now = context.clock.getTime();
-  for (const { itemId } of sender.pairs) {
-    const item = updateClosetItemRow(context.db, itemId, {
+  const items = sender.pairs.map(({ itemId }) =>
+    updateClosetItemRow(context.db, itemId, {
       ownerId: recipientId,
       willingness: WILLINGNESS.untouchable,
       importJobId: null,
       verifiedAt: now,
       createdAt: now,
-    });
-    // A lost pair is archived, and its recipient still wants one.
-    if (item.archivedAt === null) {
-      removeWishlistSize(context, recipientId, item.shoeId, item.sizeUS);
-    }
-  }
+    }),
+  );
+  // A lost pair is archived, and its recipient still wants one.
+  const deliveredItems = items.filter(item => item.archivedAt === null);
+  deliveredItems.forEach(({ shoeId, sizeUS }) =>
+    removeWishlistSize(context, recipientId, shoeId, sizeUS),
+  );
+  recordClosetActivity(context, recipientId, deliveredItems);
 }
 
 /** Runs once, in the transaction that moves the trade to `complete`. */

@@ -75,10 +75,14 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
     headline: `Waiting for ${otherName} to pay`,
     nextStep: 'If they don’t pay in time, the trade is cancelled and you’re refunded in full.',
   }),
-  shipment_due: ({ mine }) => ({
+  shipment_due: ({ side, mine }) => ({
     statusPill: { label: 'Ready to ship', tone: 'accent' },
     headline: `Ship your ${mine.pair} to our centre`,
-    nextStep: `Pack ${mine.it} in one sturdy box with your prepaid label. The carrier must scan it within ${SHIPPING_WINDOW_DAYS} days of the trade being secured.`,
+    nextStep: joinSentences(
+      !findInbound(side)?.trackingNumber && 'We’re preparing your prepaid label.',
+      `Pack ${mine.it} in one sturdy box with the label on it.`,
+      `The carrier must scan it within ${SHIPPING_WINDOW_DAYS} days of the trade being secured.`,
+    ),
   }),
   inbound_in_transit: ({ side, mine }) => ({
     statusPill: { label: 'On its way to us', tone: 'neutral' },
@@ -118,12 +122,17 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
     headline: `Your new ${theirs.pair} ${theirs.is} in your Closet`,
     nextStep: `Your trade with ${otherName} is complete.`,
   }),
-  do_not_ship: ({ side, mine }) => ({
-    headline: `Don’t ship your ${mine.pair}`,
-    nextStep: findInbound(side)
-      ? 'Your label no longer works. If your parcel is already on its way, we’ll send it back.'
-      : `You can offer ${mine.it} again.`,
-  }),
+  do_not_ship: ({ side, mine }) =>
+    findInbound(side)
+      ? {
+          headline: `Don’t ship your ${mine.pair}`,
+          nextStep:
+            'Your label no longer works. If your parcel is already on its way, we’ll send it back.',
+        }
+      : {
+          headline: `This trade is off, so keep your ${mine.pair}`,
+          nextStep: `You can offer ${mine.it} again.`,
+        },
   return_on_arrival: ({ mine }) => ({
     headline: `We’ll send your ${mine.pair} straight back`,
     nextStep: 'Your parcel is still on its way to us. We’ll return it, tracked, when it arrives.',
