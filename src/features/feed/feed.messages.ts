@@ -15,10 +15,10 @@ export function describeReason({ reason, theirPair }: FeedMatch): PillProps {
 
 export function describeActivity(activity: Activity): string {
   if (activity.type === 'wishlist') {
-    return 'Added to their Wishlist';
+    return 'Added to Wishlist';
   }
   return activity.pairCount === 1
-    ? 'Added to their Closet'
+    ? 'Added to Closet'
     : `Added ${formatCount(activity.pairCount, 'pair')}`;
 }
 

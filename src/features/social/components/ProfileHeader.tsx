@@ -23,7 +23,7 @@ interface ProfileHeaderProps {
   onOpenFollowList(listName: FollowListName): void;
 }
 
-/** A member's identity and counts. It has no actions, so it also serves the member's own profile. */
+/** A member's identity and counts. */
 export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps): ReactElement {
   const styles = useStyles();
   const username = formatUsername(profile.username);
