@@ -77,13 +77,11 @@ function matchFields(
   }
   // An unknown code may be another release of the same name, so the match is never strong.
   const nameMatch = matchByName(context, { ...fields, sku: '' }, sizeCategory);
-  const namedShoes = nameMatch.suggestions ?? [];
   return {
     error: `We don’t know the SKU ${quoteCell(fields.sku)}.`,
     suggestions: listDistinctShoes([
-      nameMatch.isStrong ? namedShoes[0] : undefined,
+      nameMatch.isStrong ? nameMatch.suggestions?.[0] : undefined,
       ...suggestShoesForSku(context, fields.sku),
-      ...namedShoes,
     ]),
   };
 }

@@ -171,6 +171,6 @@ it('disables the import offline and says why', async () => {
   const { device } = await previewSheet('CP9654,9,ds');
   await screen.findByText('1 ready');
   device.setOnline(false);
-  expect(await screen.findByText(/Reconnect to check your changes and import/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Reconnect to import/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 1 pair' })).toBeDisabled();
 });

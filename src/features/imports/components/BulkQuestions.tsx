@@ -67,7 +67,7 @@ export function BulkQuestions({
       {missingConditionCount > 1 && (
         <QuestionCard
           title={`${formatCount(missingConditionCount, 'row')} have no condition`}
-          message="Choose one for all of them. You can still change each row."
+          message="You can still change each row afterwards."
         >
           {CONDITION_OPTIONS.map(({ value, label }) => (
             <Button

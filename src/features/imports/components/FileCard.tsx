@@ -23,8 +23,9 @@ function findMappingWarning({ columns, headerRow }: Preview): string | undefined
   if (!fields.includes('size')) {
     return 'We couldn’t tell which column has the size. Choose it in Columns.';
   }
+  const labels = fields.flatMap(field => (field ? FIELD_LABELS[field] : []));
   return headerRow === null
-    ? 'No header row, so we went by what’s in each column. Check that it’s right.'
+    ? `No header row, so we read the columns as ${labels.join(', ')}.`
     : undefined;
 }
 
@@ -41,7 +42,6 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
   const { settings, updateSettings } = draft;
   const mapping = settings.mapping ?? preview.columns.map(column => column.field);
   const defaults = { ...IMPORT_DEFAULTS, ...settings.defaults };
-  const fieldList = mapping.flatMap(field => (field ? FIELD_LABELS[field] : [])).join(', ');
   const defaultList = `${WILLINGNESS_LABELS[defaults.willingness]}, ${defaults.hasBox ? 'with box' : 'no box'}`;
   const warning = findMappingWarning(preview);
 
@@ -59,8 +59,8 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
         </FileSummary>
         <Divider />
         <ListRow
-          title="Columns"
-          detail={`${fieldList || 'None chosen'}. If a row doesn’t say: ${defaultList}.`}
+          title={`Columns · ${mapping.filter(Boolean).length} of ${mapping.length} used`}
+          detail={`If a row doesn’t say: ${defaultList}`}
           onPress={sheet.openSheet}
         />
       </Card>

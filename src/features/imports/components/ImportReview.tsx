@@ -20,7 +20,7 @@ import { PreviewList, type ShoeRequestHandlers } from './PreviewList';
 
 const reviewSkeleton = (
   <Skeleton>
-    <SkeletonBlock height={72} />
+    <SkeletonBlock height={126} />
     <SkeletonBlock width="60%" height={30} />
     <SkeletonBlock height={46} />
     {Array.from({ length: 6 }, (_, index) => (
@@ -105,7 +105,7 @@ export function ImportReview({
             />
             <Footer>
               <ErrorNotice error={draft.error ?? picker.error ?? importMutation.error} />
-              <OfflineNote action="check your changes and import" />
+              <OfflineNote action="import" />
               {draft.error ? (
                 <Button label="Try again" requiresNetwork onPress={draft.refetch} />
               ) : (

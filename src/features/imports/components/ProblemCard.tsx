@@ -36,7 +36,7 @@ function listSizeFixes({ row, shoe, onChange, onPickSize }: ProblemCardProps): Q
 function listQuickFixes({ field }: ImportProblem, props: ProblemCardProps): QuickFix[] {
   switch (field) {
     case 'shoeId':
-      return props.suggestedShoe
+      return props.row.isStrongMatch
         ? []
         : [
             { label: 'Search', onPress: props.onSearchCatalogue },
@@ -61,6 +61,9 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
   const styles = useStyles();
   const [problem, ...otherProblems] = row.problems;
   const quickFixes = problem ? listQuickFixes(problem, props) : [];
+  const fixButtons = quickFixes.map(fix => (
+    <Button key={fix.label} variant="muted" isCompact disabled={isPending} {...fix} />
+  ));
   const shoeName = shoe?.name ?? row.source.name;
   const context = joinDetails(
     !problem?.message.includes(shoeName) && shoeName,
@@ -103,23 +106,28 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
             onPress={() => onChange({ isIncluded: false })}
           />
         </Row>
-        <Text variant="bodyStrong">{problem?.message}</Text>
-        {context !== '' && (
-          <Text variant="caption" colour="secondaryText" numberOfLines={3}>
-            {context}
-          </Text>
-        )}
+        <Row gap={10}>
+          <Column flex={1} gap={2}>
+            <Text variant="bodyStrong">{problem?.message}</Text>
+            {context !== '' && (
+              <Text variant="caption" colour="secondaryText" numberOfLines={3}>
+                {context}
+              </Text>
+            )}
+          </Column>
+          {fixButtons.length === 1 && <Column style={styles.inlineFix}>{fixButtons}</Column>}
+        </Row>
       </Column>
       {suggestedShoe && (
         <Row gap={10}>
           <ShoeTile url={suggestedShoe.stockImageUrl} size={52} />
           <Column flex={1}>
             <Text variant="caption" colour="secondaryText">
-              {row.isStrongMatch ? 'Clear match' : 'Did you mean'}
+              {row.isStrongMatch
+                ? joinDetails('Clear match', suggestedShoe.sku)
+                : `Did you mean ${suggestedShoe.sku}?`}
             </Text>
-            <Text variant="captionStrong">
-              {joinDetails(suggestedShoe.name, suggestedShoe.sku)}
-            </Text>
+            <Text variant="captionStrong">{suggestedShoe.name}</Text>
           </Column>
           <Button
             label="Use"
@@ -130,11 +138,9 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
           />
         </Row>
       )}
-      {quickFixes.length > 0 && (
+      {fixButtons.length > 1 && (
         <Row gap={8} wraps>
-          {quickFixes.map(fix => (
-            <Button key={fix.label} variant="muted" isCompact disabled={isPending} {...fix} />
-          ))}
+          {fixButtons}
         </Row>
       )}
     </Card>
@@ -142,8 +148,9 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colours => ({
-  card: { marginBottom: 10, paddingTop: 0, borderWidth: 1.5, borderColor: colours.dangerSurface },
+  card: { marginBottom: 10, paddingTop: 0, borderWidth: 2, borderColor: colours.dangerSurface },
   header: { marginBottom: -10, marginRight: -10, zIndex: 1 },
   headerButton: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 10 },
+  inlineFix: { paddingTop: 8 },
   rowNumber: { flex: 1 },
 }));
