@@ -1,6 +1,6 @@
 import { createTrader } from '../test/apiFixtures';
 import { API_URL } from './support/addresses';
-import { expect, getVisibleText, pressControl, test } from './support/fixtures';
+import { expect, pressControl, test } from './support/fixtures';
 import { chooseSpreadsheet, openImportScreen } from './support/imports';
 
 test('check 9: a CSV of 3 rows with one unknown SKU shows 1 error and adds 2 pairs', async ({
@@ -23,8 +23,8 @@ test('check 9: a CSV of 3 rows with one unknown SKU shows 1 error and adds 2 pai
   await pressControl(page, 'Import 2 pairs');
   await pressControl(page, 'View my Closet');
 
-  await expect(getVisibleText(page, 'Yeezy Boost 350 V2 Zebra')).toBeVisible();
-  await expect(getVisibleText(page, 'Nike Dunk Low Panda')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Yeezy Boost 350 V2 Zebra · US 9' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nike Dunk Low Panda · US 12' })).toBeVisible();
   expect((await member.api.get('/closet')).items).toHaveLength(2);
 });
 

@@ -58,7 +58,7 @@ export function formatRowDetails(row: ImportRow, shoe: Shoe | undefined): string
     row.condition && CONDITION_LABELS[row.condition],
     row.hasBox === false && describeBox(row.hasBox),
     row.willingness && WILLINGNESS_LABELS[row.willingness],
-    row.quantity !== null && row.quantity > 1 && formatCount(row.quantity, 'pair'),
+    row.quantity !== null && row.quantity > 1 && `${row.quantity}\u00a0pairs`,
   );
 }
 

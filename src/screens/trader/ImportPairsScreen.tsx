@@ -68,6 +68,7 @@ export function ImportPairsScreen({
         {({ navigation }) => (
           <Screen title="Add an unlisted shoe" onBack={navigation.goBack}>
             <UnlistedShoeForm
+              notice="Your pair is imported with the rest. Others can see it and trade for it once our team has checked these details."
               initialValues={shoeRequest?.source}
               onCreated={shoe => chooseShoe(navigation, shoe)}
             />

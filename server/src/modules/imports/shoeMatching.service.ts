@@ -10,7 +10,7 @@ import type { ShoeMatch } from './importRow.rules.js';
 import type { RowFields } from './sheet.rules.js';
 import { inferSizeCategory } from './sizeCell.rules.js';
 import { findStrongMatch } from './strongMatch.rules.js';
-import { extractStyleCodes } from './valueCells.rules.js';
+import { extractStyleCodes, isStyleCodeList } from './valueCells.rules.js';
 
 const CANDIDATE_COUNT = 8;
 const SUGGESTION_COUNT = 4;
@@ -72,7 +72,10 @@ function matchFields(
   if (shoes.length > 1) {
     return { error: 'This row has the style codes of different shoes.', suggestions: shoes };
   }
-  if (extractStyleCodes(fields.sku).length === 0) {
+  const hasStyleCode = /\s/.test(fields.sku)
+    ? isStyleCodeList(fields.sku)
+    : extractStyleCodes(fields.sku).length > 0;
+  if (!hasStyleCode) {
     return matchByName(context, fields, sizeCategory);
   }
   // An unknown code may be another release of the same name, so the match is never strong.

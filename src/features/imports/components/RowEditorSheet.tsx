@@ -95,6 +95,11 @@ function RowFields({ row, shoesById, onChange }: RowFieldsProps): ReactElement {
         multiline
         maxLength={MAX_FLAW_NOTE_LENGTH}
         value={row.flawNote}
+        error={
+          row.flawNote.length > MAX_FLAW_NOTE_LENGTH
+            ? `Shorten it to ${MAX_FLAW_NOTE_LENGTH} characters.`
+            : undefined
+        }
         onChangeText={flawNote => onChange({ flawNote })}
       />
     </>
@@ -134,18 +139,29 @@ export function RowEditorSheet({
     }
   }
 
+  const isInvalid = (changes.flawNote?.length ?? 0) > MAX_FLAW_NOTE_LENGTH;
   const footer =
     row?.status === 'skipped' ? (
-      <Button label="Save and include" onPress={() => closeEditor(onSave, { isIncluded: true })} />
+      <Button
+        label="Save and include"
+        disabled={isInvalid}
+        onPress={() => closeEditor(onSave, { isIncluded: true })}
+      />
     ) : (
       <Row gap={8}>
         <Button
           label="Skip row"
+          disabled={isInvalid}
           variant="secondary"
           style={styles.fill}
           onPress={() => closeEditor(onSave, { isIncluded: false })}
         />
-        <Button label="Save" style={styles.fill} onPress={() => closeEditor(onSave)} />
+        <Button
+          label="Save"
+          disabled={isInvalid}
+          style={styles.fill}
+          onPress={() => closeEditor(onSave)}
+        />
       </Row>
     );
 

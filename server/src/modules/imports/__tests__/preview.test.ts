@@ -164,6 +164,13 @@ describe('shoes', () => {
     expect(rows[0].shoeId).toBe(shoes.panda.id);
   });
 
+  it('reads a name in a column titled Style', async () => {
+    const { server, previewSheet } = createImportSetup();
+    const shoe = createShoe(server, { brand: 'New Balance', name: 'New Balance 990v6 Grey' });
+    const { rows } = await previewSheet('style,size\nnb 990v6 grey,9');
+    expect(rows).toMatchObject([{ isStrongMatch: true, suggestedShoeIds: [shoe.id] }]);
+  });
+
   it('asks about a cell with the codes of two shoes', async () => {
     const { previewSheet, shoes } = createImportSetup();
     const { rows } = await previewSheet('CP9654/DD1391-100,9,ds');
