@@ -86,6 +86,17 @@ class TradeFixture {
     const reviewer = await createAuthenticator(this.apiUrl);
     return this.postSideAction(trader, 'review-decision', { outcome, note: REVIEW_NOTE }, reviewer);
   }
+
+  sendSupportMessage(trader, text) {
+    return trader.api.post(`/trades/${this.id}/support/messages`, { text });
+  }
+
+  /** Answers the trade's most recently opened support conversation. */
+  async replyAsAgent(text) {
+    const { items } = await this.devApi.get('/support');
+    const { conversationId } = items.find(item => item.attributes.trade_id === this.id);
+    await this.devApi.post(`/support/${conversationId}/reply`, { text });
+  }
 }
 
 /** Each status, with the method that both sides go through to leave it. */
@@ -122,6 +133,14 @@ export async function startTrade(apiUrl, options = {}) {
     await trade[methodName](sender);
     await trade[methodName](accepter);
   }
+  return trade;
+}
+
+/** The sender has passed and paid $40 cash, and the accepter has failed. Neither parcel has left. */
+export async function startFailedTrade(apiUrl, options) {
+  const trade = await startTrade(apiUrl, { status: 'received', cashCents: 4000, ...options });
+  await trade.passSide(trade.sender);
+  await trade.failSide(trade.accepter);
   return trade;
 }
 

@@ -18,8 +18,9 @@ export const PROVIDER_OPERATIONS = [
  * - `fail_before`: the call rejects without any effect.
  * - `timeout_after`: the call takes effect, then rejects.
  * - `pending`, `failed`: a new refund or payout gets that status.
+ * - `unclaimed`: a new payout stays pending, with a link for its recipient to claim it.
  */
-export const FAULTS = ['fail_before', 'timeout_after', 'pending', 'failed'] as const;
+export const FAULTS = ['fail_before', 'timeout_after', 'pending', 'failed', 'unclaimed'] as const;
 
 export type ProviderOperation = (typeof PROVIDER_OPERATIONS)[number];
 export type Fault = (typeof FAULTS)[number];

@@ -20,6 +20,8 @@ const CAPTURED_STATE = {
   cardLast4: ACCEPTED_CARD_NUMBER.slice(-4),
 } as const;
 
+const UNCLAIMED_PAYOUT = { status: 'pending', claimUrl: 'https://payouts.crosslace.test/claim' } as const;
+
 type PaymentRecord = NewPayment & Pick<PaymentState, 'status'>;
 type TransferStatus = TransferResult['status'];
 type RefundRecord = NewRefund & TransferResult;
@@ -57,7 +59,7 @@ function saveTransferOnce<Transfer extends TransferResult>(
 ): TransferResult {
   const transfer = transfers.getValue(transferId) ?? newTransfer;
   transfers.setValue(transferId, transfer);
-  return { status: transfer.status };
+  return { status: transfer.status, claimUrl: transfer.claimUrl };
 }
 
 function settleTransfers<Transfer extends TransferResult>(
@@ -130,9 +132,10 @@ export function createPaymentStandIn(store: StandInStore, faults: FaultInjector)
         return saveTransferOnce(refunds, refund.refundId, { ...refund, status });
       }),
     sendPayout: payout =>
-      faults.runOperation('sendPayout', fault =>
-        saveTransferOnce(payouts, payout.payoutId, { ...payout, status: getTransferStatus(fault) }),
-      ),
+      faults.runOperation('sendPayout', fault => {
+        const result = fault === 'unclaimed' ? UNCLAIMED_PAYOUT : { status: getTransferStatus(fault) };
+        return saveTransferOnce(payouts, payout.payoutId, { ...payout, ...result });
+      }),
     readWebhook: rejectWebhook,
     enterCard(paymentId, cardNumber) {
       if (getState(paymentId).status === 'not_authorised') {

@@ -1,0 +1,22 @@
+import { expect, pressControl } from './fixtures';
+
+export async function openTrade(openApp, trade, trader) {
+  const page = await openApp(trader, `/app/trades/${trade.id}`);
+  await expectHeading(page, `Trade ${trade.code}`);
+  return page;
+}
+
+export function expectHeading(page, name) {
+  return expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+export async function enterCard(page, cardNumber) {
+  await page.getByLabel('Card number').fill(cardNumber);
+  await page.getByLabel('Expiry').fill('1249');
+  await page.getByLabel('Security code').fill('123');
+}
+
+export async function payWithCard(page, cardNumber) {
+  await enterCard(page, cardNumber);
+  await pressControl(page, /^Pay \$/);
+}

@@ -1,0 +1,84 @@
+import { useRef, type ReactElement } from 'react';
+import type { Trade } from '../../../core/api/generated/types';
+import type { Form } from '../../../core/forms/useForm';
+import { Button } from '../../../ui/components/Button';
+import { DiscardGuard } from '../../../ui/components/DiscardGuard';
+import { Section } from '../../../ui/components/Layout';
+import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice';
+import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { Text } from '../../../ui/components/Text';
+import { formatAmount, formatExactAmount } from '../../../ui/format/money';
+import { useCurrentUser } from '../../account/useAccount';
+import { PairRow } from '../../closet/components/PairRow';
+import { AddressCard } from '../../trades/components/AddressCard';
+import { DeadlineBanner } from '../../trades/components/DeadlineBanner';
+import { ChargeCard } from '../../trades/components/MoneyCards';
+import { getTradeSides } from '../../trades/tradeSides';
+import type { CardValues } from '../cardForm';
+import { CardFields, type CardFieldsHandle } from './CardFields';
+
+interface CheckoutFormProps {
+  trade: Trade;
+  form: Form<CardValues>;
+  onEditAddress(): void;
+}
+
+export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps): ReactElement {
+  const { address } = useCurrentUser();
+  const cardFields = useRef<CardFieldsHandle>(null);
+  const { otherSide } = getTradeSides(trade);
+
+  function submitPayment(): void {
+    cardFields.current?.focusFirstInvalidField();
+    form.submitForm();
+  }
+
+  return (
+    <>
+      <ScrollBody gap={12}>
+        <DeadlineBanner deadline={trade.deadline} />
+        <Section title="You get" gap={8}>
+          {otherSide.pairs.map(pair => (
+            <PairRow key={pair.itemId} pair={pair} imageSize={60} />
+          ))}
+          {trade.cashPayerId === otherSide.userId && (
+            <Text variant="caption" colour="secondaryText">
+              Plus {formatAmount(trade.cashCents)} cash, paid to you when the trade completes.
+            </Text>
+          )}
+        </Section>
+        <ChargeCard charge={trade.charge} />
+        {address ? (
+          <AddressCard address={address} onChange={onEditAddress} />
+        ) : (
+          <Notice
+            icon="map-marker-outline"
+            title="We need your address first"
+            message="It goes on your prepaid label. The other trader never sees it."
+          />
+        )}
+        <CardFields ref={cardFields} form={form} />
+        <Notice
+          icon="shield-check-outline"
+          message="If their side doesn’t pass inspection, you’re refunded in full. We never see your card number."
+        />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={form.submitError} />
+        <OfflineNote action="pay" />
+        {address ? (
+          <Button
+            label={`Pay ${formatExactAmount(trade.charge.amountCents)}`}
+            icon="lock-outline"
+            isLoading={form.isSubmitting}
+            requiresNetwork
+            onPress={submitPayment}
+          />
+        ) : (
+          <Button label="Add shipping address" onPress={onEditAddress} />
+        )}
+      </Footer>
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+    </>
+  );
+}

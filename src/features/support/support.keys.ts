@@ -1,0 +1,3 @@
+export const supportKeys = {
+  messages: (tradeId: string) => ['support', 'messages', tradeId] as const,
+};

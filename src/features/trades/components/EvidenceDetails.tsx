@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import type { FailEvidence } from '../../../core/api/generated/types';
+import { Column, Section } from '../../../ui/components/Layout';
+import { Text } from '../../../ui/components/Text';
+import { PhotoStrip } from '../../media/components/PhotoStrip';
+
+export function EvidenceDetails({ evidence }: { evidence: FailEvidence }): ReactElement {
+  return (
+    <Column gap={10}>
+      <Section title="Reason" gap={3}>
+        <Text variant="bodyStrong">{evidence.reasonLabel}</Text>
+        <Text colour="secondaryText">{evidence.note}</Text>
+      </Section>
+      <PhotoStrip urls={evidence.photoUrls} label="Inspection photo" size={62} isPrivate />
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { StatusPill } from '../../../core/api/generated/types';
+import { Row } from '../../../ui/components/Layout';
+import { Pill } from '../../../ui/components/Pill';
+import { Text } from '../../../ui/components/Text';
+
+interface StatusHeadingProps {
+  title: string;
+  statusPill: StatusPill;
+}
+
+export function StatusHeading({ title, statusPill }: StatusHeadingProps): ReactElement {
+  return (
+    <Row gap={10} justify="space-between">
+      <Text role="heading" variant="overline" colour="secondaryText">
+        {title}
+      </Text>
+      <Pill {...statusPill} />
+    </Row>
+  );
+}

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import type { PairSnapshot, Trade } from '../../../core/api/generated/types';
+import { Card, Column, Divider, Row, Section } from '../../../ui/components/Layout';
+import { ListRow } from '../../../ui/components/ListRow';
+import { Pill } from '../../../ui/components/Pill';
+import { ScrollBody } from '../../../ui/components/Screen';
+import { useSheet } from '../../../ui/components/Sheet';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
+import { TrustedProgress } from '../../account/components/TrustedProgress';
+import { PairSheet } from '../../offers/components/PairSheet';
+import { getTradeSides } from '../tradeSides';
+import { AddressCard } from './AddressCard';
+import { CounterpartyCard } from './CounterpartyCard';
+import { DeadlineBanner } from './DeadlineBanner';
+import { EvidenceDetails } from './EvidenceDetails';
+import { LabelCard } from './LabelCard';
+import { ChargeCard, PayoutCard, RefundCard } from './MoneyCards';
+import { NewPairsShowcase } from './NewPairsShowcase';
+import { ParcelCard } from './ParcelCard';
+import { ReviewCard } from './ReviewCard';
+import { ReviewRequest } from './ReviewRequest';
+import { Timeline } from './Timeline';
+import { TradeFooter, type TradeFooterCallbacks } from './TradeFooter';
+import { TradePairRow } from './TradePairRow';
+
+function TradeHeadline({ trade }: { trade: Trade }): ReactElement {
+  return (
+    <Column gap={10} aria-live="polite">
+      <Row gap={8} wraps>
+        <Pill {...trade.statusPill} />
+        {trade.isSizeSwap && <Pill label="Size swap" />}
+      </Row>
+      <TitleBlock title={trade.headline} message={trade.explanation} />
+    </Column>
+  );
+}
+
+/** A charge that was never made has no receipt, and a full refund lists the same lines. */
+function isChargeVisible({ charge, refund, amountDueCents }: Trade): boolean {
+  return charge.status === 'unpaid'
+    ? amountDueCents > 0
+    : refund?.amountCents !== charge.amountCents;
+}
+
+interface TradeDetailProps extends TradeFooterCallbacks {
+  trade: Trade;
+  onRefresh(): Promise<unknown>;
+  onOpenMember(userId: string): void;
+  onOpenOffer(): void;
+}
+
+export function TradeDetail({
+  trade,
+  onRefresh,
+  onOpenMember,
+  onOpenOffer,
+  ...callbacks
+}: TradeDetailProps): ReactElement {
+  const pairSheet = useSheet<PairSnapshot>();
+  const openPair = pairSheet.openSheet;
+  const { allowedActions, inboundParcel, address } = trade;
+  const { ownSide, otherSide } = getTradeSides(trade);
+  const isComplete = trade.situation === 'complete';
+  // Once the pairs ship onward, the viewer's parcel holds the other side's pairs.
+  const [parcelSide, counterpartySide] =
+    trade.outboundParcel?.kind === 'onward' ? [otherSide, ownSide] : [ownSide, otherSide];
+
+  return (
+    <>
+      <ScrollBody gap={12} onRefresh={onRefresh}>
+        <TradeHeadline trade={trade} />
+        <DeadlineBanner deadline={trade.deadline} />
+        {isComplete && <NewPairsShowcase pairs={otherSide.pairs} onOpenPair={openPair} />}
+        {allowedActions.includes('view_label') && inboundParcel && (
+          <LabelCard parcel={inboundParcel} side={ownSide} />
+        )}
+        {trade.review && <ReviewCard review={trade.review} />}
+        {ownSide.pairs.map(
+          pair =>
+            pair.evidence && (
+              <Card key={pair.itemId}>
+                <TradePairRow pair={pair} onOpenPair={openPair} />
+                <Divider />
+                <EvidenceDetails evidence={pair.evidence} />
+              </Card>
+            ),
+        )}
+        {trade.payouts.map(payout => (
+          <PayoutCard key={payout.id} payout={payout} />
+        ))}
+        {trade.refund && <RefundCard refund={trade.refund} />}
+        {isComplete && <TrustedProgress />}
+        <ParcelCard
+          trade={trade}
+          pairs={isComplete ? [] : parcelSide.pairs.filter(pair => !pair.evidence)}
+          onOpenPair={openPair}
+        />
+        <ReviewRequest trade={trade} />
+        {address && !trade.isSettled && (
+          <AddressCard
+            address={address}
+            onChange={
+              allowedActions.includes('change_address') ? callbacks.onEditAddress : undefined
+            }
+          />
+        )}
+        <CounterpartyCard
+          trade={trade}
+          side={counterpartySide}
+          onOpenMember={onOpenMember}
+          onOpenPair={openPair}
+        />
+        {isChargeVisible(trade) && <ChargeCard charge={trade.charge} />}
+        {trade.returnTimeline && (
+          <Card>
+            <Section title="Before the return">
+              <Timeline steps={trade.timeline} />
+            </Section>
+          </Card>
+        )}
+        <ListRow title="See the accepted offer" icon="history" onPress={onOpenOffer} />
+      </ScrollBody>
+      <TradeFooter trade={trade} {...callbacks} />
+      <PairSheet controller={pairSheet} />
+    </>
+  );
+}

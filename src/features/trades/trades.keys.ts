@@ -1,0 +1,3 @@
+export const tradeKeys = {
+  detail: (tradeId: string) => ['trades', 'detail', tradeId] as const,
+};

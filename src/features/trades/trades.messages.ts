@@ -1,0 +1,47 @@
+import type { Card, Charge, Parcel, Refund, TradeSide } from '../../core/api/generated/types';
+import { joinDetails } from '../../ui/format/text';
+
+export const LABEL_ERROR = {
+  code: 'label_unavailable',
+  message: 'We couldn’t open your label. Check that this phone can open PDFs, then try again.',
+};
+
+const TRACKING_LABELS: Record<Parcel['kind'], string> = {
+  inbound: 'Tracking to our centre',
+  onward: 'Tracking to you',
+  return: 'Return tracking',
+};
+
+export function describeTracking({ kind, carrier }: Parcel): string {
+  return joinDetails(TRACKING_LABELS[kind], carrier);
+}
+
+/** "Visa ···· 4242", with non-breaking spaces. */
+function describeCard(card: Card | null): string {
+  return card ? [card.brand, '····', card.last4].join('\u00A0') : 'your card';
+}
+
+export function describeChargeTotal({ status, card }: Charge): string {
+  return status === 'paid' ? `Paid with ${describeCard(card)}` : 'Total';
+}
+
+export function describeRefundTotal({ status, card }: Refund): string {
+  return `${status === 'succeeded' ? 'Refunded' : 'Refund pending'} to ${describeCard(card)}`;
+}
+
+/** A line names its state only when it is ahead of the refund as a whole. */
+export function describeRefundLine(line: Refund['lines'][number], refund: Refund): string {
+  return joinDetails(line.label, line.status !== refund.status && 'refunded');
+}
+
+export function listPackingSteps({ pairs }: TradeSide, { carrier }: Parcel): string[] {
+  const contents = pairs.length === 1 ? 'your pair' : `your ${pairs.length} pairs`;
+  const shoeBoxes = pairs.length === 1 ? 'its shoe box' : 'every shoe box you listed';
+  return [
+    pairs.some(pair => pair.hasBox)
+      ? `Pack ${contents}, with ${shoeBoxes}, inside one outer box.`
+      : `Wrap ${contents} well and use one sturdy box.`,
+    'Print the label and tape it on. Keep its QR code uncovered.',
+    `Drop it off with ${carrier ?? 'the carrier'} and keep the receipt.`,
+  ];
+}
