@@ -1,5 +1,10 @@
 import { TRUSTED_TRADE_COUNT } from '../src/core/api/generated/constants';
-import { createAuthenticator, createFixtureClient } from './apiFixtures';
+import {
+  createAuthenticator,
+  createFixtureClient,
+  createUniqueName,
+  signInMember,
+} from './apiFixtures';
 import { acceptOffer, createTraderWithPairs, sendOffer, SKUS } from './offerFixtures';
 import { addPair, uploadPhoto } from './pairFixtures';
 
@@ -142,6 +147,17 @@ export async function startFailedTrade(apiUrl, options) {
   await trade.passSide(trade.sender);
   await trade.failSide(trade.accepter);
   return trade;
+}
+
+export async function createTraderWithoutAddress(apiUrl) {
+  const username = createUniqueName();
+  const member = await signInMember(apiUrl, `${username}@example.com`);
+  const user = await member.api.patch('/account', {
+    username,
+    sizeUS: 10.5,
+    favouriteBrands: ['Nike'],
+  });
+  return { ...member, ...user, pairs: [await addPair(member, SKUS.samba)] };
 }
 
 /** Like `createTraderWithPairs`, after enough completed trades to be Trusted. */

@@ -1,8 +1,7 @@
-import { createUniqueName, signInMember } from '../../test/apiFixtures';
 import { createTraderWithPairs, SKUS } from '../../test/offerFixtures';
-import { addPair } from '../../test/pairFixtures';
 import {
   ACCEPTED_CARD_NUMBER,
+  createTraderWithoutAddress,
   createTrustedTrader,
   DECLINED_CARD_NUMBER,
   injectProviderFault,
@@ -39,10 +38,7 @@ test('checkout', async ({ openApp }) => {
 });
 
 test('checkout at the limits, without an address', async ({ openApp }) => {
-  const username = createUniqueName();
-  const sender = await signInMember(API_URL, `${username}@example.com`);
-  await sender.api.patch('/account', { username, sizeUS: 10.5, favouriteBrands: ['Nike'] });
-  sender.pairs = [await addPair(sender, SKUS.samba)];
+  const sender = await createTraderWithoutAddress(API_URL);
   const accepter = await createTraderWithPairs(
     API_URL,
     Object.values(SKUS).slice(0, 5),

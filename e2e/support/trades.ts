@@ -20,3 +20,16 @@ export async function payWithCard(page, cardNumber) {
   await enterCard(page, cardNumber);
   await pressControl(page, /^Pay \$/);
 }
+
+/** The server handles the next POST to `urlPattern`, but the app sees a network error. */
+export function dropNextResponse(page, urlPattern) {
+  let hasDropped = false;
+  return page.route(urlPattern, async route => {
+    if (hasDropped || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    hasDropped = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
