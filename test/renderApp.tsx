@@ -43,6 +43,7 @@ export function createTestDevice({ member, ...serviceOverrides } = {}) {
     createPushService: events => createSocketPushService(events, storage),
     copyText: jest.fn(),
     openSettings: jest.fn(),
+    openUrl: jest.fn(),
     ...serviceOverrides,
   };
 

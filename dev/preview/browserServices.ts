@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 import type { NetworkMonitor, Services, SessionStorage } from '../../src/core/device/services';
 import { createCardStandIn } from '../standIns/cardStandIn';
 import { createPushStandIn } from '../standIns/pushStandIn';
@@ -44,5 +45,6 @@ export function createBrowserServices(): Services {
     createPushService: events => createPushStandIn(events, storage),
     copyText: text => navigator.clipboard.writeText(text),
     openSettings: () => console.info('openSettings: the preview has no system settings'),
+    openUrl: url => Linking.openURL(url),
   };
 }

@@ -124,4 +124,6 @@ export interface Services {
   createPushService(events: MemberEventSource): PushService;
   copyText(text: string): void;
   openSettings(): void;
+  /** Opens a web page outside the app. */
+  openUrl(url: string): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
 import { openSettings } from 'react-native-permissions';
 import { createHyperswitchCardService } from '../hyperswitchCardService';
 import type { Services } from '../services';
@@ -28,5 +29,6 @@ export function createNativeServices(apiUrl: string): Services {
     createPushService: events => createSocketPushService(events, storage),
     copyText: text => Clipboard.setString(text),
     openSettings: () => openSettings('application'),
+    openUrl: url => Linking.openURL(url),
   };
 }
