@@ -57,10 +57,10 @@ test('check 5: accepting an offer expires another offer for the same pair', asyn
   await expect(recipientPage.getByRole('heading', { name: 'Checkout' })).toBeVisible();
 
   await expect(otherPage.getByRole('heading', { name: 'This offer expired' })).toBeVisible();
-  await pressControl(recipientPage, 'Back');
-  await openTradesSegment(recipientPage, 'History');
-  await pressControl(recipientPage, 'Closed offers', 'radio');
-  await expect(getMemberCard(recipientPage, otherSender)).toContainText(
+  await pressControl(otherPage, 'Back');
+  await openTradesSegment(otherPage, 'History');
+  await pressControl(otherPage, 'Closed offers', 'radio');
+  await expect(getMemberCard(otherPage, recipient)).toContainText(
     'One of its pairs went into another trade.',
   );
 });

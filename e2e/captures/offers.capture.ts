@@ -53,7 +53,7 @@ test('builder', async ({ openApp }) => {
   await me.api.put(`/wishlist/${usedPair.shoeId}`, { sizes: [usedPair.sizeUS] });
   const page = await openOfferBuilder(openApp, me, tom);
   await pressControl(page, /Zebra/, 'checkbox');
-  await pressControl(page, /Military Blue/, 'checkbox');
+  await page.getByRole('checkbox', { name: /Military Blue/ }).check();
   await captureWithText(page, /^Even it/, 'builder');
 
   await pressControl(page, /^Even it/);
@@ -116,7 +116,7 @@ test('negotiation and trade', async ({ openApp }) => {
 
   await pressControl(page, 'Accept and check out');
   await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
-  await pressControl(page, 'Back');
+  await page.goto('/');
   await openTradesSegment(page, 'Active');
   await captureWithText(page, 'Payment due', 'list-active');
   await openTradesSegment(page, 'History');

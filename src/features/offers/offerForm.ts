@@ -52,13 +52,11 @@ export const offerFormSchema = z.object({
   cash: z
     .object({
       cashPayer: z.enum(['from', 'to', 'none']),
-      cashText: z
-        .string()
-        .check(
-          z.refine(text => !findAmountError(text), {
-            error: issue => findAmountError(String(issue.input)),
-          }),
-        ),
+      cashText: z.string().check(
+        z.refine(text => !findAmountError(text), {
+          error: issue => findAmountError(String(issue.input)),
+        }),
+      ),
     })
     .check(
       z.refine(

@@ -22,7 +22,7 @@ function ColumnMessage({
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Card gap={10} align="center" style={styles.message}>
-        <Icon name={icon} size={28} colour="secondaryText" />
+        <Icon name={icon} size={36} colour="secondaryText" />
         <Text variant="caption" colour="secondaryText" align="center">
           {message}
         </Text>

@@ -8,18 +8,16 @@ import { ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
 import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { SwapSkeletonBlocks } from '../../../ui/components/SwapPreview';
-import { Text } from '../../../ui/components/Text';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { describeOfferState, OFFER_STATUS_PILLS } from '../offers.messages';
 import { useOffer } from '../useOffers';
 import { OfferActions, type OfferActionCallbacks } from './OfferActions';
-import { OfferCostCard } from './OfferCostCard';
-import { OfferPairs } from './OfferPairs';
+import { OfferTermsView } from './OfferTermsView';
 import { OfferVersions } from './OfferVersions';
 import { PairSheet } from './PairSheet';
 import { TimeLeft } from './TimeLeft';
 
 function OfferHeadline({ offer }: { offer: OfferDetail }): ReactElement {
-  const { title, message } = describeOfferState(offer);
   return (
     <Column gap={6} aria-live="polite">
       <Row gap={8} wraps>
@@ -27,10 +25,7 @@ function OfferHeadline({ offer }: { offer: OfferDetail }): ReactElement {
         {offer.isSizeSwap && <Pill label="Size swap" />}
         {offer.status === 'pending' && <TimeLeft deadline={offer.expiresAt} />}
       </Row>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Text colour="secondaryText">{message}</Text>
+      <TitleBlock {...describeOfferState(offer)} />
     </Column>
   );
 }
@@ -74,8 +69,7 @@ export function OfferDetailView({
                 }
               />
             </Row>
-            <OfferPairs offer={offer} onOpenPair={pairSheet.openSheet} />
-            <OfferCostCard offer={offer} />
+            <OfferTermsView offer={offer} onOpenPair={pairSheet.openSheet} />
             {offer.versions.length > 1 && (
               <OfferVersions offer={offer} onOpenVersion={callbacks.onOpenVersion} />
             )}
