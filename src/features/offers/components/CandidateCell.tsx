@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../ui/components/Icon';
-import { Column } from '../../../ui/components/Layout';
+import { Row } from '../../../ui/components/Layout';
 import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
@@ -60,15 +60,15 @@ export const CandidateCell = memo(function CandidateCellContent({
         onPress={() => onOpenPair(pair)}
         style={styles.caption}
       >
-        <Column flex={1}>
-          <Text variant="captionStrong" numberOfLines={3}>
+        <Row gap={2} align="flex-start">
+          <Text variant="captionStrong" numberOfLines={3} style={styles.name}>
             {pair.shoe.name}
           </Text>
-          <Text variant="caption" colour="secondaryText">
-            {detail}
-          </Text>
-        </Column>
-        <Icon name="information-outline" size={16} colour="secondaryText" />
+          <Icon name="information-outline" size={16} colour="secondaryText" />
+        </Row>
+        <Text variant="caption" colour="secondaryText">
+          {detail}
+        </Text>
       </Touchable>
     </View>
   );
@@ -93,5 +93,6 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.round,
     backgroundColor: colours.tile,
   },
-  caption: { minHeight: MIN_TOUCH_SIZE, paddingTop: 6, flexDirection: 'row', gap: 2 },
+  caption: { minHeight: MIN_TOUCH_SIZE, paddingTop: 6 },
+  name: { flex: 1 },
 }));

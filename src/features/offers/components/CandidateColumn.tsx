@@ -53,7 +53,7 @@ export function CandidateColumn({
   const colours = useColours();
   const query = useCandidatePairs(side, toUserId, searchText);
   const [pairsSelectedOnMount] = useState(() =>
-    selection.pairs.filter(pair => !selection.initialPairs.includes(pair)),
+    selection.pairs.filter(pair => !selection.initialPairs.includes(pair)).reverse(),
   );
   const pairs = useMemo(() => {
     const loadedPairs = query.data ?? [];
@@ -64,8 +64,8 @@ export function CandidateColumn({
     const loadedItemIds = new Set(getItemIds(loadedPairs));
     const unlistedPairs = selection.pairs.filter(pair => !loadedItemIds.has(pair.itemId));
     return deduplicatePairs([
-      ...selection.initialPairs,
       ...pairsSelectedOnMount,
+      ...selection.initialPairs,
       ...unlistedPairs,
       ...loadedPairs,
     ]);

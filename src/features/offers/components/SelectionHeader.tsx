@@ -55,7 +55,7 @@ export function SelectionHeader({
         </Row>
       </Touchable>
       <IconButton
-        icon={isSearching ? 'magnify-close' : 'magnify'}
+        icon={isSearching ? 'close' : 'magnify'}
         label={isSearching ? 'Close search' : `Search ${closet}`}
         variant={isSearching ? 'muted' : 'plain'}
         onPress={onToggleSearch}
