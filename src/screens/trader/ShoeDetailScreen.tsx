@@ -26,7 +26,7 @@ export function ShoeDetailScreen({
 
   function openWishlistSheet(detail: ShoeDetail): void {
     wishlistSheet.openSheet({
-      shoe: detail,
+      shoe: { ...detail, estimatedValueCents: detail.selectedSize.estimatedValueCents },
       savedSizes: detail.myWishlistSizes,
       suggestedSizeUS: getSize(detail),
     });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ShoeDetail } from '../../../core/api/generated/types';
-import { Column } from '../../../ui/components/Layout';
+import { Column, Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatCalendarDate } from '../../../ui/format/time';
@@ -20,13 +21,21 @@ export function ShoeOverview({ detail }: { detail: ShoeDetail }): ReactElement {
         <Text role="heading" variant="heading">
           {detail.name}
         </Text>
-        <Text variant="caption" colour="secondaryText">
-          {joinDetails(
-            detail.colourway,
-            detail.releaseDate && `Released ${formatCalendarDate(detail.releaseDate)}`,
+        <Row wraps style={styles.facts}>
+          <Text variant="caption" colour="secondaryText">
+            {detail.colourway}
+          </Text>
+          {detail.releaseDate !== null && (
+            <Text variant="caption" colour="secondaryText">
+              Released {formatCalendarDate(detail.releaseDate)}
+            </Text>
           )}
-        </Text>
+        </Row>
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { justifyContent: 'space-between', columnGap: 12 },
+});

@@ -1,4 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { WishlistItem } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
@@ -36,7 +37,7 @@ export function WishlistList({
 
   const renderItem = useCallback(
     (item: WishlistItem) => {
-      const { shoe, sizes, availableCount, mutualOwnerCount } = item;
+      const { shoe, sizes, estimatedValueCents, availableCount, mutualOwnerCount } = item;
       return (
         <WishlistRow
           item={item}
@@ -46,11 +47,15 @@ export function WishlistList({
           pill={shoe.status === 'approved' ? describeMatches(item) : undefined}
           onPress={() => (availableCount > 0 ? onSeeOwners(shoe.id, sizes) : onOpenShoe(shoe.id))}
           action={
-            <IconButton
-              icon="dots-vertical"
-              label={`Edit or remove ${shoe.name}`}
-              onPress={() => openSheet({ shoe, savedSizes: sizes })}
-            />
+            <View style={styles.editButton}>
+              <IconButton
+                icon="dots-vertical"
+                label={`Edit or remove ${shoe.name}`}
+                onPress={() =>
+                  openSheet({ shoe: { ...shoe, estimatedValueCents }, savedSizes: sizes })
+                }
+              />
+            </View>
           }
         />
       );
@@ -89,3 +94,8 @@ export function WishlistList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The icon is much narrower than its touch area, which leaves this width to the match pill.
+  editButton: { marginLeft: -10, marginRight: -14 },
+});
