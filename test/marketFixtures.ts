@@ -2,12 +2,19 @@ import { createAuthenticator, createTrader, createUniqueName } from './apiFixtur
 import { acceptOffer, sendOffer, SKUS } from './offerFixtures';
 import { addPair } from './pairFixtures';
 
+const PARTITION_COUNT = 8;
+
+/** Jest workers share one server, so each takes its shoes from a separate part of the catalogue. */
+function isInWorkerPartition(_shoe, index) {
+  return index % PARTITION_COUNT === Number(process.env.JEST_WORKER_ID ?? 0) % PARTITION_COUNT;
+}
+
 /** A shoe with no market activity yet, so that a test can assert exact figures. */
 export async function findUnusedShoe(member) {
   let cursor = '';
   do {
     const page = await member.api.get(`/shoes?limit=100&cursor=${cursor}`);
-    for (const shoe of page.items.reverse()) {
+    for (const shoe of page.items.filter(isInWorkerPartition).reverse()) {
       const { sizes } = await member.api.get(`/shoes/${shoe.id}`);
       if (shoe.sizeCategory === 'men' && sizes.length === 0) {
         return shoe;
