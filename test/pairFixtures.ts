@@ -5,16 +5,16 @@ import { API_URL as BROWSER_TEST_API_URL } from '../e2e/support/addresses';
 /** Jest's global setup sets TEST_API_URL. */
 const API_URL = process.env.TEST_API_URL ?? BROWSER_TEST_API_URL;
 
-export const PHOTO_PATH = path.join(__dirname, '../src/features/auth/assets/court-high.png');
+export const PHOTO_PATH = path.join(__dirname, 'assets/pair-photo.jpg');
 
 function createPhotoFile() {
-  return new File([readFileSync(PHOTO_PATH)], 'photo.png', { type: 'image/png' });
+  return new File([readFileSync(PHOTO_PATH)], 'photo.jpg', { type: 'image/jpeg' });
 }
 
 /** What the device's photo picker returns for one photo. */
 export function createPickedPhoto(file = createPhotoFile()) {
   return {
-    uri: 'file:///photo.png',
+    uri: 'file:///photo.jpg',
     appendToForm: (form, fieldName) => form.append(fieldName, file),
   };
 }
@@ -54,17 +54,5 @@ export async function addPair(member, sku, overrides = {}) {
     willingness: 1,
     photoUrls: needsPhoto ? [await uploadPhoto(member)] : [],
     ...overrides,
-  });
-}
-
-/** Sends `pair`'s owner an offer of a new pair of `sender`'s, and resolves to the offer. */
-export async function requestPair(sender, pair) {
-  const offeredPair = await addPair(sender, 'BB550WT1');
-  return sender.api.post('/offers', {
-    toUserId: pair.ownerId,
-    fromItemIds: [offeredPair.id],
-    toItemIds: [pair.id],
-    cashCents: 0,
-    cashPayer: 'none',
   });
 }

@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryMeta,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi } from '../../core/api/ApiContext';
 import type {
   ClosetItem,
@@ -20,14 +25,21 @@ import {
 } from './closet.service';
 import { findCachedItem } from './closetCache';
 
+/** The default view is the last to leave the persisted cache. A search never enters it. */
+function getListMeta(filters: ClosetFilters): QueryMeta {
+  if (filters.query) {
+    return { persistence: 'never' };
+  }
+  return Object.values(filters).some(Boolean) ? {} : { persistence: 'essential' };
+}
+
 export function useClosetItems(filters: ClosetFilters = {}): PagedQuery<ClosetItem> {
   const api = useApi();
-  const isDefaultView = !Object.values(filters).some(Boolean);
   return usePagedQuery({
     queryKey: closetKeys.list(filters),
     fetchPage: cursor => fetchClosetPage(api, filters, cursor),
     keepsPreviousItems: true,
-    meta: isDefaultView ? { persistence: 'essential' } : undefined,
+    meta: getListMeta(filters),
   });
 }
 

@@ -19,7 +19,15 @@ import {
 import { removeCachedItems, updateCachedItems } from './closetCache';
 
 /** Everything that shows a pair or depends on the pairs that I own. */
-const AFFECTED_ROOTS: QueryRoot[] = ['closet', 'wishlist', 'market', 'feed', 'members', 'offers'];
+const AFFECTED_ROOTS: QueryRoot[] = [
+  'closet',
+  'wishlist',
+  'market',
+  'feed',
+  'members',
+  'offers',
+  'trades',
+];
 
 export function useAddPair(): ApiMutation<ClosetItem, ClosetItemInput> {
   return useApiMutation({

@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { uploads, type UploadRow } from '../../db/schema/media.js';
 
@@ -26,11 +26,17 @@ export function deleteUpload(db: Database, id: string): void {
   db.delete(uploads).where(eq(uploads.id, id)).run();
 }
 
-export function countExpiringUploads(db: Database, ownerId: string): number {
+export function countExpiringUploads(db: Database, ownerId: string, createdAfter: number): number {
   const row = db
     .select({ uploadCount: count() })
     .from(uploads)
-    .where(and(eq(uploads.ownerId, ownerId), isNotNull(uploads.expiresAt)))
+    .where(
+      and(
+        eq(uploads.ownerId, ownerId),
+        isNotNull(uploads.expiresAt),
+        gt(uploads.createdAt, createdAfter),
+      ),
+    )
     .get();
   return row?.uploadCount ?? 0;
 }

@@ -33,7 +33,9 @@ export async function createUpload(
   if (!contents?.length) {
     throw new ApiError(422, 'photo_missing', 'Choose a photo to upload.', 'file');
   }
-  if (countExpiringUploads(db, ownerId) >= MAX_UNATTACHED_UPLOADS) {
+  // Older uploads that are expiring were released by an edit or a delete, and do not count.
+  const createdAfter = clock.getTime() - UNATTACHED_UPLOAD_LIFETIME_MS;
+  if (countExpiringUploads(db, ownerId, createdAfter) >= MAX_UNATTACHED_UPLOADS) {
     throw new ApiError(
       429,
       'too_many_uploads',

@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createTrader } from '../../../../test/apiFixtures';
 import { openCloset, PANDA_SKU } from '../../../../test/closetApp';
-import { addPair, requestPair } from '../../../../test/pairFixtures';
+import { requestPair } from '../../../../test/closetFixtures';
+import { addPair } from '../../../../test/pairFixtures';
 import { API_URL, enterText, pressControl } from '../../../../test/renderApp';
 import * as pairStatus from '../pairStatus';
 
@@ -19,6 +20,8 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const getTiles = () => screen.getAllByLabelText(TILE_LABEL);
+/** In display order, which recycled cells do not keep in the element tree. */
+const getGridItems = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props.data;
 const waitForTileCount = count => waitFor(() => expect(getTiles()).toHaveLength(count));
 
 describe('a Closet of three pairs', () => {
@@ -53,7 +56,7 @@ describe('a Closet of three pairs', () => {
   it('sorts by value', async () => {
     await pressControl('Newest');
     await pressControl('Highest value', 'radio');
-    await waitFor(() => expect(getTiles()[0]).toHaveAccessibleName(/Dark Mocha/));
+    await waitFor(() => expect(getGridItems()[0].shoe.name).toMatch(/Dark Mocha/));
   });
 
   it('changes the willingness of a selection', async () => {
@@ -116,7 +119,7 @@ it('mounts a bounded number of cells while it scrolls through 2,000 pairs', asyn
   });
   await openCloset(member);
   await screen.findAllByLabelText(TILE_LABEL);
-  const getLoadedCount = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props.data.length;
+  const getLoadedCount = () => getGridItems().length;
 
   function scrollToEnd() {
     const height = (getLoadedCount() / 2) * rowHeight;

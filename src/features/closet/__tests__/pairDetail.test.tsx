@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createTrader } from '../../../../test/apiFixtures';
 import { openCloset, PANDA_SKU } from '../../../../test/closetApp';
-import { addPair, requestPair, uploadPhoto } from '../../../../test/pairFixtures';
+import { addReturnedPair, requestPair } from '../../../../test/closetFixtures';
+import { addPair, uploadPhoto } from '../../../../test/pairFixtures';
 import { API_URL, enterText, pressControl } from '../../../../test/renderApp';
+import { FAIL_NOTE } from '../../../../test/tradeFixtures';
 
 let member;
 let pair;
@@ -52,6 +54,18 @@ it('deletes a pair and returns to the Closet', async () => {
   await pressControl('Delete pair');
   await pressControl('Delete');
   expect(await screen.findByText('Start with one pair')).toBeOnTheScreen();
+});
+
+it('shows why a pair came back and confirms its listing from the form', async () => {
+  pair = await addReturnedPair(API_URL, member, PANDA_SKU, 'defect');
+  await openCloset(member);
+  await pressControl(/Came back/);
+  await screen.findByText(FAIL_NOTE);
+  await pressControl('Correct the listing');
+  await screen.findByLabelText('Flaws (optional)');
+  await pressControl('Confirm it as listed');
+  await screen.findByText(/Listing confirmed/);
+  expect((await readPair()).isOfferable).toBe(true);
 });
 
 describe('with a pending offer', () => {

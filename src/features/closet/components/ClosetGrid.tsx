@@ -6,7 +6,7 @@ import { PagedList } from '../../../ui/components/PagedList';
 import { GridSkeleton } from '../../../ui/components/Skeleton';
 import type { ClosetView } from '../useClosetView';
 import type { PairSelection } from '../usePairSelection';
-import { ClosetHeader } from './ClosetHeader';
+import { ClosetHeader, ClosetHeaderSkeleton } from './ClosetHeader';
 import { PairTile } from './PairTile';
 import { SelectionActions } from './SelectionActions';
 
@@ -69,7 +69,12 @@ export function ClosetGrid({
         columnCount={2}
         getKey={getItemId}
         renderItem={renderItem}
-        skeleton={<GridSkeleton />}
+        skeleton={
+          <>
+            {!summary?.pairCount && <ClosetHeaderSkeleton />}
+            <GridSkeleton />
+          </>
+        }
         emptyState={emptyState}
         header={
           summary?.pairCount ? (

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { MAX_WANTED_BY_COUNT } from '../../../core/api/generated/constants';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
+import { SkeletonBlock } from '../../../ui/components/Skeleton';
 import { Stat } from '../../../ui/components/Stat';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { formatEstimate } from '../../../ui/format/money';
 import { formatCount, formatNumber } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
+import { GUTTER, MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
 import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
 
 /** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
@@ -75,8 +76,19 @@ export function ClosetHeader(props: ClosetFilterProps): ReactElement {
   );
 }
 
+export function ClosetHeaderSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap={10} style={[styles.header, styles.skeleton]}>
+      <SkeletonBlock height={MIN_TOUCH_SIZE} />
+      <SkeletonBlock height={MIN_TOUCH_SIZE} radius={radii.round} />
+    </Column>
+  );
+}
+
 const useStyles = createThemedStyles(colours => ({
   header: { paddingBottom: 14 },
+  skeleton: { paddingHorizontal: GUTTER },
   task: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 12,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { PairDetail } from '../../../core/api/generated/types';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
 import { hasChangedFields, pickChangedFields, toPairFields } from '../pairForm';
+import { useConfirmListing } from '../useClosetMutations';
 import { usePairEditor } from '../usePairEditor';
 import { usePairForm } from '../usePairForm';
 import { OfferExpirySheet } from './OfferExpirySheet';
@@ -17,20 +18,27 @@ export function EditPairForm({
 }): ReactElement {
   const [initialFields] = useState(() => toPairFields(pair));
   const editor = usePairEditor(pair, onSaved);
-  const state = usePairForm(initialFields, async fields =>
-    editor.requestChanges(pickChangedFields(initialFields, fields)),
-  );
+  const confirmListing = useConfirmListing(pair.id);
+  const needsCorrection = pair.inspectionHold === 'needs_correction';
+  const state = usePairForm(initialFields, async fields => {
+    if (needsCorrection && !hasChangedFields(initialFields, fields)) {
+      confirmListing.mutate(undefined, { onSuccess: () => onSaved() });
+    } else {
+      editor.requestChanges(pickChangedFields(initialFields, fields));
+    }
+  });
   const isDirty =
     hasChangedFields(initialFields, state.draft) || state.uploads.unfinishedMessage !== undefined;
-  const isSubmitted = editor.mutation.isPending || editor.mutation.isSuccess;
+  const isPending = editor.mutation.isPending || confirmListing.isPending;
+  const isSubmitted = isPending || editor.mutation.isSuccess;
 
   return (
     <>
       <PairForm
         shoe={pair.shoe}
         state={state}
-        mutation={editor.mutation}
-        submitLabel="Save changes"
+        mutation={{ isPending, error: editor.mutation.error }}
+        submitLabel={needsCorrection && !isDirty ? 'Confirm it as listed' : 'Save changes'}
         allowsMissingPhotos={pair.needsPhotos}
       >
         <ReturnCard pair={pair} />

@@ -66,7 +66,9 @@ export function OwnPairDetail({
           <ReturnCard pair={pair} onOpenTrade={onOpenTrade} />
           <PairNotices pair={pair} />
         </PairOverview>
-        {pair.isOfferable && <WillingnessSwitch pair={pair} disabled={!hasLoadedOffers} />}
+        {!pair.locked && !pair.inspectionHold && (
+          <WillingnessSwitch pair={pair} disabled={!hasLoadedOffers} />
+        )}
         {pair.pendingOffers.length > 0 && (
           <Section title="Pending offers" gap={0}>
             <PairOfferList offers={pair.pendingOffers} onOpenOffer={onOpenOffer} />

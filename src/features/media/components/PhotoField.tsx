@@ -83,6 +83,8 @@ export function PhotoField({
       title={photos.length > 0 ? `${label} · ${photos.length} of ${maxCount}` : label}
       gap={8}
     >
+      {deniedSource && <PhotoPermissionNotice source={deniedSource} message={deniedMessage} />}
+      <FailedUploadsNotice uploads={uploads} />
       <View style={styles.grid}>
         {photos.map((photo, photoIndex) => (
           <View key={photo.id} style={styles.cell}>
@@ -117,8 +119,6 @@ export function PhotoField({
           ))}
       </View>
       <FieldMessage error={error} hint={hint} />
-      {deniedSource && <PhotoPermissionNotice source={deniedSource} message={deniedMessage} />}
-      <FailedUploadsNotice uploads={uploads} />
       <Sheet controller={menu} title={`Photo ${index + 1}`}>
         <View>
           {moves

@@ -159,7 +159,7 @@ describe('another member', () => {
   });
 
   it('sees nothing after a block', async () => {
-    await owner.api.put(`/blocks/${viewer.id}`);
+    await owner.api.put(`/blocks/${viewer.id}`).expect(204);
     await viewer.api.get(closetPath).expect(404);
     await viewer.api.get(`/closet/${pairs.panda.id}`).expect(404);
   });

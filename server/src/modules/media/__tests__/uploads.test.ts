@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createImage, postFile, uploadPhoto } from '../../../../test/media.js';
 import { createTrader } from '../../../../test/members.js';
 import { createTestServer } from '../../../../test/testServer.js';
+import { DAY_MS } from '../../../time.js';
 import { insertUpload } from '../media.repository.js';
 import { MAX_UNATTACHED_UPLOADS, MAX_UPLOAD_MEGABYTES } from '../media.rules.js';
 
@@ -91,14 +92,14 @@ it('refuses a multipart body that ends early', async () => {
     .expect(400);
 });
 
-it('refuses a member with too many unattached uploads', async () => {
+it.each([
+  ['refuses a member with too many new unattached uploads', 0, 429],
+  ['does not count the released photos of deleted pairs', 2 * DAY_MS, 201],
+])('%s', async (_name, ageMs, expectedStatus) => {
+  const now = server.context.clock.getTime();
+  const upload = { ownerId: member.id, createdAt: now - ageMs, expiresAt: now + DAY_MS };
   for (let index = 0; index < MAX_UNATTACHED_UPLOADS; index += 1) {
-    insertUpload(server.context.db, {
-      id: `${index}`,
-      ownerId: member.id,
-      createdAt: 0,
-      expiresAt: 1,
-    });
+    insertUpload(server.context.db, { ...upload, id: `${index}` });
   }
-  await postFile(member, await createImage().jpeg().toBuffer()).expect(429);
+  await postFile(member, await createImage().jpeg().toBuffer()).expect(expectedStatus);
 });
