@@ -39,12 +39,18 @@ export function describeBox(hasBox: boolean): string {
   return hasBox ? 'With box' : 'No box';
 }
 
-/** "US 10.5 · Deadstock". */
-export function describePair(pair: Pick<ClosetItem, 'shoe' | 'sizeUS' | 'condition'>): string {
-  return joinDetails(
+type DescribedPair = Pick<ClosetItem, 'shoe' | 'sizeUS' | 'condition'>;
+
+export function listPairDetails(pair: DescribedPair): string[] {
+  return [
     formatSizeWithScale(pair.sizeUS, pair.shoe.sizeCategory),
     CONDITION_LABELS[pair.condition],
-  );
+  ];
+}
+
+/** "US 10.5 · Deadstock". */
+export function describePair(pair: DescribedPair): string {
+  return joinDetails(...listPairDetails(pair));
 }
 
 /** Undefined for a shoe that awaits approval, which has no estimate yet. */

@@ -7,6 +7,7 @@ import { PairDetailSkeleton } from '../../features/closet/components/PairOvervie
 import { PairQueryView } from '../../features/closet/components/PairQueryView';
 import { usePairDetail } from '../../features/closet/useCloset';
 import { Screen } from '../../ui/components/Screen';
+import { formatUsername } from '../../ui/format/text';
 import type { TraderScreenProps } from './routes';
 
 export function PairDetailScreen({
@@ -16,6 +17,11 @@ export function PairDetailScreen({
   const { itemId } = route.params;
   const user = useCurrentUser();
   const query = usePairDetail(itemId);
+  const listedPair = query.error?.status === 404 ? undefined : query.data;
+
+  function describeOwnership({ owner }: PairDetail): string {
+    return owner.id === user.id ? 'Your pair' : `${formatUsername(owner.username)}’s pair`;
+  }
 
   function renderPair(pair: PairDetail): ReactElement {
     const { shoeId, ownerId } = pair;
@@ -49,7 +55,8 @@ export function PairDetailScreen({
 
   return (
     <Screen
-      hasTileHeader={query.data !== undefined && query.error?.status !== 404}
+      title={listedPair && describeOwnership(listedPair)}
+      hasTileHeader={listedPair?.photoUrls.length === 0}
       onBack={navigation.goBack}
     >
       <PairQueryView query={query} skeleton={<PairDetailSkeleton />} onBack={navigation.goBack}>

@@ -10,6 +10,7 @@ import { formatEstimate } from '../../../ui/format/money';
 import { formatCount, formatNumber } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { GUTTER, MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
 
 /** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
@@ -59,11 +60,15 @@ function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): 
 /** The totals and filters above the grid. */
 export function ClosetHeader(props: ClosetFilterProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { estimatedValueCents, openToTradeCount, wantedByCount } = props.summary;
   return (
     <Column gap={10} style={styles.header}>
       <Row wraps gap={8} justify="space-between">
-        <Stat label="Estimated value" value={formatEstimate(estimatedValueCents)} />
+        <Stat
+          label={isNarrow ? 'Est. value' : 'Estimated value'}
+          value={formatEstimate(estimatedValueCents)}
+        />
         <Stat label="Open to trade" value={formatNumber(openToTradeCount)} />
         <Stat
           label="Wanted by"

@@ -10,8 +10,9 @@ import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
 import { createThemedStyles, useColours } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
-import { describePair, formatKnownEstimate } from '../closet.messages';
+import { describePair, formatKnownEstimate, listPairDetails } from '../closet.messages';
 import { getPairStatus, type PairStatus } from '../pairStatus';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 function StatusBadge({ status }: { status: PairStatus }): ReactElement {
   const styles = useStyles();
@@ -41,6 +42,7 @@ interface PairTileProps {
 
 function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTileProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const status = getPairStatus(item);
   const description = describePair(item);
   const estimate = formatKnownEstimate(item.estimatedValueCents);
@@ -78,7 +80,7 @@ function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTilePro
         </Text>
         <Row gap={4} align="flex-start">
           <Text variant="caption" colour="secondaryText" style={styles.description}>
-            {description}
+            {isNarrow ? listPairDetails(item).join('\n') : description}
           </Text>
           <Text variant="captionStrong">{estimate}</Text>
         </Row>
