@@ -39,6 +39,10 @@ const getStatements = memoisePerDatabase(db =>
   Object.entries(QUERIES).map(([name, query]) => [name, db.$client.prepare(query)]),
 );
 
+export const sumValues = (rows, getValue) => rows.reduce((total, row) => total + getValue(row), 0);
+export const isSucceeded = row => row.status === 'succeeded';
+export const isUnresolved = row => row.status === 'unknown' || row.status === 'pending';
+
 function deriveSideFacts({ pairs, verdicts, reviews, payments, shipments }) {
   const inbound = shipments.find(({ kind }) => kind === 'inbound');
   const outbounds = shipments.filter(

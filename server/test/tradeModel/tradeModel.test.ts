@@ -35,7 +35,7 @@ function createPicker(choice) {
 }
 
 function pickCommandName(simulation, snapshot, choice) {
-  const weightedNames = Object.entries(COMMANDS).flatMap(([name, [weight, listTargets]]) =>
+  const weightedNames = Object.entries(COMMANDS).flatMap(([name, { weight, listTargets }]) =>
     listTargets(snapshot, simulation).length > 0 ? Array(weight).fill(name) : [],
   );
   return createPicker(choice)(weightedNames);
@@ -43,7 +43,7 @@ function pickCommandName(simulation, snapshot, choice) {
 
 async function runStep(simulation, snapshot, step, trace) {
   const name = pickCommandName(simulation, snapshot, step.commandChoice);
-  const [, listTargets, runCommand] = COMMANDS[name];
+  const { listTargets, runCommand } = COMMANDS[name];
   const sendRequest = () => {
     const pickOne = createPicker(step.argumentChoice);
     return runCommand(simulation, pickOne(listTargets(snapshot, simulation)), pickOne);
