@@ -97,6 +97,8 @@ export const trades = sqliteTable(
 
 export type TradeRow = typeof trades.$inferSelect;
 
+export type TradeHeaderRow = Omit<TradeRow, 'offerId' | 'cancelReason' | 'deadlineAt'>;
+
 export const tradeSides = sqliteTable(
   'trade_sides',
   {

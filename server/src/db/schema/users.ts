@@ -29,6 +29,11 @@ export const users = sqliteTable(
 
 export type UserRow = typeof users.$inferSelect;
 
+export type MemberSummaryRow = Pick<
+  UserRow,
+  'id' | 'username' | 'avatarUrl' | 'completedTrades' | 'standingFailCount'
+>;
+
 export const addresses = sqliteTable('addresses', {
   userId: text()
     .primaryKey()

@@ -1,12 +1,12 @@
 import type { AppContext } from '../../context.js';
-import type { UserRow } from '../../db/schema/users.js';
+import type { MemberSummaryRow, UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { findUserById } from './members.repository.js';
 import { isTrusted } from './members.rules.js';
 import type { MemberSummary } from './members.schemas.js';
 
 /** The fields of a user that any other member may read. */
-export function toMemberSummary(user: UserRow): MemberSummary {
+export function toMemberSummary(user: MemberSummaryRow): MemberSummary {
   return {
     id: user.id,
     username: user.username,

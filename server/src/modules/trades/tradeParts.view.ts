@@ -1,6 +1,11 @@
 import type { ReviewRow, VerdictRow } from '../../db/schema/inspections.js';
 import type { ShipmentRow } from '../../db/schema/shipments.js';
-import type { TradeEventRow, TradePairRow, TradeRow } from '../../db/schema/trades.js';
+import type {
+  TradeEventRow,
+  TradeHeaderRow,
+  TradePairRow,
+  TradeRow,
+} from '../../db/schema/trades.js';
 import { formatTimestamp } from '../../time.js';
 import {
   FAIL_REASON_TEXT,
@@ -44,7 +49,7 @@ function getSidePill(trade: TradeRow, side: SideState): StatusPill {
   return PARCEL_PILLS[findInbound(side)?.status ?? (isOpen(trade) ? 'pending' : 'voided')];
 }
 
-export function toTradeHeader(trade: TradeRow): TradeHeader {
+export function toTradeHeader(trade: TradeHeaderRow): TradeHeader {
   return {
     id: trade.id,
     code: formatTradeCode(trade.code),

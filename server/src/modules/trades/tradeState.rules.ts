@@ -1,7 +1,12 @@
 import type { ReviewRow, VerdictRow } from '../../db/schema/inspections.js';
 import type { PaymentRow, PayoutRow, RefundRow } from '../../db/schema/payments.js';
 import type { ShipmentRow } from '../../db/schema/shipments.js';
-import type { TradePairRow, TradeRow, TradeSideRow } from '../../db/schema/trades.js';
+import type {
+  TradeHeaderRow,
+  TradePairRow,
+  TradeRow,
+  TradeSideRow,
+} from '../../db/schema/trades.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 
@@ -49,6 +54,6 @@ export function isOpen(trade: TradeRow): boolean {
   return trade.status !== 'complete' && !isAborted(trade);
 }
 
-export function getCashPayerId(trade: TradeRow): string | null {
+export function getCashPayerId(trade: TradeHeaderRow): string | null {
   return trade.cashCents > 0 ? trade.primaryPayerId : null;
 }

@@ -9,17 +9,18 @@ import {
   tradeSides,
   type SideKey,
   type TradeEventRow,
+  type TradeHeaderRow,
   type TradeRow,
   type TradeSideRow,
 } from '../../db/schema/trades.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import { users, type MemberSummaryRow } from '../../db/schema/users.js';
 
 export interface TradeSummaryRow extends Pick<
   TradeSideRow,
   'statusPill' | 'headline' | 'needsAction'
 > {
-  trade: TradeRow;
-  otherUser: UserRow;
+  trade: TradeHeaderRow & Pick<TradeRow, 'deadlineAt'>;
+  otherUser: MemberSummaryRow;
   give: TradeSideRow['pairsPreview'];
   get: TradeSideRow['pairsPreview'];
 }
@@ -75,8 +76,24 @@ const selectSummaries = memoisePerDatabase(db => {
   const otherSides = alias(tradeSides, 'other_sides');
   return db
     .select({
-      trade: trades,
-      otherUser: users,
+      trade: {
+        id: trades.id,
+        code: trades.code,
+        status: trades.status,
+        isSizeSwap: trades.isSizeSwap,
+        cashCents: trades.cashCents,
+        primaryPayerId: trades.primaryPayerId,
+        deadlineAt: trades.deadlineAt,
+        createdAt: trades.createdAt,
+        updatedAt: trades.updatedAt,
+      },
+      otherUser: {
+        id: users.id,
+        username: users.username,
+        avatarUrl: users.avatarUrl,
+        completedTrades: users.completedTrades,
+        standingFailCount: users.standingFailCount,
+      },
       statusPill: tradeSides.statusPill,
       headline: tradeSides.headline,
       needsAction: tradeSides.needsAction,
