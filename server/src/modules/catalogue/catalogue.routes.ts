@@ -41,6 +41,8 @@ export const catalogueRoutes = [
     body: unlistedShoeSchema,
     response: shoeSchema,
     status: 201,
+    // Each new colourway allows one more illustration to be rendered and stored.
+    rateLimit: 'expensive',
     errors: { 409: 'The member has too many shoes waiting for review.' },
     handler: ({ context, user, body }) => submitUnlistedShoe(context, user.id, body),
   }),

@@ -30,12 +30,11 @@ const MAX_SIMILAR_SHOES_PER_METHOD = 2;
 const MAX_PHOTO_COUNT = 8;
 
 function listSimilarShoes(context: AppContext, { sku, brand, name }: ShoeRow): Shoe[] {
-  const similarShoes = [
-    ...suggestShoesForSku(context, sku).slice(0, MAX_SIMILAR_SHOES_PER_METHOD),
-    ...rankShoesByName(context, `${brand} ${name}`, MAX_SIMILAR_SHOES_PER_METHOD).map(
-      match => match.shoe,
-    ),
-  ];
+  const skuMatches = suggestShoesForSku(context, sku).slice(0, MAX_SIMILAR_SHOES_PER_METHOD);
+  const nameMatches = rankShoesByName(context, `${brand} ${name}`, MAX_SIMILAR_SHOES_PER_METHOD)
+    .filter(match => match.matchesAllWords || match.shoe.brand === brand)
+    .map(match => match.shoe);
+  const similarShoes = [...skuMatches, ...nameMatches];
   return [...new Map(similarShoes.map(shoe => [shoe.id, shoe])).values()];
 }
 

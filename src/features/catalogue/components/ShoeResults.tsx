@@ -55,6 +55,7 @@ export function ShoeResults({
     ),
     [renderAction, onOpenShoe],
   );
+  const hasRowsOrSkeleton = shoes.data ? shoes.data.length > 0 : !shoes.error && !shoes.isPaused;
   const addUnlistedShoe = onAddUnlistedShoe && (() => onAddUnlistedShoe(searchText.trim()));
 
   return (
@@ -68,7 +69,7 @@ export function ShoeResults({
       header={
         <Column gap={14}>
           {header}
-          {query === '' && shoes.data?.length !== 0 && <Section title="Popular shoes" />}
+          {query === '' && hasRowsOrSkeleton && <Section title="Popular shoes" />}
         </Column>
       }
       footer={

@@ -52,7 +52,7 @@ export function SearchPanel({
       title="Nothing with these filters"
       message={
         filters.sizeUS
-          ? 'Nobody is trading a match in this size. Clear the filters, open the shoe and add it to your Wishlist.'
+          ? 'Nobody is trading a match in this size right now.'
           : `We found no match from ${filters.brand}.`
       }
     >
