@@ -21,7 +21,10 @@ export const TRADER_LINKS: Links<TraderStackParams> = {
 };
 
 export const AUTHENTICATOR_LINKS: Links<AuthenticatorStackParams> = {
-  config: { initialRouteName: 'Console', screens: { CatalogueReview: 'app/catalogue-review' } },
+  config: {
+    initialRouteName: 'Console',
+    screens: { Inspection: 'app/inspections/:tradeId', CatalogueReview: 'app/catalogue-review' },
+  },
 };
 
 /** Opens `crosslace://app/…` and `https://<API host>/app/…` links. */

@@ -14,7 +14,7 @@ import { invalidateRoots, type QueryRoot } from './queryRoots';
 
 export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, AppError, Variables>;
 
-interface ApiMutationOptions<Result, Variables> {
+export interface ApiMutationOptions<Result, Variables> {
   /** `api` carries the intent's idempotency key, so send one write through it. */
   mutationFn(api: ApiClient, variables: Variables): Promise<Result>;
   invalidates?: readonly QueryRoot[];

@@ -8,7 +8,13 @@ import { useMemo } from 'react';
 import type { PagedQuery } from '../../ui/components/PagedList';
 import type { Page } from '../api/operations';
 
-interface PagedQueryOptions<Item> {
+export interface PollingOptions {
+  subscribed: boolean;
+  staleTime: number;
+  refetchInterval: number;
+}
+
+interface PagedQueryOptions<Item> extends Partial<PollingOptions> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   enabled?: boolean;

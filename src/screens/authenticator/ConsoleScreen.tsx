@@ -1,7 +1,36 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
+import type { ParcelLookup } from '../../core/api/generated/types';
+import { SignOutSheet } from '../../features/auth/components/SignOutRows';
+import { ConsoleHome } from '../../features/inspections/components/ConsoleHome';
+import { IconButton } from '../../ui/components/IconButton';
 import { TabScreen } from '../../ui/components/Screen';
+import { useSheet } from '../../ui/components/Sheet';
+import type { AuthenticatorScreenProps } from './routes';
 
-// TODO: not built yet.
-export function ConsoleScreen(): ReactElement {
-  return <TabScreen title="Console" />;
+export function ConsoleScreen({ navigation }: AuthenticatorScreenProps<'Console'>): ReactElement {
+  const signOutSheet = useSheet();
+  const openParcel = useCallback(
+    (parcel: ParcelLookup) => navigation.navigate('Inspection', parcel),
+    [navigation],
+  );
+  return (
+    <TabScreen
+      title="Console"
+      actions={
+        <IconButton
+          icon="logout"
+          label="Sign out"
+          variant="header"
+          onPress={signOutSheet.openSheet}
+        />
+      }
+    >
+      <ConsoleHome
+        onOpenParcel={openParcel}
+        onScan={() => navigation.navigate('Scanner')}
+        onOpenCatalogueReview={() => navigation.navigate('CatalogueReview')}
+      />
+      <SignOutSheet controller={signOutSheet} />
+    </TabScreen>
+  );
 }

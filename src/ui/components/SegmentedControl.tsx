@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** A second line under the label. */
+  detail?: string;
   badgeCount?: number;
 }
 
@@ -35,6 +37,7 @@ export function SegmentedControl<Value>({
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
+        const colour = isSelected ? 'inverseText' : 'secondaryText';
         return (
           <Touchable
             key={String(segment.value)}
@@ -45,16 +48,32 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(segment.value)}
             style={styles.touchArea}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                segment.detail !== undefined && styles.stacked,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="captionStrong"
-                colour={isSelected ? 'inverseText' : 'secondaryText'}
+                colour={colour}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >
                 {segment.label}
               </Text>
+              {segment.detail !== undefined && (
+                <Text
+                  variant="caption"
+                  colour={colour}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {segment.detail}
+                </Text>
+              )}
               {segment.badgeCount ? <CountBadge count={segment.badgeCount} /> : null}
             </View>
           </Touchable>
@@ -81,6 +100,7 @@ const useStyles = createThemedStyles(colours => ({
     paddingHorizontal: 6,
     borderRadius: radii.small + 1,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: 4 },
   selected: { backgroundColor: colours.text },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: '100%' },
 }));

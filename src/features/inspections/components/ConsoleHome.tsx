@@ -1,0 +1,88 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { QueueEntry, QueueName } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { EmptyState } from '../../../ui/components/EmptyState';
+import { Column, Divider, Section } from '../../../ui/components/Layout';
+import { ListRow } from '../../../ui/components/ListRow';
+import { OfflineNote } from '../../../ui/components/Notice';
+import { PagedList } from '../../../ui/components/PagedList';
+import { Footer, Toolbar } from '../../../ui/components/Screen';
+import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { QUEUE_MESSAGES } from '../inspections.messages';
+import { useQueue, useQueueCounts, useSubmissionCount } from '../useQueues';
+import { CodeField, type LookupProps } from './CodeField';
+import { QueueRow } from './QueueRow';
+import { QueueTabs } from './QueueTabs';
+
+interface ConsoleHomeProps extends LookupProps {
+  onScan(): void;
+  onOpenCatalogueReview(): void;
+}
+
+export function ConsoleHome({
+  onOpenParcel,
+  onScan,
+  onOpenCatalogueReview,
+}: ConsoleHomeProps): ReactElement {
+  const [queue, setQueue] = useState<QueueName>('toInspect');
+  const entries = useQueue(queue);
+  const counts = useQueueCounts();
+  const { data: submissions, refetch: refetchSubmissions } = useSubmissionCount();
+  const { label, emptyTitle, emptyMessage } = QUEUE_MESSAGES[queue];
+  const renderEntry = useCallback(
+    (entry: QueueEntry) => <QueueRow entry={entry} onOpenParcel={onOpenParcel} />,
+    [onOpenParcel],
+  );
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([entries.refetch(), counts.refetch(), refetchSubmissions()]);
+  }
+
+  const header = (
+    <Column gap={4}>
+      <QueueTabs counts={counts.data} value={queue} onChange={setQueue} />
+      <ListRow
+        icon="shoe-sneaker"
+        title="Unlisted shoes"
+        detail={
+          submissions &&
+          `${submissions.count}${submissions.hasMore ? '+' : ''} to review for the catalogue`
+        }
+        onPress={onOpenCatalogueReview}
+      />
+      <Divider />
+      <Section title={`${label} · oldest first`} style={styles.queueTitle} />
+    </Column>
+  );
+
+  return (
+    <>
+      <Toolbar>
+        <CodeField onOpenParcel={onOpenParcel} />
+      </Toolbar>
+      <Column flex={1}>
+        <PagedList
+          query={{ ...entries, refetch: refetchAll }}
+          header={header}
+          renderItem={renderEntry}
+          getKey={entry => entry.id}
+          Separator={Divider}
+          skeleton={<ListSkeleton imageSize={64} />}
+          emptyState={<EmptyState icon="check" title={emptyTitle} message={emptyMessage} />}
+        />
+      </Column>
+      <SafeAreaView edges={['bottom']}>
+        <Footer>
+          <OfflineNote action="scan parcels" />
+          <Button label="Scan a parcel" icon="qrcode-scan" requiresNetwork onPress={onScan} />
+        </Footer>
+      </SafeAreaView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  queueTitle: { paddingTop: 10, paddingBottom: 2 },
+});

@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import * as z from 'zod/mini';
+import { TRACKING_NUMBER_RULE } from '../../../core/api/generated/constants';
+import { useForm } from '../../../core/forms/useForm';
+import { Button } from '../../../ui/components/Button';
+import { DiscardGuard } from '../../../ui/components/DiscardGuard';
+import { Card, Divider } from '../../../ui/components/Layout';
+import { ErrorNotice, Notice } from '../../../ui/components/Notice';
+import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { TextField } from '../../../ui/components/TextField';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
+import { PairRow } from '../../closet/components/PairRow';
+import { AddressLines } from '../../trades/components/AddressLines';
+import { useOpenLabel } from '../../trades/useTradeLinks';
+import { describeDispatch, describeParcelRoute } from '../inspections.messages';
+import { dispatchParcel } from '../inspections.service';
+import { useInspectionMutation } from '../useInspection';
+import { FooterMessage } from './FooterMessage';
+import type { OutboundParcelProps } from './InspectionQueryView';
+
+const dispatchSchema = z.object({
+  // Labels print the number in groups.
+  trackingNumber: z.string().check(
+    z.overwrite(text => text.replace(/\s/g, '')),
+    z.regex(new RegExp(TRACKING_NUMBER_RULE.pattern), TRACKING_NUMBER_RULE.message),
+  ),
+});
+
+export function DispatchForm({
+  inspection,
+  side,
+  parcel,
+  onDispatched,
+}: OutboundParcelProps & { onDispatched(): void }): ReactElement {
+  const { address, labelUrl } = parcel;
+  const canDispatch = side.allowedActions.includes('dispatch');
+  const openLabel = useOpenLabel(inspection.code);
+  const dispatch = useInspectionMutation({
+    mutationFn: (api, trackingNumber: string) =>
+      dispatchParcel(api, { tradeId: inspection.id, userId: parcel.trader.id }, trackingNumber),
+    successMessage: 'Parcel dispatched',
+    errorDisplay: 'inline',
+  });
+  // An address change reissues the label. The field follows only once the new label is opened, so
+  // the server refuses a parcel that still carries the voided one.
+  const [seenTrackingNumber, setSeenTrackingNumber] = useState(parcel.trackingNumber ?? '');
+  const hasNewLabel = labelUrl !== null && parcel.trackingNumber !== seenTrackingNumber;
+  const form = useForm({
+    initialValues: { trackingNumber: seenTrackingNumber },
+    schema: dispatchSchema,
+    onSubmit: ({ trackingNumber }) =>
+      dispatch.mutateAsync(trackingNumber).then(() => onDispatched()),
+  });
+  const isEdited = form.values.trackingNumber !== seenTrackingNumber;
+
+  function handleLabelOpened(): void {
+    if (hasNewLabel && parcel.trackingNumber !== null) {
+      setSeenTrackingNumber(parcel.trackingNumber);
+      form.setValue('trackingNumber', parcel.trackingNumber);
+    }
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <TitleBlock title={describeParcelRoute(parcel)} message={describeDispatch(side, parcel)} />
+        <Card>
+          {side.pairs.map(pair => (
+            <PairRow key={pair.itemId} pair={pair} imageSize={56} />
+          ))}
+          {address && (
+            <>
+              <Divider />
+              <AddressLines address={address} />
+            </>
+          )}
+        </Card>
+        {hasNewLabel && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title="This parcel has a new label"
+            message="Open and print it, and remove any earlier label from the box."
+          />
+        )}
+        {labelUrl !== null && (
+          <Button
+            label="Open label"
+            icon="printer-outline"
+            variant="secondary"
+            isLoading={openLabel.isPending}
+            requiresNetwork
+            onPress={() => openLabel.mutate(labelUrl, { onSuccess: handleLabelOpened })}
+          />
+        )}
+        {labelUrl === null && canDispatch && (
+          <Notice
+            tone="accent"
+            title="The label isn’t ready yet"
+            message="It shows here once it’s bought. To ship with your own label, enter its number."
+          />
+        )}
+        <TextField
+          label="Tracking number"
+          hint="Using another label? Enter its number, and we void ours."
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          selectTextOnFocus
+          {...form.bindTextField('trackingNumber')}
+        />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={form.submitError} />
+        <FooterMessage
+          message={canDispatch ? 'Check that the label on the box has this number.' : side.guidance}
+        />
+        <Button
+          label="Mark dispatched"
+          isLoading={form.isSubmitting}
+          disabled={!canDispatch}
+          requiresNetwork
+          onPress={form.submitForm}
+        />
+      </Footer>
+      <DiscardGuard hasUnsavedChanges={isEdited && !form.isSubmitting} />
+    </>
+  );
+}

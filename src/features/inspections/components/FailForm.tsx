@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { FAIL_REASONS, MAX_INSPECTION_NOTE_LENGTH } from '../../../core/api/generated/constants';
+import type { InspectionPair } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Chip } from '../../../ui/components/Chip';
+import { DiscardGuard } from '../../../ui/components/DiscardGuard';
+import { Row, Section } from '../../../ui/components/Layout';
+import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { FieldMessage, TextField } from '../../../ui/components/TextField';
+import { PhotoField } from '../../media/components/PhotoField';
+import { useFailForm, type FailFormOptions } from '../useFailForm';
+import { FooterMessage } from './FooterMessage';
+import { InspectionHeader, type SideSelectionProps } from './InspectionHeader';
+import { ListedPairCard } from './ListedPairCard';
+import { VerdictButtons } from './VerdictButtons';
+
+interface FailFormProps extends SideSelectionProps, FailFormOptions {
+  pair: InspectionPair;
+  onPass(): void;
+  onClose(): void;
+}
+
+export function FailForm({
+  pair,
+  draft,
+  onChange,
+  onSubmit,
+  onPass,
+  onClose,
+  ...selection
+}: FailFormProps): ReactElement {
+  const { uploads, blockingMessage, getFieldError, submitForm } = useFailForm({
+    draft,
+    onChange,
+    onSubmit,
+  });
+  // The draft holds finished uploads only, so closing the form would lose the others.
+  const hasUnfinishedUploads = uploads.unfinishedMessage !== undefined;
+
+  return (
+    <>
+      <ScrollBody gap={12}>
+        <InspectionHeader {...selection} disabled={hasUnfinishedUploads} />
+        <ListedPairCard pair={pair}>
+          <VerdictButtons
+            shoeName={pair.shoe.name}
+            isFailing
+            disabled={hasUnfinishedUploads}
+            onPass={onPass}
+            onFail={onClose}
+          />
+        </ListedPairCard>
+        <Section title="Reason" gap={8}>
+          <Row role="radiogroup" aria-label="Reason" wraps gap={6}>
+            {FAIL_REASONS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={label}
+                isSelected={draft.reason === value}
+                onPress={() => onChange({ ...draft, reason: value })}
+              />
+            ))}
+          </Row>
+          <FieldMessage error={getFieldError('reason')} />
+        </Section>
+        <TextField
+          label="Note for the sender"
+          placeholder="Tell the sender what you found, and where"
+          isLabelHidden
+          multiline
+          maxLength={MAX_INSPECTION_NOTE_LENGTH}
+          value={draft.note}
+          error={getFieldError('note')}
+          onChangeText={note => onChange({ ...draft, note })}
+        />
+        <PhotoField
+          uploads={uploads}
+          label="Photos for the sender"
+          error={getFieldError('photoUrls')}
+          deniedMessage="A fail needs a photo. Allow access in Settings. Your note is saved."
+        />
+        <Button
+          label="Decide later"
+          variant="plain"
+          disabled={hasUnfinishedUploads}
+          onPress={onClose}
+        />
+      </ScrollBody>
+      <Footer>
+        <FooterMessage
+          message={blockingMessage ?? selection.side.failConsequences.join(' ')}
+          isError={blockingMessage !== undefined && !hasUnfinishedUploads}
+        />
+        <Button
+          label="Review and confirm"
+          disabled={hasUnfinishedUploads}
+          requiresNetwork
+          onPress={submitForm}
+        />
+      </Footer>
+      <DiscardGuard hasUnsavedChanges={hasUnfinishedUploads} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { AddressInput } from '../../../core/api/generated/types';
+import { TitleBlock } from '../../../ui/components/TitleBlock';
+import { AddressForm } from '../../account/components/AddressForm';
+import { describeParcelRoute } from '../inspections.messages';
+import { addressHeldParcel } from '../inspections.service';
+import { useInspectionMutation } from '../useInspection';
+import type { OutboundParcelProps } from './InspectionQueryView';
+
+export function HeldParcelAddressForm({
+  inspection,
+  parcel,
+  onSaved,
+}: OutboundParcelProps & { onSaved(): void }): ReactElement {
+  const saveAddress = useInspectionMutation({
+    mutationFn: (api, address: AddressInput) =>
+      addressHeldParcel(api, { tradeId: inspection.id, userId: parcel.trader.id }, address),
+    successMessage: 'Address saved',
+    errorDisplay: 'inline',
+  });
+  return (
+    <AddressForm
+      initialAddress={parcel.address}
+      submitLabel="Save address"
+      onSubmit={address => saveAddress.mutateAsync(address).then(() => onSaved())}
+    >
+      <TitleBlock
+        title={describeParcelRoute(parcel)}
+        message="Enter an address only if the trader gave it to support. They can also confirm one in the app."
+      />
+    </AddressForm>
+  );
+}

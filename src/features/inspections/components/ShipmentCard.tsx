@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import type { InspectionParcel } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
+import { Card, Row } from '../../../ui/components/Layout';
+import { Notice } from '../../../ui/components/Notice';
+import { joinDetails } from '../../../ui/format/text';
+import { formatDate } from '../../../ui/format/time';
+import { AddressLines } from '../../trades/components/AddressLines';
+import { StatusHeading } from '../../trades/components/StatusHeading';
+import { TrackingNumber } from '../../trades/components/TrackingNumber';
+import { describeParcelRoute } from '../inspections.messages';
+import type { ShipmentResolution } from '../inspections.service';
+
+const OUTCOMES = ['delivered', 'lost'] as const;
+
+interface ShipmentCardProps {
+  parcel: InspectionParcel;
+  onResolve(outcome: ShipmentResolution['outcome']): void;
+  onEnterAddress(): void;
+}
+
+export function ShipmentCard({
+  parcel,
+  onResolve,
+  onEnterAddress,
+}: ShipmentCardProps): ReactElement {
+  const { address, trackingNumber, isStalled } = parcel;
+  return (
+    <Card gap={10}>
+      <StatusHeading title={describeParcelRoute(parcel)} statusPill={parcel.statusPill} />
+      {isStalled && (
+        <Notice
+          tone="accent"
+          icon="clock-alert-outline"
+          message={`No scan since ${formatDate(parcel.lastEventAt)}. Ask the carrier, then record what happened.`}
+        />
+      )}
+      {address && parcel.kind !== 'inbound' && <AddressLines address={address} />}
+      {trackingNumber !== null && (
+        <TrackingNumber
+          label={joinDetails('Tracking', parcel.carrier)}
+          trackingNumber={trackingNumber}
+        />
+      )}
+      {parcel.canResolve && (
+        <Row wraps gap={8}>
+          {OUTCOMES.map(outcome => (
+            <Button
+              key={outcome}
+              label={`Mark ${outcome}`}
+              variant="muted"
+              isCompact
+              requiresNetwork
+              onPress={() => onResolve(outcome)}
+            />
+          ))}
+        </Row>
+      )}
+      {parcel.canSetAddress && (
+        <Button
+          label="Enter address"
+          icon="map-marker-outline"
+          variant="muted"
+          onPress={onEnterAddress}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../ui/components/Button';
+import { Footer } from '../../../ui/components/Screen';
+import { formatUsername } from '../../../ui/format/text';
+import { receiveParcel } from '../inspections.service';
+import { useInspectionMutation } from '../useInspection';
+import { FooterMessage } from './FooterMessage';
+import type { SideSelectionProps } from './InspectionHeader';
+
+export interface SideFooterCallbacks {
+  onScan(): void;
+  onDispatch(senderId: string): void;
+}
+
+type SideFooterProps = SideSelectionProps & SideFooterCallbacks;
+
+function NextActions({
+  inspection,
+  side,
+  onSelectSide,
+  onScan,
+  onDispatch,
+}: SideFooterProps): ReactElement {
+  const { userId, allowedActions } = side;
+  const receive = useInspectionMutation({
+    mutationFn: api => receiveParcel(api, { tradeId: inspection.id, userId }),
+  });
+
+  if (allowedActions.includes('receive')) {
+    return (
+      <Button
+        label="Mark received"
+        icon="package-variant-closed-check"
+        isLoading={receive.isPending}
+        requiresNetwork
+        onPress={receive.mutate}
+      />
+    );
+  }
+  if (allowedActions.includes('dispatch')) {
+    return (
+      <Button
+        label={side.outboundParcel?.kind === 'return' ? 'Prepare return' : 'Prepare shipment'}
+        icon="truck-outline"
+        onPress={() => onDispatch(userId)}
+      />
+    );
+  }
+  const isSideFinished = side.dueAt === null;
+  const queuedSide = inspection.sides.find(other => other.dueAt !== null);
+  return (
+    <>
+      {isSideFinished && queuedSide && (
+        <Button
+          label={`Continue with ${formatUsername(queuedSide.member.username)}`}
+          variant="secondary"
+          onPress={() => onSelectSide(queuedSide.userId)}
+        />
+      )}
+      <Button
+        label="Scan next parcel"
+        icon="qrcode-scan"
+        variant={isSideFinished ? 'primary' : 'secondary'}
+        onPress={onScan}
+      />
+    </>
+  );
+}
+
+export function SideFooter(props: SideFooterProps): ReactElement {
+  return (
+    <Footer>
+      <FooterMessage message={props.side.guidance} />
+      <NextActions {...props} />
+    </Footer>
+  );
+}

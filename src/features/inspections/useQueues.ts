@@ -1,0 +1,40 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../../core/api/ApiContext';
+import type { QueueCounts, QueueEntry, QueueName } from '../../core/api/generated/types';
+import { usePagedQuery } from '../../core/queries/usePagedQuery';
+import type { PagedQuery } from '../../ui/components/PagedList';
+import { fetchShoeSubmissions } from '../catalogue/catalogue.service';
+import { inspectionKeys } from './inspections.keys';
+import { fetchQueue, fetchQueueCounts } from './inspections.service';
+import { usePollingOptions } from './usePollingOptions';
+
+export function useQueueCounts(): UseQueryResult<QueueCounts> {
+  const api = useApi();
+  return useQuery({
+    ...usePollingOptions(),
+    queryKey: inspectionKeys.queueCounts,
+    queryFn: () => fetchQueueCounts(api),
+  });
+}
+
+export function useQueue(queue: QueueName): PagedQuery<QueueEntry> {
+  const api = useApi();
+  return usePagedQuery({
+    ...usePollingOptions(),
+    queryKey: inspectionKeys.queue(queue),
+    fetchPage: cursor => fetchQueue(api, queue, cursor),
+  });
+}
+
+/** Counts the first page of unlisted shoes that await review. */
+export function useSubmissionCount(): UseQueryResult<{ count: number; hasMore: boolean }> {
+  const api = useApi();
+  return useQuery({
+    ...usePollingOptions(),
+    queryKey: inspectionKeys.submissionCount,
+    async queryFn() {
+      const { items, nextCursor } = await fetchShoeSubmissions(api, undefined);
+      return { count: items.length, hasMore: nextCursor !== null };
+    },
+  });
+}
