@@ -12,6 +12,8 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the shoe illustration. */
   icon?: IconName;
+  /** Has no picture and sits at the top, so that its action shows above an open keyboard. */
+  isCompact?: boolean;
 }
 
 /** Children are the buttons for the next action. It adds its own gutter. */
@@ -19,18 +21,21 @@ export function EmptyState({
   title,
   message,
   icon,
+  isCompact,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View style={[styles.circle, icon && styles.iconCircle]}>
-        {icon ? (
-          <Icon name={icon} size={42} colour="onTile" />
-        ) : (
-          <Image source={emptyShoeImage} resizeMode="contain" style={styles.shoe} />
-        )}
-      </View>
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && (
+        <View style={[styles.circle, icon && styles.iconCircle]}>
+          {icon ? (
+            <Icon name={icon} size={42} colour="onTile" />
+          ) : (
+            <Image source={emptyShoeImage} resizeMode="contain" style={styles.shoe} />
+          )}
+        </View>
+      )}
       <Column gap={6} style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -52,6 +57,7 @@ const useStyles = createThemedStyles(colours => ({
     paddingHorizontal: GUTTER,
     paddingVertical: 28,
   },
+  compact: { flexGrow: 0, paddingVertical: 16 },
   circle: {
     width: 200,
     height: 200,

@@ -49,7 +49,7 @@ function listStrategies(db: Database, query: string): SearchStrategy[] {
   ];
 }
 
-/** Returns the matches of the strictest strategy that has any, most popular first. */
+/** Returns the matches of the strictest strategy that finds a shoe, most popular first. */
 export function searchShoes(
   context: AppContext,
   viewerId: string,

@@ -84,7 +84,7 @@ export function ShoeResults({
       emptyState={
         emptyState ?? (
           <EmptyState
-            icon="magnify"
+            isCompact
             title="No shoes found"
             message="Try fewer words, or the SKU from the box or size tag."
           >

@@ -48,7 +48,7 @@ export function SearchPanel({
   );
   const filteredEmptyState = (
     <EmptyState
-      icon="filter-variant"
+      isCompact
       title="Nothing with these filters"
       message={
         filters.sizeUS
