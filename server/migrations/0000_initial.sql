@@ -79,7 +79,7 @@ CREATE TABLE `shoes` (
 	`estimated_value_cents` integer NOT NULL,
 	`status` text DEFAULT 'approved' NOT NULL,
 	`submitted_by_id` text,
-	`declined_at` integer,
+	`decline_reason` text,
 	`popularity_rank` integer NOT NULL,
 	`name_terms` text NOT NULL,
 	`detail_terms` text NOT NULL,

@@ -51,7 +51,7 @@ export const shoes = sqliteTable(
     status: text({ enum: SHOE_STATUSES }).notNull().default('approved'),
     submittedById: text().references(() => users.id),
     /** Set while a pending shoe is out of the review queue, until its submitter sends it again. */
-    declinedAt: integer(),
+    declineReason: text(),
     /** 1 is the most popular shoe. Also the shoe's rowid in `shoe_search`. */
     popularityRank: integer().notNull(),
     /** Triggers copy the three term columns to the FTS5 table `shoe_search`. */

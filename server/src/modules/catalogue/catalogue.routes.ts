@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import {
   brandListSchema,
   shoePageSchema,
@@ -10,7 +11,7 @@ import {
 import { listBrands } from './catalogue.service.js';
 import { searchShoes } from './shoeSearch.service.js';
 import { readStockImage, STOCK_IMAGE_SIZES } from './stockImages.service.js';
-import { submitUnlistedShoe } from './unlistedShoes.service.js';
+import { resubmitUnlistedShoe, submitUnlistedShoe } from './unlistedShoes.service.js';
 
 export const catalogueRoutes = [
   defineRoute({
@@ -45,6 +46,20 @@ export const catalogueRoutes = [
     rateLimit: 'expensive',
     errors: { 409: 'The member has too many shoes waiting for review.' },
     handler: ({ context, user, body }) => submitUnlistedShoe(context, user.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/shoes/:id/resubmit',
+    operationId: 'resubmitUnlistedShoe',
+    summary: 'Correct my unlisted shoe and send it for another review',
+    access: 'trader',
+    params: idParamsSchema,
+    body: unlistedShoeSchema,
+    response: shoeSchema,
+    rateLimit: 'expensive',
+    errors: { 409: 'The shoe is approved, or the member has too many shoes waiting for review.' },
+    handler: ({ context, user, params, body }) =>
+      resubmitUnlistedShoe(context, user.id, params.id, body),
   }),
   defineRoute({
     method: 'get',

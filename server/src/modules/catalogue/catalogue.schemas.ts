@@ -73,6 +73,10 @@ export const shoeSchema = z
     isIllustration: z.boolean().meta({ description: 'False when the stock image is a photo.' }),
     estimatedValueCents: z.int(),
     status: z.enum(SHOE_STATUSES),
+    declineReason: z
+      .string()
+      .optional()
+      .meta({ description: 'Present on a declined pending shoe, until it is resubmitted.' }),
   })
   .meta({ id: 'Shoe' });
 

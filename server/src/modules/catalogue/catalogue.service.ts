@@ -23,6 +23,7 @@ export function toShoe(row: ShoeRow): Shoe {
     isIllustration: row.photoFileName === null,
     estimatedValueCents: row.estimatedValueCents,
     status: row.status,
+    ...(row.declineReason !== null && { declineReason: row.declineReason }),
   };
 }
 

@@ -65,7 +65,7 @@ export function listShoeSubmissions(
 /** A merge deletes the shoe, so an unknown `shoeId` also counts as reviewed. */
 function getQueuedShoe(context: AppContext, shoeId: string): ShoeRow {
   const row = findShoeById(context.db, shoeId);
-  if (row?.status !== 'pending' || row.declinedAt !== null) {
+  if (row?.status !== 'pending' || row.declineReason !== null) {
     throw new ApiError(409, 'already_reviewed', 'This shoe is no longer waiting for review.');
   }
   return row;
@@ -163,10 +163,10 @@ export function mergeShoe(context: AppContext, shoeId: string, merge: ShoeMerge)
 /** Takes the shoe out of the queue. It and its pairs stay private to the member. */
 export function declineShoe(context: AppContext, shoeId: string, reason: string): void {
   const pendingShoe = getQueuedShoe(context, shoeId);
-  saveShoe(context, { ...pendingShoe, declinedAt: context.clock.getTime() });
+  saveShoe(context, { ...pendingShoe, declineReason: reason });
   notifySubmitter(context, pendingShoe, {
     title: `We couldn’t confirm ${pendingShoe.name}`,
-    body: `Our team says: “${reason}” It stays private. Add it again with corrected details for another review.`,
+    body: `Our team says: “${reason}” It stays private. Correct its details for another review.`,
     subject: getSubject(listPendingPairs(context.db, pendingShoe), shoeId),
   });
 }

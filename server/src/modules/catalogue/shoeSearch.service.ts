@@ -34,7 +34,7 @@ const sortKeySchema = z.tuple([z.int(), z.int()]);
 
 const getShoeMatcher = memoisePerRevision(db => new ShoeMatcher(listMatchableShoes(db)));
 
-/** Ways to match `query`, strictest first: name or SKU, any field, partial numbers, misspellings. */
+/** Ways to match `query`, strictest first: name or SKU, all fields, partial numbers, misspellings. */
 function listStrategies(db: Database, query: string): SearchStrategy[] {
   const words = extractKeywords(query);
   if (words.length === 0) {

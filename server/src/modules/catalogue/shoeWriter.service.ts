@@ -36,7 +36,7 @@ export function saveShoe(
     estimatedValueCents: input.estimatedValueCents,
     status: input.status ?? 'approved',
     submittedById: input.submittedById ?? null,
-    declinedAt: input.declinedAt ?? null,
+    declineReason: input.declineReason ?? null,
     popularityRank: input.popularityRank ?? getNextPopularityRank(db),
     createdAt: input.createdAt ?? clock.getTime(),
   };

@@ -4,7 +4,7 @@ import { shoes, shoeSkus, type ShoeRow } from '../../db/schema/catalogue.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 
 /** The status is a literal, so that SQLite can use the partial index `shoes_pending`. */
-const isQueued = and(sql`${shoes.status} = 'pending'`, isNull(shoes.declinedAt));
+const isQueued = and(sql`${shoes.status} = 'pending'`, isNull(shoes.declineReason));
 
 export function countQueuedShoes(db: Database, submittedById: string): number {
   const row = db

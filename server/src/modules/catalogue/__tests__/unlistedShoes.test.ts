@@ -34,6 +34,10 @@ async function listItems(member, path) {
   return (await member.api.get(path).expect(200)).body.items;
 }
 
+function resubmitShoe(member, shoe) {
+  return member.api.post(`/shoes/${shoe.id}/resubmit`).send({ ...UNLISTED_SHOE, sku: 'D1GA-9999' });
+}
+
 describe('an unlisted shoe', () => {
   it('is in its submitter’s Closet and search at once', async () => {
     const { owner, shoe } = await setUpSubmission();
@@ -121,6 +125,12 @@ describe('approval', () => {
     expect(await listItems(staff, '/shoe-submissions')).toMatchObject([{ shoe }]);
   });
 
+  it('ends the submitter’s right to edit the shoe', async () => {
+    const { owner, shoe, reviewShoe } = await setUpSubmission();
+    await reviewShoe('approve', APPROVAL);
+    expect((await resubmitShoe(owner, shoe).expect(409)).body.code).toBe('already_reviewed');
+  });
+
   it('is refused the second time', async () => {
     const { reviewShoe } = await setUpSubmission();
     await reviewShoe('approve', APPROVAL);
@@ -176,6 +186,27 @@ describe('a declined shoe', () => {
     expect(await listItems(staff, '/shoe-submissions')).toEqual([]);
     expect(await listItems(owner, '/closet')).toHaveLength(1);
     expect((await listItems(owner, '/notifications'))[0].body).toContain('Check the name.');
+  });
+
+  it('carries the reason on its pair', async () => {
+    const { owner, reviewShoe } = await setUpSubmission();
+    await reviewShoe('decline', { reason: 'Check the SKU.' });
+    expect((await listItems(owner, '/closet'))[0].shoe.declineReason).toBe('Check the SKU.');
+  });
+
+  it('keeps its pair when it is resubmitted with another SKU', async () => {
+    const { server, owner, staff, shoe, reviewShoe } = await setUpSubmission();
+    await reviewShoe('decline', { reason: 'Check the SKU.' });
+    await resubmitShoe(owner, shoe).expect(200);
+    expect((await listItems(owner, '/closet'))[0].shoe).toEqual({ ...shoe, sku: 'D1GA-9999' });
+    expect(await listItems(staff, '/shoe-submissions')).toMatchObject([{ sizes: [10.5] }]);
+    expect(findShoeBySku(server.context, owner.id, shoe.sku)).toBeUndefined();
+  });
+
+  it('cannot be resubmitted by another member', async () => {
+    const { otherMember, shoe, reviewShoe } = await setUpSubmission();
+    await reviewShoe('decline', { reason: 'Check the SKU.' });
+    expect((await resubmitShoe(otherMember, shoe)).status).toBe(404);
   });
 
   it('returns to the queue when the member corrects it', async () => {
