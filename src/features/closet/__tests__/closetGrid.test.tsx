@@ -22,7 +22,7 @@ afterEach(() => jest.restoreAllMocks());
 const getTiles = () => screen.getAllByLabelText(TILE_LABEL);
 /** In display order, which recycled cells do not keep in the element tree. */
 const getGridItems = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props.data;
-const waitForTileCount = count => waitFor(() => expect(getTiles()).toHaveLength(count));
+const waitForTileCount = count => waitFor(() => expect(getTiles().length).toBe(count));
 
 describe('a Closet of three pairs', () => {
   let panda;
