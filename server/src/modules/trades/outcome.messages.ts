@@ -10,7 +10,7 @@ import {
 } from '../payments/payments.rules.js';
 import { getKeptFeeCents } from '../payments/transfers.rules.js';
 import { findInbound } from '../shipments/shipments.rules.js';
-import { getOtherSide, type SideState, type TradeState } from './tradeState.rules.js';
+import { getOtherSide, isAborted, type SideState, type TradeState } from './tradeState.rules.js';
 import { PAYMENT_WINDOW_HOURS, SHIPPING_WINDOW_DAYS } from './tradeStatus.rules.js';
 import type { StatusPill } from './tradeSummary.schemas.js';
 import { getPairWords, joinSentences } from './wording.js';
@@ -36,10 +36,11 @@ function describeOtherFail(side: SideState, otherSide: SideState): string {
     : `${failedPair} didn’t pass inspection, so this trade won’t go ahead.`;
 }
 
-function describeLateness(side: SideState, otherName: string): string {
+function describeLateness(side: SideState, otherSide: SideState): string {
   const limit = `within ${SHIPPING_WINDOW_DAYS} days`;
   if (!side.isLate) {
-    return `${otherName} didn’t pay and ship ${limit}`;
+    const missedStep = isPaid(otherSide) ? 'ship' : 'pay';
+    return `${formatUsername(otherSide.user.username)} didn’t ${missedStep} ${limit}`;
   }
   return isPaid(side) ? `your parcel wasn’t shipped ${limit}` : `your fee wasn’t paid ${limit}`;
 }
@@ -53,7 +54,7 @@ function describeCancelReason(state: TradeState, side: SideState): string {
         ? `your payment didn’t arrive within ${PAYMENT_WINDOW_HOURS} hours`
         : `${otherName} didn’t pay within ${PAYMENT_WINDOW_HOURS} hours`;
     case 'shipping_timeout':
-      return describeLateness(side, otherName);
+      return describeLateness(side, otherSide);
     case 'parcel_lost':
       return findInbound(otherSide)?.status === 'lost'
         ? `the carrier lost the parcel from ${otherName}`
@@ -89,9 +90,10 @@ export function describeMoney(state: TradeState, side: SideState): string {
   const pendingCents = sumCents(pendingRefunds, getTotalCents);
   const keptFeeCents = getKeptFeeCents(state, side);
   return joinSentences(
-    hasUnknownCharge(side) && 'If your payment went through, we’ll refund it in full.',
-    pendingCents > 0 &&
-      `Your ${formatMoney(pendingCents)} refund is pending, and you don’t need to do anything to get it.`,
+    isAborted(state.trade) &&
+      hasUnknownCharge(side) &&
+      'If your payment went through, we’ll refund it in full.',
+    pendingCents > 0 && `Your ${formatMoney(pendingCents)} refund is pending.`,
     keptFeeCents > 0 && `The ${formatMoney(keptFeeCents)} fee isn’t refunded.`,
     ...side.payouts.map(describePayout),
   );

@@ -13,6 +13,9 @@ import { getPairWords, joinSentences, type PairWords } from './wording.js';
 
 export const TRUSTED_WAITING_MESSAGE = 'Your pair is verified; waiting on the other pair';
 
+/** These need the member’s attention more than the reason why the trade ended does. */
+const PARCEL_PROBLEMS: Situation[] = ['address_needed', 'undeliverable', 'lost'];
+
 export interface SituationMessage {
   situation: Situation;
   statusPill: StatusPill;
@@ -144,7 +147,7 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
   }),
   return_pending: input => ({
     headline: getReturnHeadline(input, `We’re sending your ${input.mine.pair} back to you`),
-    nextStep: 'The return is free, and you can change your address until it ships.',
+    nextStep: 'You can change your address until it ships.',
   }),
   return_in_transit: input => {
     const { pair, is, its } = input.mine;
@@ -156,10 +159,12 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
     headline: 'Confirm your address and we’ll ship again',
     nextStep: 'The carrier couldn’t deliver your parcel, so we’re holding it for you.',
   }),
-  lost: () => ({
+  lost: ({ state }) => ({
     statusPill: { label: 'Parcel lost', tone: 'danger' },
     headline: 'We’re sorry, the carrier lost your parcel',
-    nextStep: 'You pay no fee for this trade.',
+    nextStep: isAborted(state.trade)
+      ? 'This trade is off, and you pay no fee for it.'
+      : 'You pay no fee for this trade.',
   }),
 };
 
@@ -179,7 +184,7 @@ export function describeSituation(state: TradeState, side: SideState): Situation
     statusPill: statusPill ?? getOutcomePill(state, side),
     headline,
     explanation: joinSentences(
-      isAborted(state.trade) && describeCause(state, side),
+      isAborted(state.trade) && !PARCEL_PROBLEMS.includes(situation) && describeCause(state, side),
       nextStep ?? '',
       describeMoney(state, side),
     ),

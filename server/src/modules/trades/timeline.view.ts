@@ -28,6 +28,10 @@ function markCurrentStep(steps: TimelineStep[]): TimelineStep[] {
   );
 }
 
+function createShippingStep(side: SideState): TimelineStep {
+  return createStep('Shipped to our centre', findInbound(side)?.shippedAt);
+}
+
 function createArrivalStep(side: SideState): TimelineStep {
   const inbound = findInbound(side);
   return inbound?.status === 'lost'
@@ -75,7 +79,7 @@ export function createTimeline(
   const inboundSteps = [
     createStep('Trade agreed', state.trade.createdAt),
     createStep('Paid', findPayment(side, 'succeeded')?.succeededAt),
-    createStep('Shipped to our centre', findInbound(side)?.shippedAt),
+    createShippingStep(side),
     createArrivalStep(side),
     createInspectionStep(side),
   ];
@@ -98,11 +102,15 @@ export function createReturnTimeline(state: TradeState, side: SideState): Timeli
     return null;
   }
   const outbound = findOutboundTo(state, side);
+  const outboundSteps = [
+    createStep('Shipped back to you', outbound?.shippedAt),
+    createDeliveryStep('Back in your Closet', outbound),
+  ];
+  if (!outbound) {
+    return markCurrentStep([createShippingStep(side), createArrivalStep(side), ...outboundSteps]);
+  }
   return [
     getAuthResult(side) === 'pending' ? createArrivalStep(side) : createInspectionStep(side),
-    ...markCurrentStep([
-      createStep('Shipped back to you', outbound?.shippedAt),
-      createDeliveryStep('Back in your Closet', outbound),
-    ]),
+    ...markCurrentStep(outboundSteps),
   ];
 }

@@ -175,6 +175,7 @@ describe('a charge with an unknown result', () => {
     );
     expect(await trade.readTrade()).toMatchObject({
       situation: 'payment_processing',
+      explanation: expect.not.stringContaining('refund'),
       allowedActions: [],
       amountDueCents: 0,
     });

@@ -69,6 +69,7 @@ test('a late shipment forfeits that side’s fee and returns the punctual side�
   });
   expect(await trade.readTrade(trade.accepter)).toMatchObject({
     refund: { amountCents: 3500 },
+    explanation: expect.stringContaining('didn’t ship within 5 days'),
     outboundParcel: { kind: 'return', trackingNumber: expect.any(String) },
   });
   expect(trade.traders.map(trader => trade.readPairRow(trader).lockTradeId)).toEqual([
