@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Session } from '../../src/core/api/generated/types';
 import { ListRow } from '../../src/ui/components/ListRow';
-import { QueryView } from '../../src/ui/components/QueryView';
-import { useDevAction, useDevList } from './useDevRoute';
+import { DevList } from './DevList';
+import { useDevAction } from './useDevRoute';
 
 interface DemoLogin {
   email: string;
@@ -11,10 +11,12 @@ interface DemoLogin {
 }
 
 export function AccountsPanel({ onSignIn }: { onSignIn(session: Session): void }): ReactElement {
-  const loginsQuery = useDevList<DemoLogin>('/logins');
   const signIn = useDevAction<Session>('/sessions');
   return (
-    <QueryView query={loginsQuery} skeleton={null}>
+    <DevList<DemoLogin>
+      path="/logins"
+      emptyMessage="This database has no demo data. Delete server/.data and restart to get it."
+    >
       {logins =>
         logins.map(({ email, label, description }) => (
           <ListRow
@@ -25,6 +27,6 @@ export function AccountsPanel({ onSignIn }: { onSignIn(session: Session): void }
           />
         ))
       }
-    </QueryView>
+    </DevList>
   );
 }

@@ -6,10 +6,12 @@ export function DevActionButton({
   label,
   path,
   body,
+  onSuccess,
 }: {
   label: string;
   path: string;
   body: object;
+  onSuccess?(): void;
 }): ReactElement {
   const action = useDevAction(path);
   return (
@@ -18,7 +20,7 @@ export function DevActionButton({
       variant="muted"
       isCompact
       isLoading={action.isPending}
-      onPress={() => action.mutate(body)}
+      onPress={() => action.mutate(body, { onSuccess })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { Touchable } from '../../src/ui/components/Touchable';
 import { lightColours } from '../../src/ui/tokens';
 import { applyDeviceSwitches, createDeviceSwitches, type SwitchStorage } from './deviceSwitches';
 import { DevTools } from './DevTools';
+import { createDevQueryClient } from './useDevRoute';
 
 interface DevAppProps {
   services: Services;
@@ -22,7 +23,7 @@ interface DevAppProps {
 export function DevApp({ services, switchStorage }: DevAppProps): ReactElement {
   const [switches] = useState(() => createDeviceSwitches(switchStorage));
   const [appServices] = useState(() => applyDeviceSwitches(services, switches));
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createDevQueryClient);
   const [launchCount, setLaunchCount] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
 

@@ -23,7 +23,7 @@ export function DevTools({ switches, onSignIn, onClose }: DevToolsProps): ReactE
     Mail: <MailboxPanel />,
     Parcels: <ParcelsPanel />,
     Support: <SupportPanel />,
-    Simulate: <SimulationPanel switches={switches} />,
+    Simulate: <SimulationPanel switches={switches} onEmitEvent={onClose} />,
   };
 
   return (

@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../src/ui/components/Layout';
-import { QueryView } from '../../src/ui/components/QueryView';
 import { Text } from '../../src/ui/components/Text';
-import { useDevList } from './useDevRoute';
+import { DevList } from './DevList';
+
+interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
 
 const MAX_MESSAGE_COUNT = 30;
 
 export function MailboxPanel(): ReactElement {
-  const messagesQuery = useDevList<{ to: string; subject: string; text: string }>('/mailbox');
   return (
-    <QueryView query={messagesQuery} skeleton={null}>
+    <DevList<MailMessage>
+      path="/mailbox"
+      emptyMessage="No e-mail yet. Sign-in codes and trade updates arrive here."
+    >
       {messages =>
         messages.slice(0, MAX_MESSAGE_COUNT).map(({ to, subject, text }, index) => (
           <Card key={index} gap={4}>
@@ -23,6 +30,6 @@ export function MailboxPanel(): ReactElement {
           </Card>
         ))
       }
-    </QueryView>
+    </DevList>
   );
 }

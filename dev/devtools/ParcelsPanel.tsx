@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { Card, Row } from '../../src/ui/components/Layout';
-import { QueryView } from '../../src/ui/components/QueryView';
 import { Text } from '../../src/ui/components/Text';
 import { formatUsername, joinDetails } from '../../src/ui/format/text';
 import { DevActionButton } from './DevActionButton';
-import { useDevList } from './useDevRoute';
+import { DevList } from './DevList';
+
+const KIND_LABELS = { inbound: 'To the centre', onward: 'Onward', return: 'Return' };
+const STATUS_LABELS = { pending: 'Not shipped', in_transit: 'In transit' };
 
 interface Parcel {
   trackingNumber: string;
   tradeCode: string;
-  kind: string;
+  kind: keyof typeof KIND_LABELS;
   username: string | null;
-  status: string;
+  status: keyof typeof STATUS_LABELS;
 }
 
 const CARRIER_EVENT_LABELS = {
@@ -21,9 +23,11 @@ const CARRIER_EVENT_LABELS = {
 };
 
 export function ParcelsPanel(): ReactElement {
-  const parcelsQuery = useDevList<Parcel>('/shipments');
   return (
-    <QueryView query={parcelsQuery} skeleton={null}>
+    <DevList<Parcel>
+      path="/shipments"
+      emptyMessage="No parcel is moving. Pay for a trade to get a label."
+    >
       {parcels =>
         parcels.map(parcel => (
           <Card key={parcel.trackingNumber} gap={6} aria-label={`Parcel ${parcel.trackingNumber}`}>
@@ -31,7 +35,11 @@ export function ParcelsPanel(): ReactElement {
               {joinDetails(parcel.tradeCode, formatUsername(parcel.username))}
             </Text>
             <Text variant="caption" colour="secondaryText" selectable>
-              {joinDetails(parcel.kind, parcel.status, parcel.trackingNumber)}
+              {joinDetails(
+                KIND_LABELS[parcel.kind],
+                STATUS_LABELS[parcel.status],
+                parcel.trackingNumber,
+              )}
             </Text>
             <Row wraps gap={6}>
               {Object.entries(CARRIER_EVENT_LABELS).map(([status, label]) => (
@@ -46,6 +54,6 @@ export function ParcelsPanel(): ReactElement {
           </Card>
         ))
       }
-    </QueryView>
+    </DevList>
   );
 }

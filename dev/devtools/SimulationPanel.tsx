@@ -3,6 +3,7 @@ import { Chip } from '../../src/ui/components/Chip';
 import { Row, Section } from '../../src/ui/components/Layout';
 import { DevActionButton } from './DevActionButton';
 import type { DeviceSwitches, SwitchName } from './deviceSwitches';
+import { SocketEventButtons } from './SocketEventButtons';
 
 const CLOCK_STEPS = { '1 hour': 1, '25 hours': 25, '73 hours': 73, '6 days': 144, '15 days': 360 };
 
@@ -33,7 +34,13 @@ function SwitchChip({
   );
 }
 
-export function SimulationPanel({ switches }: { switches: DeviceSwitches }): ReactElement {
+export function SimulationPanel({
+  switches,
+  onEmitEvent,
+}: {
+  switches: DeviceSwitches;
+  onEmitEvent(): void;
+}): ReactElement {
   return (
     <>
       <Section title="This device">
@@ -55,6 +62,9 @@ export function SimulationPanel({ switches }: { switches: DeviceSwitches }): Rea
             <DevActionButton key={label} label={label} path="/provider-faults" body={fault} />
           ))}
         </Row>
+      </Section>
+      <Section title="Replay a socket event">
+        <SocketEventButtons onEmit={onEmitEvent} />
       </Section>
     </>
   );

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../src/ui/components/Button';
 import { Card } from '../../src/ui/components/Layout';
-import { QueryView } from '../../src/ui/components/QueryView';
 import { Text } from '../../src/ui/components/Text';
 import { TextField } from '../../src/ui/components/TextField';
 import { joinDetails } from '../../src/ui/format/text';
-import { useDevAction, useDevList } from './useDevRoute';
+import { DevList } from './DevList';
+import { useDevAction } from './useDevRoute';
 
 interface Conversation {
   conversationId: string;
@@ -45,14 +45,16 @@ function ConversationCard({
 }
 
 export function SupportPanel(): ReactElement {
-  const conversationsQuery = useDevList<Conversation>('/support');
   return (
-    <QueryView query={conversationsQuery} skeleton={null}>
+    <DevList<Conversation>
+      path="/support"
+      emptyMessage="No conversation yet. Start one from a trade’s Get help button."
+    >
       {conversations =>
         conversations.map(conversation => (
           <ConversationCard key={conversation.conversationId} {...conversation} />
         ))
       }
-    </QueryView>
+    </DevList>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
@@ -11,14 +12,22 @@ import type { AppError } from '../../src/core/errors/AppError';
 import { useToast } from '../../src/ui/components/Toast';
 import { callDevRoute } from '../devApi';
 
+/** Ignores the Offline switch, and caches nothing between openings, since the account may change. */
+export function createDevQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: 0 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
 export function useDevList<Item>(path: string): UseQueryResult<Item[]> {
   const { apiUrl } = useServices();
   return useQuery({
     // The dev tools have their own query client, so the app's key roots do not apply.
     queryKey: [path] as QueryKey,
     queryFn: async () => (await callDevRoute<{ items: Item[] }>(apiUrl, path)).items,
-    networkMode: 'always',
-    retry: false,
   });
 }
 
@@ -28,7 +37,6 @@ export function useDevAction<Result>(path: string): UseMutationResult<Result, Ap
   const showToast = useToast();
   return useMutation({
     mutationFn: (body: object) => callDevRoute<Result>(apiUrl, path, body),
-    networkMode: 'always',
     onSuccess() {
       showToast('Done');
       queryClient.invalidateQueries();

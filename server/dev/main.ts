@@ -12,6 +12,7 @@ import { outboxHandlers, routes } from '../src/modules/registry.js';
 import { createSmtpMailer } from '../src/providers/mail/smtpMailer.js';
 import { startServer } from '../src/startServer.js';
 import { systemClock } from '../src/time.js';
+import { seedDemoData } from './demo/seedDemoData.js';
 import { createDevSettings } from './devSettings.js';
 import { createDevRoutes } from './routes/devRoutes.js';
 import { startSmtpListener } from './standIns/smtpListener.js';
@@ -56,6 +57,9 @@ const context = createContext(
   outboxHandlers,
 );
 loadStarterCatalogue(context);
+if (!options['skip-demo-data']) {
+  await seedDemoData(context, standIns);
+}
 
 const devApp = express()
   .use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600, exposedHeaders: 'Date' }))

@@ -2,6 +2,7 @@ import type { RouteDefinition } from '../../src/http/route.js';
 import type { StandIns } from '../standIns/standIns.js';
 import { createClockRoutes } from './clock.routes.js';
 import { eventRoutes } from './events.routes.js';
+import { loginRoutes } from './logins.routes.js';
 import { createMailboxRoutes } from './mailbox.routes.js';
 import { createPaymentRoutes } from './payments.routes.js';
 import { createProviderFaultRoutes } from './providerFaults.routes.js';
@@ -12,6 +13,7 @@ import { createSupportRoutes } from './support.routes.js';
 export function createDevRoutes(standIns: StandIns): RouteDefinition[] {
   return [
     ...sessionRoutes,
+    ...loginRoutes,
     ...eventRoutes,
     ...createMailboxRoutes(standIns),
     ...createClockRoutes(standIns),

@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { runAsyncTransaction } from '../asyncTransaction.js';
 
 export interface Collection<Value> {
   getValue(key: string): Value | undefined;
@@ -44,6 +45,10 @@ export class StandInStore {
       },
       listValues: () => selectAll.all(name).map(json => JSON.parse(json)),
     };
+  }
+
+  runTransaction(callback: () => Promise<void>): Promise<void> {
+    return runAsyncTransaction(this.client, callback);
   }
 
   closeStore(): void {

@@ -25,7 +25,11 @@ function createTrackingNumber(reference: string): string {
   return `1Z${hash('sha256', reference).slice(0, 16).toUpperCase()}`;
 }
 
-export function createShippingStandIn(store: StandInStore, faults: FaultInjector): ShippingStandIn {
+export function createShippingStandIn(
+  store: StandInStore,
+  faults: FaultInjector,
+  renderLabel = renderSampleLabel,
+): ShippingStandIn {
   const labels = store.openCollection<LabelRecord>('labels');
   const trackers = store.openCollection<string>('trackers');
   const scans = store.openCollection<TrackingEvent>('scans');
@@ -42,7 +46,7 @@ export function createShippingStandIn(store: StandInStore, faults: FaultInjector
         return {
           trackingNumber,
           carrier: 'UPS',
-          pdf: await renderSampleLabel(label, trackingNumber),
+          pdf: await renderLabel(label, trackingNumber),
         };
       }),
     voidLabel: reference =>

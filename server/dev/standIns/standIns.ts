@@ -12,6 +12,7 @@ import type { StandInStore } from './StandInStore.js';
 import { createSupportStandIn, type SupportStandIn } from './supportStandIn.js';
 
 export interface StandIns {
+  store: StandInStore;
   clock: AdjustableClock;
   mailbox: Mailbox;
   faults: FaultInjector;
@@ -23,6 +24,7 @@ export interface StandIns {
 export function createStandIns(store: StandInStore, baseClock: Clock): StandIns {
   const faults = new FaultInjector();
   return {
+    store,
     clock: createAdjustableClock(store, baseClock),
     mailbox: createMailbox(store),
     faults,
