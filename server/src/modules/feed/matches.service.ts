@@ -69,9 +69,14 @@ function* findMutualPairs(
     ...wishlistPairs.map(pair => pair.ownerId),
     ...interestedMembers.keys(),
   ]);
+  // Each owner's first pair comes before the second of any, so that owners alternate.
+  const remainingPairs: CandidatePair[] = [];
   for (const ownerId of filterMutualMemberIds(db, viewerId, [...memberIds])) {
-    yield* listMatchingPairs(db, ownerId, viewerId).map(pair => ({ ...pair, ownerId }));
+    const pairs = listMatchingPairs(db, ownerId, viewerId).map(pair => ({ ...pair, ownerId }));
+    yield* pairs.slice(0, 1);
+    remainingPairs.push(...pairs.slice(1));
   }
+  yield* remainingPairs;
 }
 
 /** Each member's best pair in the viewer's size: a favourite brand first, then the closest value. */
