@@ -17,9 +17,9 @@ const START_TIME = Date.UTC(2027, 0, 4, 12);
 
 /**
  * The real application on in-memory SQLite, with stand-in providers and a stopped clock. No
- * scheduler runs: a test calls `runDueJobs` or `advanceClock`. It closes when the test finishes.
+ * scheduler runs: a test calls `runDueJobs` or `advanceClock`.
  */
-export function createTestServer(settingOverrides = {}) {
+export function openTestServer(settingOverrides = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'crosslace-test-'));
   const store = new StandInStore(':memory:');
   const standIns = createStandIns(store, { getTime: () => START_TIME });
@@ -38,12 +38,6 @@ export function createTestServer(settingOverrides = {}) {
   );
   const httpApp = createHttpApp(context, [...routes, ...createDevRoutes(standIns)]);
 
-  onTestFinished(() => {
-    context.db.$client.close();
-    store.closeStore();
-    rmSync(dataDirectory, { recursive: true });
-  });
-
   const runDueJobs = () => runJobs(context, jobs);
   return {
     context,
@@ -56,5 +50,17 @@ export function createTestServer(settingOverrides = {}) {
       standIns.clock.advanceTime(durationMs);
       return runDueJobs();
     },
+    closeServer() {
+      context.db.$client.close();
+      store.closeStore();
+      rmSync(dataDirectory, { recursive: true });
+    },
   };
+}
+
+/** A server from `openTestServer` that closes when the current test finishes. */
+export function createTestServer(settingOverrides) {
+  const server = openTestServer(settingOverrides);
+  onTestFinished(server.closeServer);
+  return server;
 }
