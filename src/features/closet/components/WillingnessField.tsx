@@ -6,6 +6,7 @@ import { FieldMessage } from '../../../ui/components/TextField';
 import { WILLINGNESS_OPTIONS } from '../closet.messages';
 
 const LABEL = 'Willing to trade';
+const SEGMENTS = WILLINGNESS_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 interface WillingnessFieldProps {
   value: Willingness;
@@ -18,7 +19,7 @@ interface WillingnessFieldProps {
 export function WillingnessField({ hint, error, ...props }: WillingnessFieldProps): ReactElement {
   return (
     <Section title={LABEL} gap={8}>
-      <SegmentedControl role="radio" label={LABEL} segments={WILLINGNESS_OPTIONS} {...props} />
+      <SegmentedControl role="radio" label={LABEL} segments={SEGMENTS} {...props} />
       <FieldMessage hint={hint} error={error} />
     </Section>
   );
