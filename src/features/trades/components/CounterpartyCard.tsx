@@ -3,7 +3,7 @@ import type { Trade, TradePair, TradeSide } from '../../../core/api/generated/ty
 import { Card, Divider, Row } from '../../../ui/components/Layout';
 import { MemberIdentity } from '../../../ui/components/MemberIdentity';
 import { Text } from '../../../ui/components/Text';
-import { describeCash } from '../../offers/offers.messages';
+import { formatAmount } from '../../../ui/format/money';
 import { getTradeSides } from '../tradeSides';
 import { StatusHeading } from './StatusHeading';
 import { TradePairList } from './TradePairRow';
@@ -23,22 +23,23 @@ export function CounterpartyCard({
   onOpenPair,
 }: CounterpartyCardProps): ReactElement {
   const { member } = getTradeSides(trade).otherSide;
+  const cashPayerName = trade.cashPayerId === member.id ? 'them' : 'you';
   return (
     <Card>
-      <Row gap={10}>
+      <Row>
         <MemberIdentity
           member={member}
           onPress={member.username === null ? undefined : () => onOpenMember(member.id)}
         />
-        {trade.cashCents > 0 && (
-          <Text variant="captionStrong">
-            {describeCash(trade.cashCents, trade.cashPayerId !== member.id)}
-          </Text>
-        )}
       </Row>
       <Divider />
       <StatusHeading title={side.isMine ? 'You gave' : 'Their side'} statusPill={side.statusPill} />
       <TradePairList pairs={side.pairs} onOpenPair={onOpenPair} />
+      {trade.cashCents > 0 && (
+        <Text variant="caption" colour="secondaryText">
+          Agreed with {formatAmount(trade.cashCents)} cash from {cashPayerName}.
+        </Text>
+      )}
     </Card>
   );
 }

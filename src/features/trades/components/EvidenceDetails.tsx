@@ -4,10 +4,15 @@ import { Column, Section } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 
-export function EvidenceDetails({ evidence }: { evidence: FailEvidence }): ReactElement {
+interface EvidenceDetailsProps {
+  evidence: FailEvidence;
+  isOverturned?: boolean;
+}
+
+export function EvidenceDetails({ evidence, isOverturned }: EvidenceDetailsProps): ReactElement {
   return (
     <Column gap={10}>
-      <Section title="Reason" gap={3}>
+      <Section title={isOverturned ? 'First result, now overturned' : 'Reason'} gap={3}>
         <Text variant="bodyStrong">{evidence.reasonLabel}</Text>
         <Text colour="secondaryText">{evidence.note}</Text>
       </Section>

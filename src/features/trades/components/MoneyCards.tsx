@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Charge, Payout, Refund } from '../../../core/api/generated/types';
 import { AmountRow } from '../../../ui/components/AmountRow';
 import { Card, Divider } from '../../../ui/components/Layout';
+import { Notice } from '../../../ui/components/Notice';
 import { describeChargeTotal, describeRefundLine, describeRefundTotal } from '../trades.messages';
 import { StatusHeading } from './StatusHeading';
 
@@ -28,6 +29,13 @@ export function RefundCard({ refund }: { refund: Refund }): ReactElement {
       ))}
       <Divider />
       <AmountRow label={describeRefundTotal(refund)} amountCents={refund.amountCents} isTotal />
+      {refund.status === 'pending' && (
+        <Notice
+          tone="accent"
+          icon="clock-outline"
+          message="There’s nothing you need to do. We’ll tell you when it goes through."
+        />
+      )}
     </Card>
   );
 }

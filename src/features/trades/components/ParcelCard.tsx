@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Parcel, Trade } from '../../../core/api/generated/types';
 import { Card, Divider } from '../../../ui/components/Layout';
+import { Text } from '../../../ui/components/Text';
 import { describeTracking } from '../trades.messages';
 import { ReceiptConfirmation } from './ReceiptConfirmation';
 import { Timeline } from './Timeline';
@@ -20,6 +21,11 @@ export function ParcelCard({
   const parcel = findTrackedParcel(trade);
   return (
     <Card>
+      {!trade.outboundParcel && (
+        <Text role="heading" variant="overline" colour="secondaryText">
+          Your side
+        </Text>
+      )}
       <TradePairList pairs={pairs} onOpenPair={onOpenPair} />
       {pairs.length > 0 && <Divider />}
       {parcel?.trackingNumber ? (

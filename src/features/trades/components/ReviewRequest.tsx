@@ -22,7 +22,7 @@ export function ReviewRequest({ trade }: { trade: Trade }): ReactElement {
           <Column gap={2}>
             <Text variant="bodyStrong">Think we got it wrong?</Text>
             <Text variant="caption" colour="secondaryText">
-              You can ask for a second opinion until {formatDateTime(trade.reviewDeadlineAt)}.
+              Ask for a second opinion by {formatDateTime(trade.reviewDeadlineAt)}.
             </Text>
           </Column>
           <Button label="Request a review" variant="muted" isCompact onPress={sheet.openSheet} />
@@ -31,7 +31,7 @@ export function ReviewRequest({ trade }: { trade: Trade }): ReactElement {
       <ConfirmSheet
         controller={sheet}
         title="Ask for a second opinion"
-        message="A different authenticator reviews the evidence. If they overturn the result, we clear your record and refund your fee. You get one review, and it doesn’t delay your return."
+        message="A different authenticator reviews the evidence. If they overturn the result, your record is cleared and you pay no fee. You get one review, and it doesn’t delay your return."
         confirmLabel="Send for review"
         mutation={requestReview}
         onConfirm={() => requestReview.mutate(message, { onSuccess: sheet.closeSheet })}

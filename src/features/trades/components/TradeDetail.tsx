@@ -60,10 +60,17 @@ export function TradeDetail({
   const openPair = pairSheet.openSheet;
   const { allowedActions, inboundParcel, address } = trade;
   const { ownSide, otherSide } = getTradeSides(trade);
+  const canChangeAddress = allowedActions.includes('change_address');
   const isComplete = trade.situation === 'complete';
   // Once the pairs ship onward, the viewer's parcel holds the other side's pairs.
   const [parcelSide, counterpartySide] =
     trade.outboundParcel?.kind === 'onward' ? [otherSide, ownSide] : [ownSide, otherSide];
+  const addressCard = address && (
+    <AddressCard
+      address={address}
+      onChange={canChangeAddress ? callbacks.onEditAddress : undefined}
+    />
+  );
 
   return (
     <>
@@ -81,7 +88,10 @@ export function TradeDetail({
               <Card key={pair.itemId}>
                 <TradePairRow pair={pair} onOpenPair={openPair} />
                 <Divider />
-                <EvidenceDetails evidence={pair.evidence} />
+                <EvidenceDetails
+                  evidence={pair.evidence}
+                  isOverturned={trade.review?.status === 'overturned'}
+                />
               </Card>
             ),
         )}
@@ -96,20 +106,14 @@ export function TradeDetail({
           onOpenPair={openPair}
         />
         <ReviewRequest trade={trade} />
-        {address && !trade.isSettled && (
-          <AddressCard
-            address={address}
-            onChange={
-              allowedActions.includes('change_address') ? callbacks.onEditAddress : undefined
-            }
-          />
-        )}
+        {trade.outboundParcel && addressCard}
         <CounterpartyCard
           trade={trade}
           side={counterpartySide}
           onOpenMember={onOpenMember}
           onOpenPair={openPair}
         />
+        {!trade.outboundParcel && canChangeAddress && addressCard}
         {isChargeVisible(trade) && <ChargeCard charge={trade.charge} />}
         {trade.returnTimeline && (
           <Card>
