@@ -26,7 +26,6 @@ test('checkout', async ({ openApp }) => {
   await page.getByLabel('Expiry').fill('0121');
   await pressControl(page, 'Pay $75.00');
   await captureState(page, 'This card has expired.', 'checkout-errors');
-  await captureAtHeight(page, 'checkout-keyboard', page.viewportSize().height - KEYBOARD_HEIGHT);
   await payWithCard(page, DECLINED_CARD_NUMBER);
   await captureState(page, 'Your card was declined', 'checkout-declined');
   await page.context().setOffline(true);

@@ -1,5 +1,11 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -132,18 +138,21 @@ interface ScrollBodyProps {
   gap?: number;
   /** Enables pull to refresh. */
   onRefresh?(): Promise<unknown>;
+  ref?: Ref<ScrollView>;
 }
 
 /** Scrolling content inside the gutter. */
 export function ScrollBody({
   gap = 16,
   onRefresh,
+  ref,
   children,
 }: PropsWithChildren<ScrollBodyProps>): ReactElement {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={styles.fill}

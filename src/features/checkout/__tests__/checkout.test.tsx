@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { API_URL, enterText, pressControl } from '../../../../test/renderApp';
 import { renderTradeDetail } from '../../../../test/renderTradeDetail';
 import { ACCEPTED_CARD_NUMBER, startTrade } from '../../../../test/tradeFixtures';
@@ -39,6 +39,13 @@ test('a provider error is shown, and a retry with the same card pays', async () 
 
   await pressControl('Pay $75.00');
   expect(await screen.findByLabelText(/^Paid with Visa.*4242: \$75.00/)).toBeOnTheScreen();
+});
+
+test('the paid trade is stored on the device without the card number', async () => {
+  await submitValidCard();
+  const readStorage = () => [...device.storedValues.values()].join();
+  await waitFor(() => expect(readStorage()).toContain('"last4":"4242"'));
+  expect(readStorage()).not.toMatch(/(4242 ?){4}/);
 });
 
 test('checkout ends when the charge is paid from another device', async () => {

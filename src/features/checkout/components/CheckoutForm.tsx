@@ -1,4 +1,5 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import type { Trade } from '../../../core/api/generated/types';
 import type { Form } from '../../../core/forms/useForm';
 import { Button } from '../../../ui/components/Button';
@@ -8,6 +9,7 @@ import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice'
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
 import { formatAmount, formatExactAmount } from '../../../ui/format/money';
+import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
 import { useCurrentUser } from '../../account/useAccount';
 import { PairRow } from '../../closet/components/PairRow';
 import { AddressCard } from '../../trades/components/AddressCard';
@@ -27,6 +29,15 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
   const { address } = useCurrentUser();
   const cardFields = useRef<CardFieldsHandle>(null);
   const { otherSide } = getTradeSides(trade);
+  const scrollView = useRef<ScrollView>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // The card fields are last while the keyboard is open, so this keeps all three above it.
+  useEffect(() => {
+    if (isKeyboardVisible) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [isKeyboardVisible]);
 
   function submitPayment(): void {
     cardFields.current?.focusFirstInvalidField();
@@ -35,7 +46,7 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
 
   return (
     <>
-      <ScrollBody gap={12}>
+      <ScrollBody ref={scrollView} gap={12}>
         <DeadlineBanner deadline={trade.deadline} />
         <Section title="You get" gap={8}>
           {otherSide.pairs.map(pair => (
@@ -58,10 +69,12 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
           />
         )}
         <CardFields ref={cardFields} form={form} />
-        <Notice
-          icon="shield-check-outline"
-          message="If their side doesn’t pass inspection, you’re refunded in full. We never see your card number."
-        />
+        {!isKeyboardVisible && (
+          <Notice
+            icon="shield-check-outline"
+            message="If their side doesn’t pass inspection, you’re refunded in full. We never see your card number."
+          />
+        )}
       </ScrollBody>
       <Footer>
         <ErrorNotice error={form.submitError} />
