@@ -41,6 +41,15 @@ it('makes another photo the cover', async () => {
   expect((await readPair()).coverUrl).toBe(photoUrls[1]);
 });
 
+it('returns to the pair after saving an edit', async () => {
+  await openPair();
+  await pressControl('Edit pair');
+  await enterText('Flaws (optional)', 'Torn lid');
+  await pressControl('Save changes');
+  await screen.findByText('Your pair');
+  expect(screen.getByText('Torn lid')).toBeOnTheScreen();
+});
+
 it('asks before it discards an edit', async () => {
   await openPair();
   await pressControl('Edit pair');

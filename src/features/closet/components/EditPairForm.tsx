@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { PairDetail } from '../../../core/api/generated/types';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
 import { hasChangedFields, pickChangedFields, toPairFields } from '../pairForm';
@@ -17,12 +17,13 @@ export function EditPairForm({
   onSaved(): void;
 }): ReactElement {
   const [initialFields] = useState(() => toPairFields(pair));
-  const editor = usePairEditor(pair, onSaved);
+  const [isSaved, setIsSaved] = useState(false);
+  const editor = usePairEditor(pair, () => setIsSaved(true));
   const confirmListing = useConfirmListing(pair.id);
   const needsCorrection = pair.inspectionHold === 'needs_correction';
   const state = usePairForm(initialFields, async fields => {
     if (needsCorrection && !hasChangedFields(initialFields, fields)) {
-      confirmListing.mutate(undefined, { onSuccess: () => onSaved() });
+      confirmListing.mutate(undefined, { onSuccess: () => setIsSaved(true) });
     } else {
       editor.requestChanges(pickChangedFields(initialFields, fields));
     }
@@ -30,7 +31,14 @@ export function EditPairForm({
   const isDirty =
     hasChangedFields(initialFields, state.draft) || state.uploads.unfinishedMessage !== undefined;
   const isPending = editor.mutation.isPending || confirmListing.isPending;
-  const isSubmitted = isPending || editor.mutation.isSuccess;
+  const isSubmitted = isPending || isSaved;
+
+  // An effect runs after DiscardGuard has rendered as inactive, so it cannot intercept `onSaved`.
+  useEffect(() => {
+    if (isSaved) {
+      onSaved();
+    }
+  }, [isSaved, onSaved]);
 
   return (
     <>
