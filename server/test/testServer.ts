@@ -58,9 +58,9 @@ export function openTestServer(settingOverrides = {}) {
   };
 }
 
-/** A server from `openTestServer` that closes when the current test finishes. */
-export function createTestServer(settingOverrides) {
+/** A test server that closes when the test finishes. Pass `afterAll` for one that a file shares. */
+export function createTestServer(settingOverrides, registerCleanup = onTestFinished) {
   const server = openTestServer(settingOverrides);
-  onTestFinished(server.closeServer);
+  registerCleanup(server.closeServer);
   return server;
 }

@@ -40,20 +40,20 @@ function createRouter(contacts) {
   return router;
 }
 
-function createReplyWebhook(sourceId) {
-  const timestamp = '1799064000';
+export function createReplyWebhook(sourceId) {
   const body = JSON.stringify({
     event: 'message_created',
     message_type: 'outgoing',
     conversation: { contact_inbox: { source_id: sourceId } },
   });
-  const digest = createHmac('sha256', SETTINGS.CHATWOOT_WEBHOOK_SECRET)
-    .update(`${timestamp}.${body}`)
-    .digest('hex');
-  return {
-    body,
-    headers: { 'X-Chatwoot-Timestamp': timestamp, 'X-Chatwoot-Signature': `sha256=${digest}` },
-  };
+  return { body, headers: signChatwootWebhook(body) };
+}
+
+/** Returns the headers that authenticate `body`. */
+export function signChatwootWebhook(body) {
+  const timestamp = '1799064000';
+  const digest = createHmac('sha256', SETTINGS.CHATWOOT_WEBHOOK_SECRET).update(`${timestamp}.`).update(body).digest('hex');
+  return { 'X-Chatwoot-Timestamp': timestamp, 'X-Chatwoot-Signature': `sha256=${digest}` };
 }
 
 export async function startChatwootServer() {

@@ -10,6 +10,12 @@ const SETTINGS = {
   HYPERSWITCH_ID_SECRET: 'hyperswitch-id-secret-of-32-characters',
 };
 
+/** Returns the headers that authenticate `body`. */
+export function signHyperswitchWebhook(body) {
+  const hmac = createHmac('sha512', SETTINGS.HYPERSWITCH_WEBHOOK_SECRET).update(body);
+  return { 'X-Webhook-Signature-512': hmac.digest('hex') };
+}
+
 function sendError(response, status, code) {
   response.status(status).json({ error: { type: 'invalid_request', message: code, code } });
 }
@@ -136,10 +142,7 @@ export async function startHyperswitchServer() {
         event_type: eventType,
         content: { type: `${eventType.split('_')[0]}_details`, object },
       });
-      const signature = createHmac('sha512', SETTINGS.HYPERSWITCH_WEBHOOK_SECRET)
-        .update(body)
-        .digest('hex');
-      return { body, headers: { 'X-Webhook-Signature-512': signature } };
+      return { body, headers: signHyperswitchWebhook(body) };
     },
   };
 }

@@ -1,36 +1,18 @@
-import { hash } from 'node:crypto';
-import { createLocalJWKSet, errors, exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { errors, generateKeyPair } from 'jose';
 import { beforeEach, expect, it } from 'vitest';
 import { createTrader } from '../../../../test/members.js';
 import { createTestServer } from '../../../../test/testServer.js';
+import { createAppleSignInBody } from './appleIdentity.js';
 
 const EMAIL = 'jo@example.com';
-const appleKeyPair = await generateKeyPair('RS256');
 let server;
 
-beforeEach(async () => {
+beforeEach(() => {
   server = createTestServer();
-  server.context.providers.appleKeys = createLocalJWKSet({
-    keys: [await exportJWK(appleKeyPair.publicKey)],
-  });
 });
 
-async function createSignInBody(claimOverrides = {}, privateKey = appleKeyPair.privateKey) {
-  const { nonce } = (await server.api.post('/auth/apple/nonce')).body;
-  const claims = {
-    iss: 'https://appleid.apple.com',
-    aud: 'com.crosslace.app',
-    sub: 'apple-user-1',
-    exp: server.context.clock.getTime() / 1000 + 600,
-    nonce: hash('sha256', nonce),
-    email: EMAIL,
-    email_verified: 'true',
-    ...claimOverrides,
-  };
-  return {
-    nonce,
-    identityToken: await new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).sign(privateKey),
-  };
+function createSignInBody(claimOverrides, privateKey) {
+  return createAppleSignInBody(server, { email: EMAIL, ...claimOverrides }, privateKey);
 }
 
 function sendSignIn(body) {
@@ -76,6 +58,7 @@ it('refuses a replayed token', async () => {
 });
 
 it('reports unreachable keys as a temporary failure', async () => {
+  const body = await createSignInBody();
   server.context.providers.appleKeys = () => Promise.reject(new errors.JWKSTimeout());
-  await sendSignIn(await createSignInBody()).expect(503);
+  await sendSignIn(body).expect(503);
 });
