@@ -22,10 +22,14 @@ export const idempotencyKeySchema = z
 
 type RequestIdentity = Pick<IdempotencyRecordRow, 'userId' | 'key' | 'requestHash'>;
 
-function identifyRequest(
-  request: Request,
-  userId: string | undefined,
-): RequestIdentity | undefined {
+interface Write {
+  request: Request;
+  userId: string | undefined;
+  /** The validated body. An undeclared field of the raw one can be too deep to serialise. */
+  body: unknown;
+}
+
+function identifyRequest({ request, userId, body }: Write): RequestIdentity | undefined {
   const key = parseInput(idempotencyKeySchema, request.get('Idempotency-Key'));
   if (!key || !userId) {
     return undefined;
@@ -33,10 +37,7 @@ function identifyRequest(
   return {
     userId,
     key,
-    requestHash: hash(
-      'sha256',
-      JSON.stringify([request.method, request.originalUrl, request.body]),
-    ),
+    requestHash: hash('sha256', JSON.stringify([request.method, request.originalUrl, body])),
   };
 }
 
@@ -46,8 +47,8 @@ export class WriteExecutor {
 
   constructor(private readonly context: AppContext) {}
 
-  runInTransaction(request: Request, userId: string | undefined, handler: () => unknown): unknown {
-    const identity = identifyRequest(request, userId);
+  runInTransaction(write: Write, handler: () => unknown): unknown {
+    const identity = identifyRequest(write);
     return this.context.transactions.runAtomically(() => {
       if (!identity) {
         return handler();
@@ -57,12 +58,8 @@ export class WriteExecutor {
     });
   }
 
-  runWithoutTransaction(
-    request: Request,
-    userId: string | undefined,
-    handler: () => unknown,
-  ): unknown {
-    const identity = identifyRequest(request, userId);
+  runWithoutTransaction(write: Write, handler: () => unknown): unknown {
+    const identity = identifyRequest(write);
     if (!identity) {
       return handler();
     }

@@ -1,4 +1,4 @@
-import express, { type RequestHandler, type Response } from 'express';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import type { AppContext } from '../context.js';
 import type { UserRow } from '../db/schema/users.js';
 import { findSessionUser } from '../modules/auth/sessions.service.js';
@@ -44,10 +44,11 @@ export function createRouteHandlers(
   rateLimiter: RequestHandler,
   writeExecutor: WriteExecutor,
 ): RequestHandler[] {
+  const findUser = (request: Request): UserRow | undefined =>
+    route.access === 'public' ? undefined : findSessionUser(context, readBearerToken(request));
+
   const identifyUser: RequestHandler = (request, response, next) => {
-    if (route.access !== 'public') {
-      response.locals.user = findSessionUser(context, readBearerToken(request));
-    }
+    response.locals.user = findUser(request);
     next();
   };
 
@@ -57,23 +58,23 @@ export function createRouteHandlers(
   };
 
   const handleRequest: RequestHandler = async (request, response) => {
-    const { user } = response.locals;
     const params = route.params && parseInput(route.params, request.params);
     const query = route.query && parseInput(route.query, request.query);
     const body = route.body && parseInput(route.body, request.body ?? {});
-    const runHandler = (): unknown =>
-      route.handler({ context, user, params, query, body, request });
+    const write = { request, userId: response.locals.user?.id, body };
+    const runHandler = (): unknown => {
+      // The session can end, or the user row change, while a write awaits its body or a lock.
+      const user = route.method === 'get' ? response.locals.user : findUser(request);
+      assertAccess(route.access, user);
+      return route.handler({ context, user, params, query, body, request });
+    };
 
     if (route.method === 'get' || route.isReadOnly) {
       sendResult(route, response, await runHandler());
     } else if (route.managesTransactions) {
-      sendResult(
-        route,
-        response,
-        await writeExecutor.runWithoutTransaction(request, user?.id, runHandler),
-      );
+      sendResult(route, response, await writeExecutor.runWithoutTransaction(write, runHandler));
     } else {
-      sendResult(route, response, writeExecutor.runInTransaction(request, user?.id, runHandler));
+      sendResult(route, response, writeExecutor.runInTransaction(write, runHandler));
     }
   };
 

@@ -59,7 +59,10 @@ function expectDeclaredBody({ route }, response) {
 
 /** Sends `example` as `caller`, and checks the response against its schema and for leaks. */
 async function sendChecked(operation, example, caller) {
-  const response = await sendRequest(fixture.port, encodeRequest(operation, { ...example, caller }));
+  const response = await sendRequest(
+    fixture.port,
+    encodeRequest(operation, { ...example, caller }),
+  );
   expect(response.status, response.text).toBeLessThan(500);
   expectDeclaredBody(operation, response);
   const viewer = response.body?.token ? response.body.user : caller;
@@ -83,7 +86,9 @@ test('every operation has an example', () => {
 });
 
 test('only the listed operations are public', () => {
-  expect(listIds(operations.filter(({ access }) => access === 'public'))).toEqual(PUBLIC_OPERATION_IDS);
+  expect(listIds(operations.filter(({ access }) => access === 'public'))).toEqual(
+    PUBLIC_OPERATION_IDS,
+  );
 });
 
 test('the leak check recognises each kind of private value in its owner’s responses', async () => {
@@ -95,37 +100,51 @@ test('the leak check recognises each kind of private value in its owner’s resp
 
   expect(leaks.map(leak => leak.kind)).toEqual(
     expect.arrayContaining([
-      'email', 'supportMessage', 'address', 'legalName', 'label', 'trackingNumber', 'paymentId', 'failNote', 'evidenceUrl', 'reviewMessage', 'reviewNote', 'pendingShoe',
+      'email',
+      'supportMessage',
+      'address',
+      'legalName',
+      'label',
+      'trackingNumber',
+      'paymentId',
+      'failNote',
+      'evidenceUrl',
+      'reviewMessage',
+      'reviewNote',
+      'pendingShoe',
     ]),
   );
 });
 
-test.for(operations)('$id serves only its permitted callers, and only declared data', async operation => {
-  const example = await createExample(fixture, operation);
+test.for(operations)(
+  '$id serves only its permitted callers, and only declared data',
+  async operation => {
+    const example = await createExample(fixture, operation);
 
-  if (!PUBLIC_OPERATION_IDS.includes(operation.id)) {
-    await expectNoEffect(operation, example, undefined, [401]);
-    await expectNoEffect(operation, example, { token: 'unknown' }, [401]);
-  }
-  if (example.signPayload) {
-    await expectNoEffect(operation, { ...example, signPayload: undefined }, owner, [401]);
-  }
-  for (const member of WRONG_ROLES_BY_ACCESS[operation.access]) {
-    await expectNoEffect(operation, example, member, [403]);
-  }
-  for (const member of example.deniedMembers) {
-    await expectNoEffect(operation, example, member, [403, 404]);
-  }
-  if (operation.method === 'get') {
-    await sendChecked(operation, example, partner);
-    await sendChecked(operation, example, authenticator);
-    const { text } = await sendChecked(operation, example, outsider);
-    expect(text).not.toContain(fixture.failedTrade.id);
-  }
+    if (!PUBLIC_OPERATION_IDS.includes(operation.id)) {
+      await expectNoEffect(operation, example, undefined, [401]);
+      await expectNoEffect(operation, example, { token: 'unknown' }, [401]);
+    }
+    if (example.signPayload) {
+      await expectNoEffect(operation, { ...example, signPayload: undefined }, owner, [401]);
+    }
+    for (const member of WRONG_ROLES_BY_ACCESS[operation.access]) {
+      await expectNoEffect(operation, example, member, [403]);
+    }
+    for (const member of example.deniedMembers) {
+      await expectNoEffect(operation, example, member, [403, 404]);
+    }
+    if (operation.method === 'get') {
+      await sendChecked(operation, example, partner);
+      await sendChecked(operation, example, authenticator);
+      const { text } = await sendChecked(operation, example, outsider);
+      expect(text).not.toContain(fixture.failedTrade.id);
+    }
 
-  const response = await sendChecked(operation, example, example.caller);
-  expect(response.status, response.text).toBe(getSuccessStatus(operation.route));
-});
+    const response = await sendChecked(operation, example, example.caller);
+    expect(response.status, response.text).toBe(getSuccessStatus(operation.route));
+  },
+);
 
 test.for([
   ['addClosetItem', 'upload', outsider, 422],
@@ -133,7 +152,12 @@ test.for([
   ['recordVerdicts', 'upload', authenticator, 422],
   ['createOffer', 'pair', outsider, 409],
   ['markNotificationsRead', 'notification', outsider, 204],
-])('%s changes nothing when its body names another member’s %s', async ([operationId, , caller, expectedStatus]) => {
-  const operation = operations.find(({ id }) => id === operationId);
-  await expectNoEffect(operation, await createExample(fixture, operation), caller, [expectedStatus]);
-});
+])(
+  '%s changes nothing when its body names another member’s %s',
+  async ([operationId, , caller, expectedStatus]) => {
+    const operation = operations.find(({ id }) => id === operationId);
+    await expectNoEffect(operation, await createExample(fixture, operation), caller, [
+      expectedStatus,
+    ]);
+  },
+);

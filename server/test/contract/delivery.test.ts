@@ -1,19 +1,16 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
-import { WebSocket } from 'ws';
 import { memberEventSchema } from '../../src/realtime/events.js';
 import { createAuthenticator } from '../members.js';
 import { readAllPages } from '../pages.js';
 import { createTestServer } from '../testServer.js';
 import { addTradeHistory, createCommunity } from './fixture.js';
-import { startListening } from './httpClient.js';
+import { openSocket, startListening } from './httpClient.js';
 import { findLeaks } from './privateValues.js';
 
 /** Opens a socket. The returned function closes it and resolves to the events that it received. */
-async function recordEvents(port, { token }) {
-  const socket = new WebSocket(`ws://127.0.0.1:${port}/socket`);
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'authenticate', token }));
+async function recordEvents(port, member) {
+  const socket = await openSocket(port, member);
   await once(socket, 'message');
   const events = [];
   socket.on('message', message => events.push(JSON.parse(message)));
@@ -32,16 +29,27 @@ test('socket events hold only ids, and reach only the members that they concern'
   const server = createTestServer();
   const community = await createCommunity(server);
   const port = await startListening(server);
-  const members = [community.owner, community.partner, community.outsider, createAuthenticator(server)];
+  const members = [
+    community.owner,
+    community.partner,
+    community.outsider,
+    createAuthenticator(server),
+  ];
   const recordings = await Promise.all(members.map(member => recordEvents(port, member)));
 
   await addTradeHistory(community);
 
-  const [ownerEvents, partnerEvents, ...otherEvents] = await Promise.all(recordings.map(stopRecording => stopRecording()));
+  const [ownerEvents, partnerEvents, ...otherEvents] = await Promise.all(
+    recordings.map(stopRecording => stopRecording()),
+  );
   const participantEvents = [...ownerEvents, ...partnerEvents];
   expect(participantEvents).toEqual(memberEventSchema.array().parse(participantEvents));
-  expect(listTypes(ownerEvents)).toEqual(expect.arrayContaining(['trade.updated', 'support.message']));
-  expect(listTypes(partnerEvents)).toEqual(expect.arrayContaining(['trade.updated', 'offer.received']));
+  expect(listTypes(ownerEvents)).toEqual(
+    expect.arrayContaining(['trade.updated', 'support.message']),
+  );
+  expect(listTypes(partnerEvents)).toEqual(
+    expect.arrayContaining(['trade.updated', 'offer.received']),
+  );
   expect(listTypes(partnerEvents)).not.toContain('support.message');
   expect(otherEvents.flat()).toEqual([]);
 });

@@ -45,7 +45,10 @@ export async function addPair(member, shoe, overrides) {
 }
 
 export function addToWishlist(member, shoe) {
-  return member.api.put(`/wishlist/${shoe.id}`).send({ sizes: [10.5] }).expect(200);
+  return member.api
+    .put(`/wishlist/${shoe.id}`)
+    .send({ sizes: [10.5] })
+    .expect(200);
 }
 
 /** A pending offer of new pairs, from `owner` to `partner`. */
@@ -55,8 +58,16 @@ export function sendOwnerOffer({ server, owner, partner }) {
 
 /** A trade of new pairs, in which `owner` is the sender and pays cash to `partner`. */
 export function startOwnerTrade({ server, owner, partner, shoe }, status) {
-  const toParty = member => ({ ...member, pairs: [createPair(server, member, { shoeId: shoe.id })] });
-  return startTrade(server, { status, cashCents: 4000, sender: toParty(owner), accepter: toParty(partner) });
+  const toParty = member => ({
+    ...member,
+    pairs: [createPair(server, member, { shoeId: shoe.id })],
+  });
+  return startTrade(server, {
+    status,
+    cashCents: 4000,
+    sender: toParty(owner),
+    accepter: toParty(partner),
+  });
 }
 
 /** A trade in which the pair of `owner` did not pass. */
@@ -68,7 +79,10 @@ export async function startFailedTrade(fixture) {
 
 export async function startReviewedTrade(fixture) {
   const trade = await startFailedTrade(fixture);
-  await fixture.owner.api.post(`/trades/${trade.id}/review`).send({ message: 'They were never worn.' }).expect(200);
+  await fixture.owner.api
+    .post(`/trades/${trade.id}/review`)
+    .send({ message: 'They were never worn.' })
+    .expect(200);
   return trade;
 }
 
@@ -97,10 +111,18 @@ export async function addTradeHistory(community) {
   await startOwnerTrade(community, 'complete');
   const failedTrade = await startReviewedTrade(community);
   const decision = { outcome: 'upheld', note: 'A second look found the same wear.' };
-  await failedTrade.postSideAction(owner, 'review-decision', decision, createAuthenticator(server)).expect(200);
-  await owner.api.post(`/trades/${failedTrade.id}/support/messages`).send({ text: 'When does my pair come back?' }).expect(201);
+  await failedTrade
+    .postSideAction(owner, 'review-decision', decision, createAuthenticator(server))
+    .expect(200);
+  await owner.api
+    .post(`/trades/${failedTrade.id}/support/messages`)
+    .send({ text: 'When does my pair come back?' })
+    .expect(201);
   const [{ conversationId }] = (await server.api.get('/dev/support').expect(200)).body.items;
-  await server.api.post(`/dev/support/${conversationId}/reply`).send({ text: 'It leaves the centre today.' }).expect(204);
+  await server.api
+    .post(`/dev/support/${conversationId}/reply`)
+    .send({ text: 'It leaves the centre today.' })
+    .expect(204);
   await server.runDueJobs();
   return failedTrade;
 }

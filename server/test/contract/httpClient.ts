@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
 import { attachSocketServer } from '../../src/realtime/socketServer.js';
 
 /** Serves a test server's HTTP routes and WebSocket on loopback, and resolves to the port. */
@@ -21,7 +22,9 @@ export async function startListening(server, registerCleanup = onTestFinished) {
 /** Turns an example into the argument of `sendRequest`. */
 export function encodeRequest(operation, example) {
   const { caller, params, query, body, payload, headers, signPayload } = example;
-  const path = operation.path.replace(/{(\w+)}/g, (_match, name) => encodeURIComponent(params[name]));
+  const path = operation.path.replace(/{(\w+)}/g, (_match, name) =>
+    encodeURIComponent(params[name]),
+  );
   return {
     method: operation.method,
     path: query ? `${path}?${new URLSearchParams(query)}` : path,
@@ -37,7 +40,13 @@ export function encodeRequest(operation, example) {
 
 /** Unlike supertest and fetch, `node:http` sends `path` and `payload` without normalising them. */
 export function openRequest(port, { method, path, headers, payload = '', signPayload }) {
-  return createRequest({ host: '127.0.0.1', port, method, path, headers: { ...headers, ...signPayload?.(payload) } });
+  return createRequest({
+    host: '127.0.0.1',
+    port,
+    method,
+    path,
+    headers: { ...headers, ...signPayload?.(payload) },
+  });
 }
 
 export async function readResponse(clientRequest) {
@@ -50,4 +59,14 @@ export async function readResponse(clientRequest) {
 
 export function sendRequest(port, request) {
   return readResponse(openRequest(port, request).end(request.payload));
+}
+
+/** Sends the authentication message if `member` is given. */
+export async function openSocket(port, member) {
+  const socket = new WebSocket(`ws://127.0.0.1:${port}/socket`);
+  await once(socket, 'open');
+  if (member) {
+    socket.send(JSON.stringify({ type: 'authenticate', token: member.token }));
+  }
+  return socket;
 }

@@ -28,27 +28,31 @@ function isAcceptable({ status, body }) {
   return status < 300 || (status < 500 && errorSchema.safeParse(body).success);
 }
 
-test.for(operations)('$id accepts a mutated request or refuses it with a JSON 4xx', { timeout: TIMEOUT_MS }, async operation => {
-  const { logger } = fixture.server.context;
-  const logSpies = [vi.spyOn(logger, 'warn'), vi.spyOn(logger, 'error')];
-  const failures = [];
-  let example = await createExample(fixture, operation);
+test.for(operations)(
+  '$id accepts a mutated request or refuses it with a JSON 4xx',
+  { timeout: TIMEOUT_MS },
+  async operation => {
+    const { logger } = fixture.server.context;
+    const logSpies = [vi.spyOn(logger, 'warn'), vi.spyOn(logger, 'error')];
+    const failures = [];
+    let example = await createExample(fixture, operation);
 
-  for (const mutation of sampleMutations(operation, example)) {
-    const headers = { 'Idempotency-Key': randomUUID(), ...example.headers };
-    const request = applyMutation(operation, { ...example, headers }, mutation);
-    const response = await sendRequest(fixture.port, request);
-    if (!isAcceptable(response)) {
-      failures.push(`${response.status}: ${inspect(mutation, { maxStringLength: 80 })}`);
+    for (const mutation of sampleMutations(operation, example)) {
+      const headers = { 'Idempotency-Key': randomUUID(), ...example.headers };
+      const request = applyMutation(operation, { ...example, headers }, mutation);
+      const response = await sendRequest(fixture.port, request);
+      if (!isAcceptable(response)) {
+        failures.push(`${response.status}: ${inspect(mutation, { maxStringLength: 80 })}`);
+      }
+      // A successful write consumes its example, and a refused sign-in consumes its challenge.
+      if (example.body && (response.status < 300 || response.status === 401)) {
+        example = await createExample(fixture, operation);
+      }
     }
-    // A successful write consumes its example, and a refused sign-in consumes its challenge.
-    if (example.body && (response.status < 300 || response.status === 401)) {
-      example = await createExample(fixture, operation);
-    }
-  }
-  await fixture.server.runDueJobs();
+    await fixture.server.runDueJobs();
 
-  expect(failures).toEqual([]);
-  expect(logSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
-  expect({}).not.toHaveProperty('isPolluted');
-});
+    expect(failures).toEqual([]);
+    expect(logSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
+    expect({}).not.toHaveProperty('isPolluted');
+  },
+);

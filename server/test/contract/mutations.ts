@@ -7,14 +7,52 @@ const PLACEHOLDER = 'MUTATION_PLACEHOLDER';
 const PROTOTYPE_KEYS = ['__proto__', 'constructor', 'prototype', 'toString', 'hasOwnProperty'];
 
 const STRINGS = [
-  '', ' ', '\0', 'a\0b', '\ud800', 'a\udfffb', '👟'.repeat(20), '\u202e\u0301', 'İß', 'a\r\nb: c', '"', "' OR 1=1 --", 'a" OR NEAR(* ^', '%_\\[', '../..', '<b>&', '=1+1', '$&', ',,', '0000-00-00', '9999-12-31', 'x'.repeat(1000), 'a '.repeat(50),
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  '\ud800',
+  'a\udfffb',
+  '👟'.repeat(20),
+  '\u202e\u0301',
+  'İß',
+  'a\r\nb: c',
+  '"',
+  "' OR 1=1 --",
+  'a" OR NEAR(* ^',
+  '%_\\[',
+  '../..',
+  '<b>&',
+  '=1+1',
+  '$&',
+  ',,',
+  '0000-00-00',
+  '9999-12-31',
+  'x'.repeat(1000),
+  'a '.repeat(50),
   ...PROTOTYPE_KEYS,
 ];
 
-const NUMBERS = ['0', '-0', '-1', '0.5', '1e-320', '2147483648', '9007199254740993', '1e308', '1e999', '-1e999'];
+const NUMBERS = [
+  '0',
+  '-0',
+  '-1',
+  '0.5',
+  '1e-320',
+  '2147483648',
+  '9007199254740993',
+  '1e308',
+  '1e999',
+  '-1e999',
+];
 
 const JSON_STRUCTURES = [
-  'null', 'true', '[]', '{}', '[null]', '[[]]',
+  'null',
+  'true',
+  '[]',
+  '{}',
+  '[null]',
+  '[[]]',
   '{"toString":1,"valueOf":1,"length":1e9}',
   '{"__proto__":{"isPolluted":true}}',
   '['.repeat(20_000) + ']'.repeat(20_000),
@@ -46,7 +84,10 @@ const string = fc.oneof(
   { arbitrary: fc.string(), weight: 1 },
 );
 const numberText = fc.constantFrom(...NUMBERS);
-const scalarJson = fc.oneof(string.map(value => JSON.stringify(value)), numberText);
+const scalarJson = fc.oneof(
+  string.map(value => JSON.stringify(value)),
+  numberText,
+);
 const json = fc.oneof(scalarJson, fc.constantFrom(...JSON_STRUCTURES));
 const cursor = fc
   .oneof(
@@ -78,16 +119,29 @@ function createRecord(kind, fields) {
 
 function listBodyMutations(body) {
   const nodes = listNodes(body, ['body']);
-  const selectPath = predicate => fc.constantFrom(['body'], ...nodes.filter(node => predicate(node.value)).map(node => node.path));
+  const selectPath = predicate =>
+    fc.constantFrom(
+      ['body'],
+      ...nodes.filter(node => predicate(node.value)).map(node => node.path),
+    );
   const anyPath = selectPath(() => true);
   const undeclaredPath = fc
-    .tuple(selectPath(value => value?.constructor === Object), fc.constantFrom('undeclared', ...PROTOTYPE_KEYS))
+    .tuple(
+      selectPath(value => value?.constructor === Object),
+      fc.constantFrom('undeclared', ...PROTOTYPE_KEYS),
+    )
     .map(keys => keys.flat());
   return [
     createRecord('setJson', { path: anyPath, text: json }),
     createRecord('setJson', { path: undeclaredPath, text: json }),
-    createRecord('setJson', { path: selectPath(value => typeof value === 'number'), text: numberText }),
-    createRecord('setValue', { path: selectPath(value => typeof value === 'string'), value: string }),
+    createRecord('setJson', {
+      path: selectPath(value => typeof value === 'number'),
+      text: numberText,
+    }),
+    createRecord('setValue', {
+      path: selectPath(value => typeof value === 'string'),
+      value: string,
+    }),
     createRecord('setValue', { path: anyPath, value: fc.constant(undefined) }),
   ];
 }
@@ -96,7 +150,9 @@ function listBodyMutations(body) {
 export function createMutationArbitrary({ queryNames }, { params = {}, body, payload }) {
   const mutations = [createRecord('setHeaders', { headers: fc.constantFrom(...HEADERS) })];
   for (const name of Object.keys(params)) {
-    mutations.push(createRecord('setUrlText', { path: fc.constant(['params', name]), text: urlText }));
+    mutations.push(
+      createRecord('setUrlText', { path: fc.constant(['params', name]), text: urlText }),
+    );
   }
   for (const name of queryNames) {
     const repeatedKey = fc.constantFrom(`1&${name}=2`, `1&${name}[a]=2`, '1&__proto__=2');
@@ -107,7 +163,12 @@ export function createMutationArbitrary({ queryNames }, { params = {}, body, pay
     mutations.push(...listBodyMutations(body));
   }
   if (body || payload) {
-    mutations.push(createRecord('corruptPayload', { offset: fc.nat(), byte: fc.option(fc.nat(255), { freq: 3 }) }));
+    mutations.push(
+      createRecord('corruptPayload', {
+        offset: fc.nat(),
+        byte: fc.option(fc.nat(255), { freq: 3 }),
+      }),
+    );
   }
   return fc.noBias(fc.oneof(...mutations));
 }

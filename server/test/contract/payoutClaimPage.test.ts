@@ -37,7 +37,10 @@ test('refuses a second link after a permitted one', async () => {
 });
 
 test('confines its frame to the provider’s origin, and cannot be framed by another site', async () => {
-  const { headers } = await api.get('/payout-claim').query({ link: `${HYPERSWITCH_URL}/payout_link/1` }).expect(200);
+  const { headers } = await api
+    .get('/payout-claim')
+    .query({ link: `${HYPERSWITCH_URL}/payout_link/1` })
+    .expect(200);
 
   expect(headers['content-security-policy'].split('; ')).toEqual(
     expect.arrayContaining(["default-src 'none'", `frame-src ${HYPERSWITCH_URL}`]),

@@ -20,14 +20,17 @@ test.for([
   [1, 'another client', '192.0.2.1', '192.0.2.2', 200],
   [1, 'another IPv4-mapped client', '::ffff:192.0.2.1', '::ffff:192.0.2.2', 200],
   [1, 'a client whose address another forged', '192.0.2.2, 192.0.2.1', '192.0.2.2', 200],
-])('with TRUSTED_PROXY_COUNT=%i and %s, “%s” then “%s” gives %i', async ([proxyCount, , firstHeader, secondHeader, expectedStatus]) => {
-  const { api } = createLimitedServer(proxyCount);
-  await api.post('/auth/apple/nonce').set('X-Forwarded-For', firstHeader).expect(200);
+])(
+  'with TRUSTED_PROXY_COUNT=%i and %s, “%s” then “%s” gives %i',
+  async ([proxyCount, , firstHeader, secondHeader, expectedStatus]) => {
+    const { api } = createLimitedServer(proxyCount);
+    await api.post('/auth/apple/nonce').set('X-Forwarded-For', firstHeader).expect(200);
 
-  const response = await api.post('/auth/apple/nonce').set('X-Forwarded-For', secondHeader);
+    const response = await api.post('/auth/apple/nonce').set('X-Forwarded-For', secondHeader);
 
-  expect(response.status).toBe(expectedStatus);
-});
+    expect(response.status).toBe(expectedStatus);
+  },
+);
 
 test('a member’s count follows them across addresses', async () => {
   const { api } = createTrader(createLimitedServer(1));

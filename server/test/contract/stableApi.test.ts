@@ -23,12 +23,25 @@ async function signIn(email) {
 
 async function registerTrader(username) {
   const { id, api } = await signIn(`${username}@example.com`);
-  const address = { name: username, line1: '9 Elm Street', city: 'Austin', state: 'TX', postalCode: '78701' };
+  const address = {
+    name: username,
+    line1: '9 Elm Street',
+    city: 'Austin',
+    state: 'TX',
+    postalCode: '78701',
+  };
   await readBody(api.patch('/account').send({ username, sizeUS: 10, favouriteBrands: ['Nike'] }));
   await readBody(api.put('/account/address').send(address));
   const itemIds = [];
   for (const shoe of (await readBody(api.get('/shoes?query=&brand=&sizeUS='))).items) {
-    const pair = { shoeId: shoe.id, sizeUS: 10, condition: 'deadstock', hasBox: true, willingness: 1, photoUrls: [] };
+    const pair = {
+      shoeId: shoe.id,
+      sizeUS: 10,
+      condition: 'deadstock',
+      hasBox: true,
+      willingness: 1,
+      photoUrls: [],
+    };
     itemIds.push((await readBody(api.post('/closet').send(pair))).id);
   }
   return { id, api, itemIds };
@@ -58,7 +71,9 @@ async function payByCard({ api }, cardNumber) {
 }
 
 function postSideAction(trader, action, body) {
-  return readBody(authenticator.api.post(`/inspections/${tradeId}/sides/${trader.id}/${action}`).send(body));
+  return readBody(
+    authenticator.api.post(`/inspections/${tradeId}/sides/${trader.id}/${action}`).send(body),
+  );
 }
 
 function postTrackingEvent(trackingNumber, status) {
@@ -74,7 +89,9 @@ async function sendParcelsToCentre() {
 }
 
 function passSide(trader) {
-  return postSideAction(trader, 'verdict', { items: trader.itemIds.map(itemId => ({ itemId, result: 'pass' })) });
+  return postSideAction(trader, 'verdict', {
+    items: trader.itemIds.map(itemId => ({ itemId, result: 'pass' })),
+  });
 }
 
 async function deliverParcels() {
@@ -92,7 +109,13 @@ beforeEach(async () => {
   authenticator = await signIn(createAuthenticator(server).email);
   sender = await registerTrader('sender');
   accepter = await registerTrader('accepter');
-  const terms = { toUserId: accepter.id, fromItemIds: sender.itemIds, toItemIds: accepter.itemIds, cashCents: 4000, cashPayer: 'from' };
+  const terms = {
+    toUserId: accepter.id,
+    fromItemIds: sender.itemIds,
+    toItemIds: accepter.itemIds,
+    cashCents: 4000,
+    cashPayer: 'from',
+  };
   const offer = await readBody(sender.api.post('/offers').send(terms));
   await readBody(accepter.api.post(`/offers/${offer.id}/accept`));
   ({ tradeId } = await readBody(sender.api.get(`/offers/${offer.id}`)));
@@ -107,12 +130,22 @@ test('two passes and two deliveries complete the trade and swap the Closets', as
   expect((await readTrade(sender)).status).toBe('complete');
   expect(await readCloset(sender)).toEqual(createExpectedCloset(sender, accepter.itemIds));
   expect(await readCloset(accepter)).toEqual(createExpectedCloset(accepter, sender.itemIds));
-  expect(await readBody(sender.api.get('/account'))).toMatchObject({ completedTrades: 1, trusted: false, role: 'trader' });
+  expect(await readBody(sender.api.get('/account'))).toMatchObject({
+    completedTrades: 1,
+    trusted: false,
+    role: 'trader',
+  });
 });
 
 test('a fail that lists one of a side’s two pairs refunds the trade and returns every pair', async () => {
   await sendParcelsToCentre();
-  const verdict = { itemId: accepter.itemIds[1], result: 'fail', reason: 'wrong_size', note: 'The tag says US 9.', photoUrls: [await uploadPhoto(authenticator)] };
+  const verdict = {
+    itemId: accepter.itemIds[1],
+    result: 'fail',
+    reason: 'wrong_size',
+    note: 'The tag says US 9.',
+    photoUrls: [await uploadPhoto(authenticator)],
+  };
 
   await postSideAction(accepter, 'verdict', { items: [verdict] });
 

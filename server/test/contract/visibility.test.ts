@@ -31,7 +31,9 @@ function listPairPaths({ id, shoeId }) {
 async function findPathsShowing(paths, ...values) {
   const responses = await Promise.all(paths.map(path => partner.api.get(path)));
   expect(responses.filter(response => response.serverError)).toEqual([]);
-  return paths.filter((_path, index) => values.some(value => responses[index].text.includes(value)));
+  return paths.filter((_path, index) =>
+    values.some(value => responses[index].text.includes(value)),
+  );
 }
 
 test('a public pair is in every read that can show it', async () => {
@@ -40,7 +42,10 @@ test('a public pair is in every read that can show it', async () => {
 
 test.for([
   ['it is deleted', () => owner.api.delete(`/closet/${pair.id}`).expect(204)],
-  ['it is flagged', () => updateClosetItemRow(server.context.db, pair.id, { inspectionHold: 'flagged' })],
+  [
+    'it is flagged',
+    () => updateClosetItemRow(server.context.db, pair.id, { inspectionHold: 'flagged' }),
+  ],
   ['it needs photos', () => updateClosetItemRow(server.context.db, pair.id, { photoUrls: [] })],
   ['its owner blocks the viewer', () => owner.api.put(`/blocks/${partner.id}`).expect(204)],
   ['the viewer blocks its owner', () => partner.api.put(`/blocks/${owner.id}`).expect(204)],
@@ -49,7 +54,9 @@ test.for([
   await hidePair();
 
   expect(await findPathsShowing(listPairPaths(pair), pair.id)).toEqual([]);
-  await expect(sendOffer(partner, owner, [createPair(server, partner)], [pair])).rejects.toThrow(/got 40[49]/);
+  await expect(sendOffer(partner, owner, [createPair(server, partner)], [pair])).rejects.toThrow(
+    /got 40[49]/,
+  );
 });
 
 test('a pending shoe and its pairs are in no read of another member', async () => {
@@ -71,7 +78,10 @@ test('a pending shoe and its pairs are in no read of another member', async () =
 
 test('a member cannot list or import a pair of another member’s pending shoe', async () => {
   const pendingShoe = await submitShoe(owner);
-  const rows = [['sku', 'size', 'condition'], ...[pendingShoe.sku, shoe.sku].map(sku => [sku, '10', 'deadstock'])];
+  const rows = [
+    ['sku', 'size', 'condition'],
+    ...[pendingShoe.sku, shoe.sku].map(sku => [sku, '10', 'deadstock']),
+  ];
   const corrections = [{ row: 3, shoeId: pendingShoe.id }];
 
   const preview = await partner.api.post('/imports/preview').send({ rows, corrections });
@@ -82,7 +92,12 @@ test('a member cannot list or import a pair of another member’s pending shoe',
 
 test('a blocked member cannot find the blocker by search or suggestion', async () => {
   await owner.api.put(`/blocks/${partner.id}`).expect(204);
-  const paths = [`/members?query=${owner.username}`, '/follows/suggestions', `/members/${partner.id}/followers`, `/members/${partner.id}/following`];
+  const paths = [
+    `/members?query=${owner.username}`,
+    '/follows/suggestions',
+    `/members/${partner.id}/followers`,
+    `/members/${partner.id}/following`,
+  ];
 
   expect(await findPathsShowing(paths, owner.id)).toEqual([]);
 });
@@ -113,15 +128,21 @@ test('a deleted account’s name and avatar are in no read of a former trading p
 test('no table holds a deleted account’s contact details', async () => {
   await startOwnerTrade(community, 'complete');
   const contactValues = listForbiddenValues(server, partner).filter(
-    ({ kind, ownerId }) => ownerId === owner.id && ['email', 'pushToken', 'address', 'legalName'].includes(kind),
+    ({ kind, ownerId }) =>
+      ownerId === owner.id && ['email', 'pushToken', 'address', 'legalName'].includes(kind),
   );
 
   await owner.api.delete('/account').expect(204);
   await server.runDueJobs();
 
   const client = server.context.db.$client;
-  const tableNames = client.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();
-  const text = JSON.stringify(tableNames.map(name => client.prepare(`SELECT * FROM "${name}"`).all()));
+  const tableNames = client
+    .prepare("SELECT name FROM sqlite_schema WHERE type = 'table'")
+    .pluck()
+    .all();
+  const text = JSON.stringify(
+    tableNames.map(name => client.prepare(`SELECT * FROM "${name}"`).all()),
+  );
   expect(contactValues).toHaveLength(4);
   expect(contactValues.filter(({ value }) => text.includes(value))).toEqual([]);
 });

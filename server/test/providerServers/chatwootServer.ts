@@ -52,7 +52,10 @@ export function createReplyWebhook(sourceId) {
 /** Returns the headers that authenticate `body`. */
 export function signChatwootWebhook(body) {
   const timestamp = '1799064000';
-  const digest = createHmac('sha256', SETTINGS.CHATWOOT_WEBHOOK_SECRET).update(`${timestamp}.`).update(body).digest('hex');
+  const digest = createHmac('sha256', SETTINGS.CHATWOOT_WEBHOOK_SECRET)
+    .update(`${timestamp}.`)
+    .update(body)
+    .digest('hex');
   return { 'X-Chatwoot-Timestamp': timestamp, 'X-Chatwoot-Signature': `sha256=${digest}` };
 }
 

@@ -11,8 +11,20 @@ import {
   MAX_IMPORT_QUANTITY,
   MAX_IMPORT_ROWS,
 } from './imports.rules.js';
+import { truncateAtInvalidRow, truncateExcessItems } from './truncation.rules.js';
 
 export const TOO_MANY_ROWS_MESSAGE = `That file has more than ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it and import one part at a time.`;
+
+function defineBoundedArray<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+  tooLongMessage?: string,
+): z.ZodType<z.output<Item>[]> {
+  return z.preprocess(
+    input => truncateExcessItems(input, maxLength),
+    z.array(itemSchema).max(maxLength, tooLongMessage),
+  );
+}
 
 const importFieldSchema = z.enum(IMPORT_FIELDS).meta({ id: 'ImportField' });
 
@@ -39,33 +51,28 @@ const importCorrectionSchema = importDefaultsSchema
 
 export type ImportCorrection = z.infer<typeof importCorrectionSchema>;
 
-const columnMappingSchema = z
-  .array(importFieldSchema.nullable())
-  .max(MAX_IMPORT_COLUMNS)
+const columnMappingSchema = defineBoundedArray(importFieldSchema.nullable(), MAX_IMPORT_COLUMNS)
   .refine(
     fields => fields.every((field, index) => field === null || fields.indexOf(field) === index),
     'Use each field for one column only.',
   );
 
+const cellsSchema = defineBoundedArray(
+  z.string().max(MAX_IMPORT_BYTES),
+  MAX_IMPORT_COLUMNS,
+  `That file has more than ${MAX_IMPORT_COLUMNS} columns. Remove the ones you don’t need.`,
+);
+
 export const importRequestSchema = z
   .object({
-    rows: z
-      .array(
-        z
-          .array(z.string().max(MAX_IMPORT_BYTES))
-          .max(
-            MAX_IMPORT_COLUMNS,
-            `That file has more than ${MAX_IMPORT_COLUMNS} columns. Remove the ones you don’t need.`,
-          ),
-      )
-      .max(MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE)
+    rows: z.preprocess(truncateAtInvalidRow, defineBoundedArray(cellsSchema, MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE))
       .meta({ description: 'The file’s cells, blank rows included.' }),
     fileName: z.string().max(255).optional(),
     mapping: columnMappingSchema
       .optional()
       .meta({ description: 'The field of each column. Replaces the proposed mapping.' }),
     defaults: importDefaultsSchema.optional(),
-    corrections: z.array(importCorrectionSchema).max(MAX_IMPORT_ROWS).optional(),
+    corrections: defineBoundedArray(importCorrectionSchema, MAX_IMPORT_ROWS).optional(),
   })
   .meta({ id: 'ImportRequest' });
 

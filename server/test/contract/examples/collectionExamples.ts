@@ -19,7 +19,8 @@ function createImportBody({ shoe }) {
 }
 
 async function importPairs(fixture) {
-  return (await fixture.owner.api.post('/imports').send(createImportBody(fixture)).expect(201)).body;
+  return (await fixture.owner.api.post('/imports').send(createImportBody(fixture)).expect(201))
+    .body;
 }
 
 async function createShoeReview({ owner }, body) {
@@ -27,7 +28,10 @@ async function createShoeReview({ owner }, body) {
 }
 
 function createBulkEdit({ server, owner, outsider }, fields) {
-  return { body: { itemIds: [createPair(server, owner).id], ...fields }, deniedMembers: [outsider] };
+  return {
+    body: { itemIds: [createPair(server, owner).id], ...fields },
+    deniedMembers: [outsider],
+  };
 }
 
 function createShoeRead({ shoe }, query) {
@@ -37,12 +41,21 @@ function createShoeRead({ shoe }, query) {
 export const collectionExamples = {
   listBrands: () => ({}),
   searchShoes: () => ({ query: { query: 'nike', brand: 'Nike', limit: 100 } }),
-  getStockImage: ({ shoe }) => ({ params: { fileName: basename(shoe.stockImageUrl) }, query: { size: 'thumbnail' }, deniedMembers: [] }),
+  getStockImage: ({ shoe }) => ({
+    params: { fileName: basename(shoe.stockImageUrl) },
+    query: { size: 'thumbnail' },
+    deniedMembers: [],
+  }),
   submitUnlistedShoe: () => ({ body: createUnlistedShoeBody() }),
   listShoeSubmissions: () => ({}),
   approveShoe: fixture =>
-    createShoeReview(fixture, { ...createUnlistedShoeBody(), releaseDate: '2026-05-01', estimatedValueCents: 15_000 }),
-  mergeShoe: fixture => createShoeReview(fixture, { targetShoeId: fixture.shoe.id, keepsSku: true }),
+    createShoeReview(fixture, {
+      ...createUnlistedShoeBody(),
+      releaseDate: '2026-05-01',
+      estimatedValueCents: 15_000,
+    }),
+  mergeShoe: fixture =>
+    createShoeReview(fixture, { targetShoeId: fixture.shoe.id, keepsSku: true }),
   declineShoe: fixture => createShoeReview(fixture, { reason: 'Not a released shoe.' }),
 
   getShoeDetail: fixture => createShoeRead(fixture, { sizeUS: 10.5 }),
@@ -61,13 +74,20 @@ export const collectionExamples = {
   async getPhoto({ failedTrade, owner, partner, outsider }) {
     const [evidenceUrl] = (await failedTrade.readOwnSide(owner)).pairs[0].evidence.photoUrls;
     const anonymous = undefined;
-    return { caller: owner, params: { id: basename(evidenceUrl) }, deniedMembers: [anonymous, partner, outsider] };
+    return {
+      caller: owner,
+      params: { id: basename(evidenceUrl) },
+      deniedMembers: [anonymous, partner, outsider],
+    };
   },
 
   listCloset: () => ({ query: { query: 'test', sort: 'name' } }),
   getClosetSummary: () => ({}),
   addClosetItem: async ({ owner, shoe }) => ({ body: await createPairBody(owner, shoe) }),
-  getPairDetail: ({ failedTrade }) => ({ params: { id: failedTrade.sender.pairs[0].id }, deniedMembers: [] }),
+  getPairDetail: ({ failedTrade }) => ({
+    params: { id: failedTrade.sender.pairs[0].id },
+    deniedMembers: [],
+  }),
   updateClosetItem: async ({ server, owner, shoe }) => ({
     params: { id: createPair(server, owner, { shoeId: shoe.id }).id },
     body: await createPairBody(owner, shoe),
@@ -81,7 +101,10 @@ export const collectionExamples = {
 
   listWishlist: () => ({}),
   getWishlistSummary: () => ({}),
-  saveWishlistItem: async ({ owner }) => ({ params: { shoeId: (await submitShoe(owner)).id }, body: { sizes: [10, 10.5] } }),
+  saveWishlistItem: async ({ owner }) => ({
+    params: { shoeId: (await submitShoe(owner)).id },
+    body: { sizes: [10, 10.5] },
+  }),
   async removeWishlistItem({ server, owner }) {
     const shoe = createShoe(server);
     await addToWishlist(owner, shoe);

@@ -27,7 +27,10 @@ export const socialExamples = {
   listBlockedMembers: () => ({}),
   blockMember: createMemberAction,
   unblockMember: fixture => createRelationRemoval(fixture, '/blocks'),
-  reportMember: fixture => ({ ...createMemberAction(fixture), body: { reason: 'spam', note: 'Sends the same offer daily.' } }),
+  reportMember: fixture => ({
+    ...createMemberAction(fixture),
+    body: { reason: 'spam', note: 'Sends the same offer daily.' },
+  }),
 
   listForYouFeed: () => ({}),
   listFollowingFeed: () => ({}),

@@ -1,6 +1,11 @@
 import { createOfferTerms } from '../../offers.js';
 import { createPair } from '../../pairs.js';
-import { sendOwnerOffer, startFailedTrade, startOwnerTrade, startReviewedTrade } from '../fixture.js';
+import {
+  sendOwnerOffer,
+  startFailedTrade,
+  startOwnerTrade,
+  startReviewedTrade,
+} from '../fixture.js';
 
 function createTerms(server, sender, recipient) {
   const cash = { cashCents: 4000, cashPayer: 'from' };
@@ -22,11 +27,17 @@ function createSideRequest(trade, body) {
 }
 
 export const tradingExamples = {
-  createOffer: ({ server, owner, partner }) => ({ body: { toUserId: partner.id, ...createTerms(server, owner, partner) } }),
+  createOffer: ({ server, owner, partner }) => ({
+    body: { toUserId: partner.id, ...createTerms(server, owner, partner) },
+  }),
   listOffers: () => ({ query: { segment: 'sent' } }),
   getActionCounts: () => ({}),
   getOfferQuote: ({ server, partner, pair }) => ({
-    query: { toUserId: partner.id, fromItemIds: pair.id, toItemIds: createPair(server, partner).id },
+    query: {
+      toUserId: partner.id,
+      fromItemIds: pair.id,
+      toItemIds: createPair(server, partner).id,
+    },
   }),
   getOffer: async fixture => ({ params: { id: (await sendOwnerOffer(fixture)).id } }),
   counterOffer: async fixture => ({
@@ -56,24 +67,33 @@ export const tradingExamples = {
     const { inboundParcel } = await trade.payCharge(owner);
     return { params: { id: inboundParcel.id }, deniedMembers: [partner, outsider] };
   },
-  changeTradeAddress: ({ failedTrade, owner }) => createTradeRequest(failedTrade, { ...owner.address, line2: 'Unit 3' }),
+  changeTradeAddress: ({ failedTrade, owner }) =>
+    createTradeRequest(failedTrade, { ...owner.address, line2: 'Unit 3' }),
   async confirmReceipt(fixture) {
     const trade = await startOwnerTrade(fixture, 'passed');
     await trade.dispatchParcelTo(fixture.owner);
     return createTradeRequest(trade);
   },
-  requestReview: async fixture => createTradeRequest(await startFailedTrade(fixture), { message: 'Please look at them again.' }),
+  requestReview: async fixture =>
+    createTradeRequest(await startFailedTrade(fixture), { message: 'Please look at them again.' }),
   listSupportMessages: ({ failedTrade }) => createTradeRequest(failedTrade),
-  sendSupportMessage: ({ failedTrade }) => createTradeRequest(failedTrade, { text: 'Is there any news of my parcel?' }),
+  sendSupportMessage: ({ failedTrade }) =>
+    createTradeRequest(failedTrade, { text: 'Is there any news of my parcel?' }),
 
   getQueueCounts: () => ({}),
   listQueue: () => ({ params: { queue: 'toReturn' } }),
-  lookUpParcel: async ({ failedTrade }) => ({ query: { code: (await failedTrade.readTrade()).code } }),
+  lookUpParcel: async ({ failedTrade }) => ({
+    query: { code: (await failedTrade.readTrade()).code },
+  }),
   getInspection: ({ failedTrade }) => ({ params: { tradeId: failedTrade.id } }),
-  receiveParcel: async fixture => createSideRequest(await startOwnerTrade(fixture, 'awaiting_shipment')),
+  receiveParcel: async fixture =>
+    createSideRequest(await startOwnerTrade(fixture, 'awaiting_shipment')),
   async recordVerdicts(fixture) {
     const trade = await startOwnerTrade(fixture, 'received');
-    return { ...createSideRequest(trade, await trade.createFailBody(trade.sender)), caller: trade.authenticator };
+    return {
+      ...createSideRequest(trade, await trade.createFailBody(trade.sender)),
+      caller: trade.authenticator,
+    };
   },
   async dispatchParcel(fixture) {
     const trade = await startOwnerTrade(fixture, 'passed');
@@ -81,7 +101,10 @@ export const tradingExamples = {
     return createSideRequest(trade, { trackingNumber: outboundTracking });
   },
   decideReview: async fixture =>
-    createSideRequest(await startReviewedTrade(fixture), { outcome: 'overturned', note: 'The marks are from the factory.' }),
+    createSideRequest(await startReviewedTrade(fixture), {
+      outcome: 'overturned',
+      note: 'The marks are from the factory.',
+    }),
   async addressHeldParcel(fixture) {
     const trade = await startOwnerTrade(fixture, 'passed');
     await trade.deliverParcelTo(trade.sender, 'undeliverable');

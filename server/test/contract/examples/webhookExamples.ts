@@ -2,9 +2,19 @@ import { hyperswitchSettingsSchema } from '../../../src/providers/payments/hyper
 import { createHyperswitchPayments } from '../../../src/providers/payments/hyperswitchPayments.js';
 import { karrioSettingsSchema } from '../../../src/providers/shipping/karrio.schemas.js';
 import { createKarrioShipping } from '../../../src/providers/shipping/karrioShipping.js';
-import { chatwootSettingsSchema, createChatwootSupport } from '../../../src/providers/support/chatwootSupport.js';
-import { createReplyWebhook, signChatwootWebhook, startChatwootServer } from '../../providerServers/chatwootServer.js';
-import { signHyperswitchWebhook, startHyperswitchServer } from '../../providerServers/hyperswitchServer.js';
+import {
+  chatwootSettingsSchema,
+  createChatwootSupport,
+} from '../../../src/providers/support/chatwootSupport.js';
+import {
+  createReplyWebhook,
+  signChatwootWebhook,
+  startChatwootServer,
+} from '../../providerServers/chatwootServer.js';
+import {
+  signHyperswitchWebhook,
+  startHyperswitchServer,
+} from '../../providerServers/hyperswitchServer.js';
 import { startKarrioServer } from '../../providerServers/karrioServer.js';
 
 /** A stand-in refuses every webhook, so it is given the real adapter's `readWebhook`. */
@@ -15,7 +25,10 @@ function installWebhookReader({ context }, providerName, adapter) {
 export const webhookExamples = {
   async receivePaymentWebhook({ server, failedTrade, owner }) {
     const hyperswitch = await startHyperswitchServer();
-    const settings = hyperswitchSettingsSchema.parse({ ...server.context.settings, ...hyperswitch.settings });
+    const settings = hyperswitchSettingsSchema.parse({
+      ...server.context.settings,
+      ...hyperswitch.settings,
+    });
     installWebhookReader(server, 'payments', createHyperswitchPayments(settings));
     const metadata = { crosslace_id: (await failedTrade.readOwnSide(owner)).paymentId };
     const { body } = hyperswitch.createWebhook('payment_succeeded', { metadata });

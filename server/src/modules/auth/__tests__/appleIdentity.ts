@@ -5,7 +5,11 @@ const keyPair = await generateKeyPair('RS256');
 const keySet = createLocalJWKSet({ keys: [await exportJWK(keyPair.publicKey)] });
 
 /** Makes `server` trust a test key as Apple's, and resolves to a body for `POST /auth/apple`. */
-export async function createAppleSignInBody(server, claimOverrides, privateKey = keyPair.privateKey) {
+export async function createAppleSignInBody(
+  server,
+  claimOverrides,
+  privateKey = keyPair.privateKey,
+) {
   server.context.providers.appleKeys = keySet;
   const { nonce } = (await server.api.post('/auth/apple/nonce')).body;
   const claims = {

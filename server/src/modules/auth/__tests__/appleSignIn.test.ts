@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { errors, generateKeyPair } from 'jose';
 import { beforeEach, expect, it } from 'vitest';
 import { createTrader } from '../../../../test/members.js';
