@@ -58,9 +58,14 @@ test.for([
   ['cells', 202, { rows: Array(10).fill(Array(1000).fill(0)) }],
   ['mapped fields', 202, { rows: [], mapping: Array(10_000).fill(0) }],
   ['corrections', 5002, { rows: [], corrections: Array(10_000).fill(0) }],
-])('an import with 10,000 invalid %s yields at most %i validation issues', ([, maxIssueCount, body]) => {
-  expect(importRequestSchema.safeParse(body).error.issues.length).toBeLessThanOrEqual(maxIssueCount);
-});
+])(
+  'an import with 10,000 invalid %s yields at most %i validation issues',
+  ([, maxIssueCount, body]) => {
+    expect(importRequestSchema.safeParse(body).error.issues.length).toBeLessThanOrEqual(
+      maxIssueCount,
+    );
+  },
+);
 
 test('a URL over 16 KB is refused', async () => {
   expect((await server.api.get(`/health?${'x'.repeat(16 * KILOBYTE)}`)).status).toBe(431);

@@ -51,11 +51,13 @@ const importCorrectionSchema = importDefaultsSchema
 
 export type ImportCorrection = z.infer<typeof importCorrectionSchema>;
 
-const columnMappingSchema = defineBoundedArray(importFieldSchema.nullable(), MAX_IMPORT_COLUMNS)
-  .refine(
-    fields => fields.every((field, index) => field === null || fields.indexOf(field) === index),
-    'Use each field for one column only.',
-  );
+const columnMappingSchema = defineBoundedArray(
+  importFieldSchema.nullable(),
+  MAX_IMPORT_COLUMNS,
+).refine(
+  fields => fields.every((field, index) => field === null || fields.indexOf(field) === index),
+  'Use each field for one column only.',
+);
 
 const cellsSchema = defineBoundedArray(
   z.string().max(MAX_IMPORT_BYTES),
@@ -65,7 +67,11 @@ const cellsSchema = defineBoundedArray(
 
 export const importRequestSchema = z
   .object({
-    rows: z.preprocess(truncateAtInvalidRow, defineBoundedArray(cellsSchema, MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE))
+    rows: z
+      .preprocess(
+        truncateAtInvalidRow,
+        defineBoundedArray(cellsSchema, MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE),
+      )
       .meta({ description: 'The file’s cells, blank rows included.' }),
     fileName: z.string().max(255).optional(),
     mapping: columnMappingSchema

@@ -23,7 +23,7 @@ async function importPairs(fixture) {
     .body;
 }
 
-async function createShoeReview({ owner }, body) {
+async function createPendingShoeRequest({ owner }, body) {
   return { params: { id: (await submitShoe(owner)).id }, body };
 }
 
@@ -47,16 +47,17 @@ export const collectionExamples = {
     deniedMembers: [],
   }),
   submitUnlistedShoe: () => ({ body: createUnlistedShoeBody() }),
+  resubmitUnlistedShoe: fixture => createPendingShoeRequest(fixture, createUnlistedShoeBody()),
   listShoeSubmissions: () => ({}),
   approveShoe: fixture =>
-    createShoeReview(fixture, {
+    createPendingShoeRequest(fixture, {
       ...createUnlistedShoeBody(),
       releaseDate: '2026-05-01',
       estimatedValueCents: 15_000,
     }),
   mergeShoe: fixture =>
-    createShoeReview(fixture, { targetShoeId: fixture.shoe.id, keepsSku: true }),
-  declineShoe: fixture => createShoeReview(fixture, { reason: 'Not a released shoe.' }),
+    createPendingShoeRequest(fixture, { targetShoeId: fixture.shoe.id, keepsSku: true }),
+  declineShoe: fixture => createPendingShoeRequest(fixture, { reason: 'Not a released shoe.' }),
 
   getShoeDetail: fixture => createShoeRead(fixture, { sizeUS: 10.5 }),
   listShoeTrades: fixture => createShoeRead(fixture, { sizeUS: 10.5 }),
