@@ -11,7 +11,7 @@ import {
   type CatalogueRecord,
   type CatalogueRowError,
 } from './catalogueCsv.rules.js';
-import { resolveBrand } from './shoeName.rules.js';
+import { mergeFormerName, resolveBrand } from './shoeName.rules.js';
 import { saveShoe } from './shoeWriter.service.js';
 import { parseSkuCodes } from './sku.rules.js';
 import { storeStockPhoto } from './stockImages.service.js';
@@ -99,6 +99,7 @@ class CatalogueImporter {
       ...otherFields,
       brand: resolveBrand([...this.knownBrands], brand),
       name,
+      nicknames: fields.nicknames ?? (existingShoe && mergeFormerName(existingShoe, name)),
       estimatedValueCents,
     });
     this.knownBrands.add(shoe.brand);

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { createTrader } from '../../../../test/members.js';
 import { createShoe } from '../../../../test/shoes.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { findShoeBySku, getShoeRow, listBrands } from '../catalogue.service.js';
@@ -52,6 +53,14 @@ describe('importCatalogueFile', () => {
     const shoe = createShoe(server, { nicknames: 'Panda', silhouette: 'knit' });
     await importLines(server, [HEADER, `${shoe.sku},,,75`]);
     expect(getShoeRow(server.context, shoe.id)).toEqual({ ...shoe, estimatedValueCents: 7500 });
+  });
+
+  it('finds a renamed shoe by its nickname and its former name', async () => {
+    const server = createTestServer();
+    const { id, sku } = createShoe(server, { name: 'Dunk Low Panda', nicknames: 'Oreo' });
+    await importLines(server, [HEADER, `${sku},Nike,Dunk Low Retro White Black,75`]);
+    const { body } = await createTrader(server).api.get('/shoes?query=panda+oreo+retro');
+    expect(body.items).toMatchObject([{ id }]);
   });
 
   it('skips known SKUs with keepExisting', async () => {
