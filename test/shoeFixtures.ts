@@ -1,4 +1,8 @@
 import { randomInt } from 'node:crypto';
+import { createAuthenticator } from './apiFixtures';
+import { addPair } from './pairFixtures';
+
+export const DECLINE_REASON = 'That SKU belongs to a jacket. Check the size tag inside the shoe.';
 
 export function createUniqueSku() {
   return `QX${randomInt(1000, 10_000)}-${randomInt(100, 1000)}`;
@@ -14,4 +18,12 @@ export function submitUnlistedShoe(member, overrides = {}) {
     sku,
     ...overrides,
   });
+}
+
+export async function addDeclinedPair(apiUrl, member) {
+  const shoe = await submitUnlistedShoe(member);
+  const pair = await addPair(member, shoe.sku);
+  const authenticator = await createAuthenticator(apiUrl);
+  await authenticator.api.post(`/shoes/${shoe.id}/decline`, { reason: DECLINE_REASON });
+  return pair;
 }

@@ -1,6 +1,6 @@
 import { createAuthenticator, createTrader, createUniqueName } from '../../test/apiFixtures';
 import { addPair } from '../../test/pairFixtures';
-import { createUniqueSku, submitUnlistedShoe } from '../../test/shoeFixtures';
+import { addDeclinedPair, createUniqueSku, submitUnlistedShoe } from '../../test/shoeFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
@@ -112,4 +112,17 @@ test('reviewing unlisted shoes', async ({ openApp }) => {
   );
   await pressControl(page, 'Merge shoes');
   await captureWithText(page, 'Nothing to review', 'review-empty');
+});
+
+test('a declined shoe', async ({ openApp }) => {
+  const member = await createTrader(API_URL);
+  await addDeclinedPair(API_URL, member);
+  const page = await openApp(member);
+  await openTab(page, 'Closet');
+  await captureWithText(page, 'Declined', 'declined-tile');
+  await pressControl(page, /Declined/);
+  await page.getByText('Correct and resubmit').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'We couldn’t confirm this shoe', 'declined-pair');
+  await pressControl(page, 'Correct and resubmit');
+  await captureWithText(page, 'Correct this shoe', 'declined-form');
 });

@@ -1,8 +1,14 @@
-import type { Shoe, ShoeSubmission } from '../../core/api/generated/types';
+import type { Shoe, ShoeSubmission, SizeCategory } from '../../core/api/generated/types';
 import { formatEstimate } from '../../ui/format/money';
 import { formatUsername, joinDetails } from '../../ui/format/text';
 import { formatDate } from '../../ui/format/time';
 import { formatSize } from './sizes';
+
+export const SIZE_CATEGORY_LABELS: Record<SizeCategory, string> = {
+  men: 'Men’s',
+  women: 'Women’s',
+  youth: 'Youth',
+};
 
 /** "DD1391-100 · about $85". A pending shoe has no value yet. */
 export function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {

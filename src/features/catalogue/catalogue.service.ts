@@ -28,6 +28,14 @@ export function submitUnlistedShoe(api: ApiClient, shoe: UnlistedShoe): Promise<
   return api.post('/shoes', { body: shoe });
 }
 
+export function resubmitUnlistedShoe(
+  api: ApiClient,
+  id: string,
+  shoe: UnlistedShoe,
+): Promise<Shoe> {
+  return api.post('/shoes/{id}/resubmit', { path: { id }, body: shoe });
+}
+
 export function fetchShoeSubmissions(
   api: ApiClient,
   cursor: string | undefined,

@@ -25,6 +25,9 @@ export function getPairStatus(item: ClosetItem): PairStatus {
   if (item.inspectionHold === 'needs_correction') {
     return { label: 'Came back', icon: 'keyboard-return' };
   }
+  if (item.shoe.declineReason) {
+    return { label: 'Declined', icon: 'alert-circle-outline' };
+  }
   if (item.needsPhotos) {
     return { label: 'Needs photos', icon: 'camera' };
   }

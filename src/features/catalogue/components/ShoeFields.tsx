@@ -6,16 +6,15 @@ import { Chip, ChipScroller } from '../../../ui/components/Chip';
 import { Column, Section } from '../../../ui/components/Layout';
 import { SegmentedControl, type Segment } from '../../../ui/components/SegmentedControl';
 import { FieldMessage, TextField } from '../../../ui/components/TextField';
+import { SIZE_CATEGORY_LABELS } from '../catalogue.messages';
 import type { ShoeFormValues } from '../shoeForm';
 import { useBrands } from '../useBrands';
 
 const MAX_BRAND_SUGGESTIONS = 8;
 
-const SIZE_CATEGORY_SEGMENTS: Segment<SizeCategory>[] = [
-  { value: 'men', label: 'Men’s' },
-  { value: 'women', label: 'Women’s' },
-  { value: 'youth', label: 'Youth' },
-];
+const SIZE_CATEGORY_SEGMENTS: Segment<SizeCategory>[] = (['men', 'women', 'youth'] as const).map(
+  value => ({ value, label: SIZE_CATEGORY_LABELS[value] }),
+);
 
 /** The fields that identify a shoe, for the member who adds it and the authenticator who corrects it. */
 export function ShoeFields({ form }: { form: Form<ShoeFormValues> }): ReactElement {

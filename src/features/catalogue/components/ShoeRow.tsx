@@ -23,13 +23,18 @@ interface ShoeRowProps {
   imageSize?: number;
 }
 
-const IN_REVIEW_PILL: PillProps = { tone: 'accent', label: 'In review' };
+function getReviewPill({ status, declineReason }: Shoe): PillProps | undefined {
+  if (declineReason) {
+    return { tone: 'danger', label: 'Declined' };
+  }
+  return status === 'pending' ? { tone: 'accent', label: 'In review' } : undefined;
+}
 
 /** Children go under the detail line. */
 export function ShoeRow({
   shoe,
   detail = describeShoe(shoe),
-  pill = shoe.status === 'pending' ? IN_REVIEW_PILL : undefined,
+  pill = getReviewPill(shoe),
   onPress,
   action,
   hasChevron,

@@ -11,6 +11,8 @@ import { useSubmitUnlistedShoe } from '../useSubmitUnlistedShoe';
 import { ShoeFields } from './ShoeFields';
 
 interface UnlistedShoeFormProps {
+  /** The pending shoe to correct. By default the form adds a shoe. */
+  shoeId?: string;
   initialValues?: Partial<ShoeFormValues>;
   /** Says what happens to the shoe. The default is for the Closet. */
   notice?: string;
@@ -21,13 +23,14 @@ interface UnlistedShoeFormProps {
 }
 
 export function UnlistedShoeForm({
+  shoeId,
   initialValues = {},
   notice = 'Your pair goes in your Closet now. Others can see it and trade for it once our team has checked these details.',
   isInSheet,
   onCreated,
 }: UnlistedShoeFormProps): ReactElement {
   const { brand = '', name = '', colourway = '', sku = '', sizeCategory = 'men' } = initialValues;
-  const submitShoe = useSubmitUnlistedShoe();
+  const submitShoe = useSubmitUnlistedShoe(shoeId);
   const form = useForm({
     initialValues: { brand, name, colourway, sku, sizeCategory },
     schema: shoeFormSchema,
@@ -43,9 +46,9 @@ export function UnlistedShoeForm({
   const actions = (
     <>
       <ErrorNotice error={form.submitError} />
-      <OfflineNote action="add this shoe" />
+      <OfflineNote action={shoeId ? 'resubmit this shoe' : 'add this shoe'} />
       <Button
-        label="Add this shoe"
+        label={shoeId ? 'Send for review' : 'Add this shoe'}
         isLoading={form.isSubmitting}
         requiresNetwork
         onPress={form.submitForm}

@@ -62,7 +62,7 @@ function DraftPairForm({
             </Row>
           </Notice>
         )}
-        {shoe.status === 'pending' && <ApprovalNotice />}
+        {shoe.status === 'pending' && <ApprovalNotice shoe={shoe} />}
       </PairForm>
       {/* The draft holds everything except photos that have not been uploaded. */}
       <DiscardGuard hasUnsavedChanges={uploads.unfinishedMessage !== undefined} />

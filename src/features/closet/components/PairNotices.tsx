@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import type { ClosetItem } from '../../../core/api/generated/types';
+import type { ClosetItem, Shoe } from '../../../core/api/generated/types';
 import { Notice } from '../../../ui/components/Notice';
+import { ShoeReviewNotice } from '../../catalogue/components/ShoeReviewNotice';
 
-export function ApprovalNotice(): ReactElement {
+export function ApprovalNotice({ shoe }: { shoe: Shoe }): ReactElement {
   return (
-    <Notice
-      tone="accent"
-      icon="clock-outline"
-      title="We’re reviewing this shoe"
-      message="Only you can see the pair until our team adds the shoe to the catalogue. Then you can trade it."
+    <ShoeReviewNotice
+      shoe={shoe}
+      queuedMessage="Only you can see the pair until our team adds the shoe to the catalogue. Then you can trade it."
     />
   );
 }
@@ -32,7 +31,7 @@ export function PairNotices({ pair }: { pair: ClosetItem }): ReactElement {
           message="Only you can see this used pair. Add a photo to show it and trade it."
         />
       )}
-      {pair.awaitsApproval && <ApprovalNotice />}
+      {pair.awaitsApproval && <ApprovalNotice shoe={pair.shoe} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ShoeDetail } from '../../../core/api/generated/types';
 import { Section } from '../../../ui/components/Layout';
-import { Notice } from '../../../ui/components/Notice';
 import { Text } from '../../../ui/components/Text';
 import { formatCount, formatNumber } from '../../../ui/format/text';
+import { ShoeReviewNotice } from '../../catalogue/components/ShoeReviewNotice';
 import { formatSizeWithScale } from '../../catalogue/sizes';
 import { SizeScroller } from '../../closet/components/SizeScroller';
 import { getSizeMarket } from '../sizeMarket';
@@ -33,11 +33,9 @@ function describeDemand(detail: ShoeDetail, sizeUS: number): string {
 export function ShoeMarket({ detail, sizeUS, onChangeSize }: ShoeMarketProps): ReactElement {
   if (detail.status === 'pending') {
     return (
-      <Notice
-        tone="accent"
-        icon="clock-outline"
-        title="In review"
-        message="Its value and owners will appear once our team has checked the details you sent."
+      <ShoeReviewNotice
+        shoe={detail}
+        queuedMessage="Its value and owners will appear once our team has checked the details you sent."
       />
     );
   }
