@@ -92,3 +92,19 @@ test('import states', async ({ openApp }) => {
   await page.context().setOffline(true);
   await captureWithText(page, 'You’re offline', 'offline');
 });
+
+test('unlisted shoes in bulk', async ({ openApp }) => {
+  const page = await openApp(await createTrader(API_URL));
+  await openImportScreen(page);
+  await chooseSpreadsheet(page, 'my-collection.csv', [
+    ...COLLECTION.slice(0, 3),
+    'Air Jordan 6 Midnight Navy (2022),CT8529-141,10,DS',
+    'Wmns Air Rift Breathe Triple Black,DN1338-001,8,DS',
+    'Reebok Club C 85 Vintage Chalk Green,DV6434,10.5,used',
+  ]);
+  await captureWithText(page, 'Add 3 shoes as unlisted', 'bulk-question');
+  await pressControl(page, 'Add 3 shoes as unlisted');
+  await captureWithText(page, 'Confirm 3 shoes', 'bulk-sheet');
+  await pressControl(page, 'Confirm 3 shoes');
+  await captureWithText(page, '5 ready', 'bulk-ready');
+});

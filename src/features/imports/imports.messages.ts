@@ -52,9 +52,10 @@ export function formatSource({ source }: ImportRow): string {
   return joinDetails(source.name, source.colourway, source.sku);
 }
 
-export function formatRowDetails(row: ImportRow, shoe: Shoe | undefined): string {
+export function formatRowDetails(row: ImportRow, shoe: Pick<Shoe, 'sizeCategory'>): string {
   return joinDetails(
-    shoe && row.sizeUS !== null && formatSizeWithScale(row.sizeUS, shoe.sizeCategory),
+    row.isUnlisted && 'Unlisted',
+    row.sizeUS !== null && formatSizeWithScale(row.sizeUS, shoe.sizeCategory),
     row.condition && CONDITION_LABELS[row.condition],
     row.hasBox === false && describeBox(row.hasBox),
     row.willingness && WILLINGNESS_LABELS[row.willingness],

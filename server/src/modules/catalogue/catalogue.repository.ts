@@ -1,10 +1,13 @@
 import { and, count, desc, eq, max, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { shoes, shoeSkus, type ShoeRow } from '../../db/schema/catalogue.js';
 import { expireRevision, memoisePerRevision } from './catalogueCache.repository.js';
 
 /** Takes the placeholder `viewerId`. */
 export const isApprovedOrOwnShoe = sql`(${shoes.status} = 'approved' OR ${shoes.submittedById} = ${sql.placeholder('viewerId')})`;
+
+const insertShoe = createPreparedInsert(shoes);
 
 const getStatements = memoisePerDatabase(db => ({
   selectById: db
@@ -62,7 +65,11 @@ export function getNextPopularityRank(db: Database): number {
 export function upsertShoe(db: Database, row: ShoeRow, codes: string[]): void {
   // Assigning `id` would make SQLite scan every table that refers to shoes.
   const { id: shoeId, ...changes } = row;
-  db.insert(shoes).values(row).onConflictDoUpdate({ target: shoes.id, set: changes }).run();
+  if (findShoeById(db, shoeId)) {
+    db.update(shoes).set(changes).where(eq(shoes.id, shoeId)).run();
+  } else {
+    insertShoe(db, row);
+  }
   codes.forEach(code => getStatements(db).insertCode.run({ code, shoeId }));
   expireRevision(db);
 }

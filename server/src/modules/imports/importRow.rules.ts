@@ -9,6 +9,7 @@ import type {
   ImportProblem,
   ImportRow,
   ImportTotals,
+  ProposedShoe,
 } from './imports.schemas.js';
 import type { RowFields } from './sheet.rules.js';
 import {
@@ -27,10 +28,13 @@ import {
   parseYesNo,
 } from './valueCells.rules.js';
 
-/** Either `shoe` or `error` is set. */
+/** Exactly one of `shoe`, `unlistedShoe` and `error` is set. */
 export interface ShoeMatch {
   shoe?: Shoe;
+  /** A proposal that the member accepted. */
+  unlistedShoe?: ProposedShoe;
   error?: string;
+  proposedShoe?: ProposedShoe;
   suggestions?: Shoe[];
   isStrong?: boolean;
   /** Shared by the rows that describe the same shoe. */
@@ -49,17 +53,18 @@ export interface RowInput {
 }
 
 function interpretSize({ fields, titles, match, correction, isSizeSplit }: RowInput): SizeResult {
+  const shoe = match.shoe ?? match.unlistedShoe;
   if (correction.sizeUS !== undefined) {
-    return { sizeUS: correction.sizeUS, ...resolveSize(String(correction.sizeUS), match.shoe) };
+    return { sizeUS: correction.sizeUS, ...resolveSize(String(correction.sizeUS), shoe) };
   }
   const columnScale = findSizeScale(titles.size);
   if (isSizeSplit) {
     return {
       error: `A comma splits this row. Is the size ${fields.size} or ${fields.size}.5?`,
-      suggestedSizeUS: resolveSize(`${fields.size}.5`, match.shoe, columnScale).sizeUS,
+      suggestedSizeUS: resolveSize(`${fields.size}.5`, shoe, columnScale).sizeUS,
     };
   }
-  return resolveSize(fields.size, match.shoe, columnScale);
+  return resolveSize(fields.size, shoe, columnScale);
 }
 
 /** A column titled "Worn?" or "DS" holds yes or no. */
@@ -140,7 +145,7 @@ export function interpretRow(input: RowInput): ImportRow {
   }
   if (size.error) {
     // Size conversions differ by brand and category.
-    const { shoe } = match;
+    const shoe = match.shoe ?? match.unlistedShoe;
     const isConvertible = shoe && /\d/.test(fields.size) && !input.isSizeSplit;
     const groupKey = isConvertible ? `${fields.size} ${shoe.brand} ${shoe.sizeCategory}` : '';
     addProblem('sizeUS', size.error, groupKey);
@@ -180,9 +185,11 @@ export function interpretRow(input: RowInput): ImportRow {
       brand,
       colourway,
       size: fields.size,
-      sizeCategory: inferSizeCategory(fields.size),
+      sizeCategory: inferSizeCategory(fields),
     },
     shoeId: match.shoe?.id ?? null,
+    proposedShoe: match.unlistedShoe ?? match.proposedShoe ?? null,
+    isUnlisted: match.unlistedShoe !== undefined,
     sizeUS: size.error ? null : (size.sizeUS ?? null),
     condition: condition ?? null,
     hasBox: hasBox ?? null,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
 import { idSchema, timestampSchema } from '../../http/schemas.js';
-import { shoeSchema, sizeSchema } from '../catalogue/catalogue.schemas.js';
+import { colourwaySchema, shoeSchema, sizeCategorySchema, sizeSchema, unlistedShoeSchema } from '../catalogue/catalogue.schemas.js';
 import { conditionSchema, flawNoteSchema, willingnessSchema } from '../closet/closet.schemas.js';
 import { IMPORT_FIELDS } from './columns.rules.js';
 import {
@@ -39,6 +39,10 @@ const importCorrectionSchema = importDefaultsSchema
   .extend({
     row: z.int().min(1).max(MAX_IMPORT_LINES),
     shoeId: idSchema.optional(),
+    isUnlisted: z
+      .boolean()
+      .optional()
+      .meta({ description: 'True accepts the row’s `proposedShoe`, unless `shoeId` is given.' }),
     sizeUS: sizeSchema.optional(),
     quantity: z.int().min(1).max(MAX_IMPORT_QUANTITY).optional(),
     flawNote: flawNoteSchema.optional(),
@@ -116,6 +120,12 @@ const importProblemSchema = z
 
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
+export const proposedShoeSchema = unlistedShoeSchema
+  .extend({ colourway: colourwaySchema, sizeCategory: sizeCategorySchema })
+  .meta({ id: 'ProposedShoe', description: 'An unlisted shoe as a spreadsheet describes it.' });
+
+export type ProposedShoe = z.infer<typeof proposedShoeSchema>;
+
 const importRowSchema = z
   .object({
     row: z.int().meta({ description: 'The row number that the spreadsheet shows.' }),
@@ -132,6 +142,8 @@ const importRowSchema = z
       })
       .meta({ description: 'The shoe and size as the file gives them.' }),
     shoeId: z.string().nullable(),
+    proposedShoe: proposedShoeSchema.nullable(),
+    isUnlisted: z.boolean().meta({ description: 'The import will create `proposedShoe`.' }),
     sizeUS: z.number().nullable(),
     condition: conditionSchema.nullable(),
     hasBox: z.boolean().nullable(),

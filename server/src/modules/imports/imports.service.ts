@@ -5,6 +5,8 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { formatTimestamp } from '../../time.js';
+import { findShoeBySku } from '../catalogue/catalogue.service.js';
+import { addMissingShoes } from '../catalogue/unlistedShoes.service.js';
 import { needsPhotos } from '../closet/closet.rules.js';
 import type { ClosetItemInput } from '../closet/closet.schemas.js';
 import { addClosetItems } from '../closet/closet.service.js';
@@ -23,6 +25,7 @@ import type {
   ImportJob,
   ImportRequest,
   ImportRow,
+  ProposedShoe,
   RecentImport,
   UndoResult,
 } from './imports.schemas.js';
@@ -44,6 +47,18 @@ function toClosetItemInputs(row: ImportRow): ClosetItemInput[] {
   }));
 }
 
+/** Creates the unlisted shoes of the ready rows, and returns the rows with their `shoeId`. */
+function createUnlistedShoes(context: AppContext, ownerId: string, rows: ImportRow[]): ImportRow[] {
+  const getAcceptedShoe = (row: ImportRow): ProposedShoe | null =>
+    row.status === 'ready' && row.isUnlisted ? row.proposedShoe : null;
+  addMissingShoes(context, ownerId, rows.flatMap(row => getAcceptedShoe(row) ?? []));
+  return rows.map(row => {
+    const sku = getAcceptedShoe(row)?.sku;
+    const shoe = sku && findShoeBySku(context, ownerId, sku);
+    return shoe ? { ...row, shoeId: shoe.id } : row;
+  });
+}
+
 export async function importPairs(
   context: AppContext,
   owner: UserRow,
@@ -53,7 +68,8 @@ export async function importPairs(
 
   // Duplicates are found inside the transaction, so two concurrent copies add each pair once.
   return context.transactions.runAtomically(() => {
-    const rows = skipDuplicateRows(context, owner.id, interpretation.rows, request.corrections);
+    const resolvedRows = createUnlistedShoes(context, owner.id, interpretation.rows);
+    const rows = skipDuplicateRows(context, owner.id, resolvedRows, request.corrections);
     const totals = summariseRows(rows);
     if (totals.pairCount > MAX_IMPORT_PAIRS) {
       const message = `One import can add up to ${MAX_IMPORT_PAIRS.toLocaleString('en-US')} pairs. Check the quantities or split the file.`;

@@ -69,16 +69,20 @@ export async function interpretSheet(
   const sheet = await readSheet(request);
   const titles = readTitles(sheet);
   const corrections = new Map(request.corrections?.map(correction => [correction.row, correction]));
-  const matchShoe = createShoeMatcher(context, owner);
+  const dataRows = await mapInTimeSlices(sheet.dataRows, sheetRow => ({
+    ...sheetRow,
+    fields: readFields(sheetRow.cells, sheet.mapping),
+  }));
+  const matchShoe = createShoeMatcher(context, owner, dataRows.map(({ fields }) => fields));
   const shoesById = new Map<string, Shoe>();
-  const sheetRows = sheet.dataRows.filter(
+  const sheetRows = dataRows.filter(
     ({ row }) => request.scope !== 'corrected' || corrections.has(row),
   );
 
   const rows = await mapInTimeSlices(sheetRows, sheetRow => {
-    const fields = readFields(sheetRow.cells, sheet.mapping);
+    const { fields } = sheetRow;
     const correction = corrections.get(sheetRow.row);
-    const match = matchShoe(fields, correction?.shoeId);
+    const match = matchShoe(fields, correction);
     for (const shoe of match.shoe ? [match.shoe] : (match.suggestions ?? [])) {
       shoesById.set(shoe.id, shoe);
     }

@@ -2,15 +2,19 @@ import type { AppContext } from '../../context.js';
 import type { SizeCategory } from '../../db/schema/catalogue.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Shoe } from '../catalogue/catalogue.schemas.js';
-import { findShoeBySku, getShoeRow, getVisibleShoe } from '../catalogue/catalogue.service.js';
+import { findShoeBySku, getShoeRow, getVisibleShoe, listBrands } from '../catalogue/catalogue.service.js';
 import { rankShoesByName, suggestShoesForSku } from '../catalogue/shoeSearch.service.js';
-import { splitSkus } from '../catalogue/sku.rules.js';
+import { normaliseSku, splitSkus } from '../catalogue/sku.rules.js';
 import { quoteCell } from './cells.rules.js';
 import type { ShoeMatch } from './importRow.rules.js';
+import type { ImportCorrection, ProposedShoe } from './imports.schemas.js';
 import type { RowFields } from './sheet.rules.js';
 import { inferSizeCategory } from './sizeCell.rules.js';
 import { findStrongMatch } from './strongMatch.rules.js';
+import { formatShoeName, isSameName, proposeShoe } from './unlistedShoe.rules.js';
 import { extractStyleCodes, isStyleCodeList } from './valueCells.rules.js';
+
+type ProposalFinder = (sku: string) => ProposedShoe | undefined;
 
 const CANDIDATE_COUNT = 8;
 const SUGGESTION_COUNT = 4;
@@ -59,11 +63,37 @@ function matchByName(
   };
 }
 
+function matchUnknownSku(
+  context: AppContext,
+  fields: RowFields,
+  proposedShoe: ProposedShoe | undefined,
+): ShoeMatch {
+  const name = formatShoeName(fields);
+  const nameMatch = matchByName(context, { ...fields, sku: '' }, inferSizeCategory(fields));
+  const namedShoe = nameMatch.isStrong ? nameMatch.suggestions?.[0] : undefined;
+  const similarSkuShoes = suggestShoesForSku(context, fields.sku);
+  const mistypedShoe = similarSkuShoes.find(
+    ({ id }) => id === namedShoe?.id || isSameName(name, getShoeRow(context, id)),
+  );
+  // Rows that share a SKU but name different shoes must not become pairs of one shoe.
+  const isProposed = proposedShoe && !mistypedShoe && isSameName(name, proposedShoe);
+  // An unknown code may be another release of the same name, so the match is never strong.
+  return {
+    error: `We don’t know the SKU ${quoteCell(fields.sku)}.`,
+    suggestions: listDistinctShoes([
+      mistypedShoe,
+      namedShoe,
+      ...(isProposed ? [] : similarSkuShoes),
+    ]),
+    proposedShoe: isProposed ? proposedShoe : undefined,
+  };
+}
+
 function matchFields(
   context: AppContext,
   ownerId: string,
   fields: RowFields,
-  sizeCategory: SizeCategory,
+  findProposal: ProposalFinder,
 ): ShoeMatch {
   const shoes = findShoesByCode(context, ownerId, fields);
   if (shoes.length === 1) {
@@ -75,38 +105,53 @@ function matchFields(
   const hasStyleCode = /\s/.test(fields.sku)
     ? isStyleCodeList(fields.sku)
     : extractStyleCodes(fields.sku).length > 0;
-  if (!hasStyleCode) {
-    return matchByName(context, fields, sizeCategory);
+  return hasStyleCode
+    ? matchUnknownSku(context, fields, findProposal(fields.sku))
+    : matchByName(context, fields, inferSizeCategory({ ...fields, name: fields.name || fields.sku }));
+}
+
+/** All rows with one SKU get the same proposal, because they become pairs of one shoe. */
+function createProposalFinder(context: AppContext, sheetFields: RowFields[]): ProposalFinder {
+  const groupsByCode = new Map<string, { rows: RowFields[]; proposal?: ProposedShoe }>();
+  for (const fields of sheetFields) {
+    const code = normaliseSku(fields.sku);
+    const group = groupsByCode.get(code) ?? { rows: [] };
+    group.rows.push(fields);
+    groupsByCode.set(code, group);
   }
-  // An unknown code may be another release of the same name, so the match is never strong.
-  const nameMatch = matchByName(context, { ...fields, sku: '' }, sizeCategory);
-  return {
-    error: `We don’t know the SKU ${quoteCell(fields.sku)}.`,
-    suggestions: listDistinctShoes([
-      nameMatch.isStrong ? nameMatch.suggestions?.[0] : undefined,
-      ...suggestShoesForSku(context, fields.sku),
-    ]),
+  return sku => {
+    const group = groupsByCode.get(normaliseSku(sku));
+    if (group && !('proposal' in group)) {
+      group.proposal = proposeShoe(group.rows, listBrands(context));
+    }
+    return group?.proposal;
   };
 }
 
-/** Returns a matcher for one request, which looks up each distinct description once. */
+/**
+ * Returns a matcher for one request, which looks up each distinct description once. `sheetFields`
+ * holds every row of the sheet.
+ */
 export function createShoeMatcher(
   context: AppContext,
   owner: UserRow,
-): (fields: RowFields, chosenShoeId?: string) => ShoeMatch {
+  sheetFields: RowFields[],
+): (fields: RowFields, correction?: ImportCorrection) => ShoeMatch {
   const matches = new Map<string, ShoeMatch>();
-  return (fields, chosenShoeId) => {
-    if (chosenShoeId) {
-      return { shoe: getVisibleShoe(context, owner, chosenShoeId) };
+  const findProposal = createProposalFinder(context, sheetFields);
+  return (fields, correction) => {
+    if (correction?.shoeId) {
+      return { shoe: getVisibleShoe(context, owner, correction.shoeId) };
     }
     const { sku, brand, name, colourway } = fields;
-    const sizeCategory = inferSizeCategory(fields.size);
-    const key = [sku, brand, name, colourway, sizeCategory].join('\t');
+    const key = [sku, brand, name, colourway, inferSizeCategory(fields)].join('\t');
     const match = matches.get(key) ?? {
-      ...matchFields(context, owner.id, fields, sizeCategory),
+      ...matchFields(context, owner.id, fields, findProposal),
       groupKey: sku || name ? key : undefined,
     };
     matches.set(key, match);
-    return match;
+    return correction?.isUnlisted && match.proposedShoe
+      ? { unlistedShoe: match.proposedShoe }
+      : match;
   };
 }

@@ -1,4 +1,5 @@
 import type { ShoeRow, SizeCategory } from '../../db/schema/catalogue.js';
+import { deriveSizeCategory } from '../catalogue/shoeName.rules.js';
 import { getWomenSizeOffset, SIZES_BY_CATEGORY, SIZES_US } from '../catalogue/sizes.rules.js';
 import { quoteCell } from './cells.rules.js';
 
@@ -101,10 +102,14 @@ export function isUsSize(text: string): boolean {
   );
 }
 
-/** The category that a size's suffix points to. A size without one is usually a men's size. */
-export function inferSizeCategory(text: string): SizeCategory {
+/** The category in a row's name, or else in its size's suffix. The default is men's. */
+export function inferSizeCategory(row: { name: string; size: string }): SizeCategory {
+  const nameCategory = deriveSizeCategory(row.name);
+  if (nameCategory !== 'men') {
+    return nameCategory;
+  }
   return (
-    parseSizeCell(text)
+    parseSizeCell(row.size)
       .map(size => size.scale ?? 'men')
       .find(isSizeCategory) ?? 'men'
   );

@@ -7,6 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../../test/renderApp';
+import { createUniqueSku } from '../../../../test/shoeFixtures';
 
 async function openImportScreen() {
   const member = await createTrader(API_URL);
@@ -127,6 +128,21 @@ it('adds an unlisted shoe from the row’s own details', async () => {
   await submitImport('1 pair');
   expect(await listPairs()).toMatchObject([
     { shoe: { name: expect.stringContaining('Quillon Zyx'), status: 'pending' } },
+  ]);
+});
+
+it('adds the selected unlisted shoes with one confirmation', async () => {
+  const lines = ['Rift Moss', 'Footscape Sand', 'Kukini Teal'].map(
+    name => `${createUniqueSku()},Nike Air ${name},9,ds`,
+  );
+  const { listPairs } = await previewSheet(['sku,name,size,condition', ...lines].join('\n'));
+  await pressControl('Add 3 shoes as unlisted');
+  await pressControl(/Kukini/, 'checkbox');
+  await pressControl('Confirm 2 shoes');
+  await submitImport('2 pairs');
+  expect(await listPairs()).toMatchObject([
+    { shoe: { name: 'Nike Air Rift Moss', status: 'pending' } },
+    { shoe: { name: 'Nike Air Footscape Sand', status: 'pending' } },
   ]);
 });
 

@@ -2,11 +2,14 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { ImportRow } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Card, Column, Row } from '../../../ui/components/Layout';
+import { useSheet } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
 import { formatCount } from '../../../ui/format/text';
 import { useColours } from '../../../ui/theme';
 import { CONDITION_OPTIONS } from '../../closet/closet.messages';
+import { listShoeProposals, type ShoeProposal } from '../rowShoes';
 import type { ImportDraft } from '../useImportDraft';
+import { UnlistedShoesSheet } from './UnlistedShoesSheet';
 
 function QuestionCard({
   title,
@@ -42,9 +45,23 @@ export function BulkQuestions({
   const missingConditionCount = errorRows.filter(row => row.isConditionMissing).length;
   const matchedRows = errorRows.filter(row => row.isStrongMatch);
   const duplicateRows = rows.filter(row => row.skipReason === 'duplicate');
+  const proposals = listShoeProposals(rows);
+  const unlistedSheet = useSheet<ShoeProposal[]>();
 
   return (
     <>
+      {proposals.length > 1 && (
+        <QuestionCard
+          title={`${formatCount(proposals.length, 'shoe')} aren’t in our catalogue yet`}
+          message="We can add them from the details in your file."
+        >
+          <Button
+            label={`Add ${formatCount(proposals.length, 'shoe')} as unlisted`}
+            isCompact
+            onPress={() => unlistedSheet.openSheet(proposals)}
+          />
+        </QuestionCard>
+      )}
       {matchedRows.length > 1 && (
         <QuestionCard
           title={`We recognised ${formatCount(matchedRows.length, 'name')}`}
@@ -98,6 +115,7 @@ export function BulkQuestions({
           />
         </QuestionCard>
       )}
+      <UnlistedShoesSheet controller={unlistedSheet} onConfirm={addCorrections} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { formatCount, formatNumber } from '../../../ui/format/text';
 import { GUTTER } from '../../../ui/tokens';
 import { SizeSheet } from '../../catalogue/components/SizeField';
 import { listRepeatedCorrections, type RowChanges } from '../corrections';
+import { getSizeCategory } from '../rowShoes';
 import type { ImportDraft, Preview } from '../useImportDraft';
 import { BulkQuestions } from './BulkQuestions';
 import { FileCard } from './FileCard';
@@ -87,7 +88,7 @@ export function PreviewList({
 
   function createShoeRequest(row: ImportRow, changes?: RowChanges): ShoeRequest {
     return {
-      source: row.source,
+      source: { ...row.source, ...row.proposedShoe },
       onChoose: shoe => changeRow(row, { ...changes, shoeId: shoe.id }),
     };
   }
@@ -163,7 +164,7 @@ export function PreviewList({
       />
       <SizeSheet
         controller={sizeSheet}
-        sizeCategory={shoesById.get(sizeSheet.value?.shoeId)?.sizeCategory ?? 'men'}
+        sizeCategory={getSizeCategory(sizeSheet.value, shoesById)}
         value={null}
         onChange={sizeUS => sizeSheet.value && changeRow(sizeSheet.value, { sizeUS })}
       />

@@ -30,8 +30,9 @@ export function PreviewRow({
 }: PreviewRowProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
-  const title = shoe?.name ?? (formatSource(row) || 'No shoe');
-  const details = shoe && formatRowDetails(row, shoe);
+  const describedShoe = shoe ?? row.proposedShoe;
+  const title = describedShoe?.name ?? (formatSource(row) || 'No shoe');
+  const details = describedShoe ? formatRowDetails(row, describedShoe) : undefined;
   const skipLabel = row.skipReason && SKIP_REASON_LABELS[row.skipReason];
   const readyMark = isPending ? (
     <ActivityIndicator color={colours.accent} />

@@ -26,10 +26,11 @@ interface QuickFix {
 function listSizeFixes({ row, shoe, onChange, onPickSize }: ProblemCardProps): QuickFix[] {
   const sizeUS = row.suggestedSizeUS;
   const manualFix = { label: 'Pick size', onPress: onPickSize };
-  if (!shoe || sizeUS === null) {
+  const sizeCategory = (shoe ?? row.proposedShoe)?.sizeCategory;
+  if (!sizeCategory || sizeUS === null) {
     return [manualFix];
   }
-  const label = `Use ${formatSizeWithScale(sizeUS, shoe.sizeCategory)}`;
+  const label = `Use ${formatSizeWithScale(sizeUS, sizeCategory)}`;
   return [{ label, onPress: () => onChange({ sizeUS }) }, manualFix];
 }
 

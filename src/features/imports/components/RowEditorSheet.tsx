@@ -13,6 +13,7 @@ import { CONTROL_HEIGHT } from '../../../ui/tokens';
 import { SizeGrid } from '../../catalogue/components/SizeGrid';
 import { formatSizeWithScale } from '../../catalogue/sizes';
 import type { RowChanges } from '../corrections';
+import { getSizeCategory } from '../rowShoes';
 import type { Preview } from '../useImportDraft';
 import { PairAttributeFields } from './PairAttributeFields';
 import { ShoeChoices } from './ShoeChoices';
@@ -59,7 +60,7 @@ interface RowFieldsProps {
 
 function RowFields({ row, shoesById, onChange }: RowFieldsProps): ReactElement {
   const [isPickingSize, setIsPickingSize] = useState(false);
-  const sizeCategory = shoesById.get(row.shoeId)?.sizeCategory ?? 'men';
+  const sizeCategory = getSizeCategory(row, shoesById);
   const sizeError = row.problems.find(problem => problem.field === 'sizeUS')?.message;
 
   return (
