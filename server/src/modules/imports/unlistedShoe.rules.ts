@@ -53,7 +53,7 @@ export function proposeShoe(rows: RowFields[], knownBrands: string[]): ProposedS
   }
   const { sku, name, brand, colourway } = fields;
   return proposedShoeSchema.safeParse({
-    sku: sku.toUpperCase().replace(/^(\w{6})[\s–-]+(\d{3})$/, '$1-$2'),
+    sku: sku.toUpperCase().replace(/^(\w{6,8})[\s–-]+(\d{3})$/, '$1-$2'),
     name: formatShoeName(fields),
     brand: brand ? resolveBrand(knownBrands, brand) : inferBrand(name, sku, knownBrands),
     colourway: colourway || inferColourway(name),

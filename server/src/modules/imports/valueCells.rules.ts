@@ -96,7 +96,7 @@ export function isSoldStatus(text: string): boolean {
 }
 
 const STYLE_CODE_PATTERN =
-  /\b(?:[a-z\d]{2}\d{4}\s?[-–\s]\s?\d{3}|(?=[a-z]{0,4}\d{3})[a-z\d]{5,12}(?:-[a-z\d]{2,4})?)\b/gi;
+  /\b(?:(?:[a-z\d]{2}\d{4}|\d{4}[a-z]\d{3})\s?[-–\s]\s?\d{3}|(?=[a-z]{0,4}\d{3})[a-z\d]{5,12}(?:-[a-z\d]{2,4})?)\b/gi;
 const MAX_STYLE_CODES = 6;
 
 /** The parts of `text` that have the shape of a style code. */

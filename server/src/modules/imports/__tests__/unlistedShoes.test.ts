@@ -22,6 +22,7 @@ describe('a proposed shoe', () => {
     ['ct8529 141,Nike Air Jordan 6 Midnight Navy (2022),9,ds', { sku: 'CT8529-141', brand: 'Jordan', colourway: 'Midnight Navy' }],
     ['IE3437,Samba Collegiate Green,9,ds', { brand: 'adidas', colourway: 'Green' }],
     ['HQ4218-100,Wmns Journey Run White,8,ds', { brand: 'Nike', sizeCategory: 'women' }],
+    ['1201a019 200,Gel-Kayano 14 Birch,9,ds', { sku: '1201A019-200', brand: 'ASICS' }],
     ['FB9109-104,Dunk Low Teal,6Y,ds', { sizeCategory: 'youth' }],
     ['FB8895-601,Dunk Low Stardust,12W / 10.5M,ds', { sizeCategory: 'men' }],
     ['DD1391-101,Dunk Low Michigan State,9,ds', { colourway: 'Michigan State' }],
