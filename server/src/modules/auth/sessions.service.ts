@@ -16,7 +16,7 @@ import {
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const RENEWAL_THRESHOLD_MS = 60 * DAY_MS;
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
