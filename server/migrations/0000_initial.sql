@@ -118,7 +118,7 @@ CREATE TABLE `closet_items` (
 CREATE INDEX `closet_items_owner` ON `closet_items` (`owner_id`,`created_at`,`id`) WHERE archived_at IS NULL;--> statement-breakpoint
 CREATE INDEX `closet_items_requestable` ON `closet_items` (`shoe_id`,`size_us`,`id`,`owner_id`) WHERE is_requestable = 1;--> statement-breakpoint
 CREATE INDEX `closet_items_owner_requestable` ON `closet_items` (`owner_id`,`shoe_id`,`size_us`,`id`) WHERE is_requestable = 1;--> statement-breakpoint
-CREATE INDEX `closet_items_photos` ON `closet_items` (`shoe_id`,`id`) WHERE is_public = 1 AND photo_urls <> '[]';--> statement-breakpoint
+CREATE INDEX `closet_items_photos` ON `closet_items` (`shoe_id`,`id`,`owner_id`,`photo_urls`) WHERE is_public = 1 AND photo_urls <> '[]';--> statement-breakpoint
 CREATE TABLE `activities` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -130,7 +130,7 @@ CREATE TABLE `activities` (
 	FOREIGN KEY (`wishlist_shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `activities_owner` ON `activities` (`owner_id`,`id`);--> statement-breakpoint
+CREATE INDEX `activities_owner` ON `activities` (`owner_id`,`id`,`wishlist_shoe_id`,`pair_count`,`created_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `activities_wishlist_shoe` ON `activities` (`wishlist_shoe_id`,`owner_id`) WHERE wishlist_shoe_id IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX `activities_import_job` ON `activities` (`import_job_id`,`owner_id`) WHERE import_job_id IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `activity_items` (
@@ -252,7 +252,7 @@ CREATE TABLE `price_history` (
 	FOREIGN KEY (`shoe_id`) REFERENCES `shoes`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `price_history_shoe` ON `price_history` (`shoe_id`,`at`);--> statement-breakpoint
+CREATE INDEX `price_history_shoe` ON `price_history` (`shoe_id`,`at`,`id`,`size_us`,`cash_cents`,`value_cents`);--> statement-breakpoint
 CREATE INDEX `price_history_size` ON `price_history` (`shoe_id`,`size_us`,`at`,`id`,`value_cents`);--> statement-breakpoint
 CREATE INDEX `price_history_time` ON `price_history` (`at`,`shoe_id`,`trade_id`);--> statement-breakpoint
 CREATE TABLE `shoe_size_stats` (
@@ -267,6 +267,7 @@ CREATE TABLE `shoe_size_stats` (
 );
 --> statement-breakpoint
 CREATE INDEX `shoe_size_stats_available` ON `shoe_size_stats` (`size_us`,`demand`,`shoe_id`) WHERE available_count > 0;--> statement-breakpoint
+CREATE INDEX `shoe_size_stats_median` ON `shoe_size_stats` (`shoe_id`,`size_us`,`median_value_cents`) WHERE median_value_cents IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `shoe_stats` (
 	`shoe_id` text PRIMARY KEY NOT NULL,
 	`supply` integer DEFAULT 0 NOT NULL,

@@ -1,9 +1,17 @@
 import type Sqlite from 'better-sqlite3';
 import type { Database } from './database.js';
+import { endReadSnapshot } from './readSnapshot.js';
+
+interface BatchedWrite {
+  callback(): unknown;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
 
 export class TransactionManager {
   private readonly transaction: Sqlite.Transaction<(callback: () => unknown) => unknown>;
   private readonly commitCallbacks: (() => void)[] = [];
+  private readonly batchedWrites: BatchedWrite[] = [];
 
   constructor(private readonly db: Database) {
     this.transaction = db.$client.transaction(callback => callback());
@@ -11,6 +19,8 @@ export class TransactionManager {
 
   /** Runs a synchronous `callback` atomically. A nested call uses a savepoint. */
   runAtomically<Result>(callback: () => Result): Result {
+    // A snapshot cannot become a write once another process has committed.
+    endReadSnapshot(this.db);
     const previousCallbackCount = this.commitCallbacks.length;
     let result: Result;
     try {
@@ -25,12 +35,48 @@ export class TransactionManager {
     return result;
   }
 
+  /**
+   * As `runAtomically`, but the calls of one event loop turn share a commit and its disk sync. Each
+   * has its own savepoint, so it fails alone, and none settles before the commit.
+   */
+  runInBatch<Result>(callback: () => Result): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      if (this.batchedWrites.length === 0) {
+        setImmediate(() => this.commitBatch());
+      }
+      this.batchedWrites.push({ callback, resolve, reject });
+    });
+  }
+
   /** Defers `callback` until the outermost transaction commits, and discards it on rollback. */
   runAfterCommit(callback: () => void): void {
+    endReadSnapshot(this.db);
     if (this.db.$client.inTransaction) {
       this.commitCallbacks.push(callback);
     } else {
       callback();
+    }
+  }
+
+  private commitBatch(): void {
+    const writes = this.batchedWrites.splice(0);
+    try {
+      this.runAtomically(() => writes.forEach(write => this.runBatchedWrite(write)));
+    } catch (error) {
+      writes.forEach(write => write.reject(error));
+    }
+  }
+
+  private runBatchedWrite({ callback, resolve, reject }: BatchedWrite): void {
+    try {
+      const result = this.runAtomically(callback);
+      this.runAfterCommit(() => resolve(result));
+    } catch (error) {
+      // An error such as a full disk rolls back the whole batch, not only this savepoint.
+      if (!this.db.$client.inTransaction) {
+        throw error;
+      }
+      this.runAfterCommit(() => reject(error));
     }
   }
 }

@@ -9,12 +9,25 @@ export const DATABASE_FILE_NAME = 'crosslace.sqlite';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+const PAGE_CACHE_KIBIBYTES = 48 * 1024;
+
+class Connection extends Sqlite {
+  /** SQLite recompiles a statement whenever a bare LIMIT parameter is bound. `+` prevents that. */
+  override prepare<Parameters extends unknown[] | object = unknown[], Result = unknown>(
+    source: string,
+  ): ReturnType<typeof Sqlite.prototype.prepare<Parameters, Result>> {
+    return super.prepare<Parameters, Result>(source.replace(/\blimit (?=[?:])/gi, '$&+'));
+  }
+}
+
 /** Opens and migrates the database at `filePath`, which may be `:memory:`. */
 export function openDatabase(filePath: string): Database {
-  const client = new Sqlite(filePath);
+  const client = new Connection(filePath);
   client.pragma('journal_mode = WAL');
   // WAL defaults to NORMAL, which can lose a committed payment on power failure.
   client.pragma('synchronous = FULL');
+  client.pragma(`cache_size = -${PAGE_CACHE_KIBIBYTES}`);
+  client.pragma('temp_store = MEMORY');
   const db = drizzle({ client, casing: 'snake_case' });
   applyMigrations(db);
   return db;

@@ -6,13 +6,14 @@ import { memoisePerDatabase, type Database } from './database.js';
 export function createPreparedInsert<Table extends SQLiteTable>(
   table: Table,
 ): (db: Database, row: Required<Table['$inferInsert']>) => void {
-  const placeholders = Object.fromEntries(
-    Object.entries(getTableColumns(table))
-      .filter(([, column]) => !column.generated)
-      .map(([name]) => [name, sql.placeholder(name)]),
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const parameters = Object.fromEntries(
+    columns.map(([name]) => [name, sql`?`]),
   ) as SQLiteInsertValue<Table>;
-  const getStatement = memoisePerDatabase(db => db.insert(table).values(placeholders).prepare());
-  return (db, row) => {
-    getStatement(db).run(row);
+  const getStatement = memoisePerDatabase(db =>
+    db.$client.prepare(db.insert(table).values(parameters).toSQL().sql),
+  );
+  return (db, row: Record<string, unknown>) => {
+    getStatement(db).run(columns.map(([name, column]) => column.mapToDriverValue(row[name])));
   };
 }

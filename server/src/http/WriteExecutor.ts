@@ -47,9 +47,9 @@ export class WriteExecutor {
 
   constructor(private readonly context: AppContext) {}
 
-  runInTransaction(write: Write, handler: () => unknown): unknown {
+  runInTransaction(write: Write, handler: () => unknown): Promise<unknown> {
     const identity = identifyRequest(write);
-    return this.context.transactions.runAtomically(() => {
+    return this.context.transactions.runInBatch(() => {
       if (!identity) {
         return handler();
       }

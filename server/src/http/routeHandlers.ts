@@ -1,5 +1,6 @@
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import type { AppContext } from '../context.js';
+import { runInReadSnapshot } from '../db/readSnapshot.js';
 import type { UserRow } from '../db/schema/users.js';
 import { findSessionUser } from '../modules/auth/sessions.service.js';
 import { assertAccess, readBearerToken } from './access.js';
@@ -70,11 +71,11 @@ export function createRouteHandlers(
     };
 
     if (route.method === 'get' || route.isReadOnly) {
-      sendResult(route, response, await runHandler());
+      sendResult(route, response, await runInReadSnapshot(context.db, runHandler));
     } else if (route.managesTransactions) {
       sendResult(route, response, await writeExecutor.runWithoutTransaction(write, runHandler));
     } else {
-      sendResult(route, response, writeExecutor.runInTransaction(write, runHandler));
+      sendResult(route, response, await writeExecutor.runInTransaction(write, runHandler));
     }
   };
 

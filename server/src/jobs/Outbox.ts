@@ -74,7 +74,7 @@ export class Outbox {
         throw new Error(`No outbox handler is registered for kind "${task.kind}"`);
       }
       await handler(context, task);
-      deleteTask(context.db, task);
+      await context.transactions.runInBatch(() => deleteTask(context.db, task));
     } catch (error) {
       const retryDelay = Math.min(
         FIRST_RETRY_DELAY_MS * 2 ** task.attemptCount,

@@ -53,6 +53,10 @@ export function rescheduleTask(db: Database, task: OutboxTaskRow, nextAttemptAt:
     .run();
 }
 
+const deleteBySequence = memoisePerDatabase(db =>
+  db.$client.prepare<[number]>('DELETE FROM outbox_tasks WHERE sequence = ?'),
+);
+
 export function deleteTask(db: Database, task: OutboxTaskRow): void {
-  db.delete(outboxTasks).where(eq(outboxTasks.sequence, task.sequence)).run();
+  deleteBySequence(db).run(task.sequence);
 }

@@ -68,7 +68,7 @@ export const closetItems = sqliteTable(
       .on(table.ownerId, table.shoeId, table.sizeUS, table.id)
       .where(sql`is_requestable = 1`),
     index('closet_items_photos')
-      .on(table.shoeId, table.id)
+      .on(table.shoeId, table.id, table.ownerId, table.photoUrls)
       .where(sql`is_public = 1 AND photo_urls <> '[]'`),
     check('closet_items_willingness', sql`willingness BETWEEN 1 AND 3`),
   ],

@@ -27,7 +27,13 @@ export const activities = sqliteTable(
     createdAt: integer().notNull(),
   },
   table => [
-    index('activities_owner').on(table.ownerId, table.id),
+    index('activities_owner').on(
+      table.ownerId,
+      table.id,
+      table.wishlistShoeId,
+      table.pairCount,
+      table.createdAt,
+    ),
     uniqueIndex('activities_wishlist_shoe')
       .on(table.wishlistShoeId, table.ownerId)
       .where(sql`wishlist_shoe_id IS NOT NULL`),

@@ -18,7 +18,14 @@ export const priceHistory = sqliteTable(
     at: integer().notNull(),
   },
   table => [
-    index('price_history_shoe').on(table.shoeId, table.at),
+    index('price_history_shoe').on(
+      table.shoeId,
+      table.at,
+      table.id,
+      table.sizeUS,
+      table.cashCents,
+      table.valueCents,
+    ),
     index('price_history_size').on(
       table.shoeId,
       table.sizeUS,
@@ -71,6 +78,9 @@ export const shoeSizeStats = sqliteTable(
     index('shoe_size_stats_available')
       .on(table.sizeUS, table.demand, table.shoeId)
       .where(sql`available_count > 0`),
+    index('shoe_size_stats_median')
+      .on(table.shoeId, table.sizeUS, table.medianValueCents)
+      .where(sql`median_value_cents IS NOT NULL`),
   ],
 );
 

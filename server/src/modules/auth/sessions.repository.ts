@@ -2,6 +2,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { sessions, type SessionRow } from '../../db/schema/auth.js';
 import { users, type UserRow } from '../../db/schema/users.js';
+import { packedUser } from '../members/members.repository.js';
 
 export function insertSession(db: Database, session: SessionRow): void {
   db.insert(sessions).values(session).run();
@@ -9,7 +10,7 @@ export function insertSession(db: Database, session: SessionRow): void {
 
 const selectSession = memoisePerDatabase(db =>
   db
-    .select({ expiresAt: sessions.expiresAt, user: users })
+    .select({ expiresAt: sessions.expiresAt, user: packedUser })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))

@@ -2,7 +2,7 @@ import { and, count, desc, eq, max, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { shoes, shoeSkus, type ShoeRow } from '../../db/schema/catalogue.js';
-import { expireRevision, memoisePerRevision } from './catalogueCache.repository.js';
+import { memoisePerRevision } from './catalogueCache.repository.js';
 
 /** Takes the placeholder `viewerId`. */
 export const isApprovedOrOwnShoe = sql`(${shoes.status} = 'approved' OR ${shoes.submittedById} = ${sql.placeholder('viewerId')})`;
@@ -71,7 +71,6 @@ export function upsertShoe(db: Database, row: ShoeRow, codes: string[]): void {
     insertShoe(db, row);
   }
   codes.forEach(code => getStatements(db).insertCode.run({ code, shoeId }));
-  expireRevision(db);
 }
 
 export const listBrandsByShoeCount = memoisePerRevision(db =>

@@ -1,29 +1,11 @@
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import { catalogueState } from '../../db/schema/catalogue.js';
+import { createCachedTableQuery } from '../../db/readSnapshot.js';
 
 const selectRevision = memoisePerDatabase(db =>
-  db.select({ revision: catalogueState.revision }).from(catalogueState).prepare(),
+  db.$client.prepare<[], string>('SELECT revision FROM catalogue_state').pluck(),
 );
 
-/** Committed revisions, each kept until the current synchronous run ends: one read per list. */
-const recentRevisions = new WeakMap<Database, string | undefined>();
-
-function getRevision(db: Database): string | undefined {
-  if (recentRevisions.has(db)) {
-    return recentRevisions.get(db);
-  }
-  const revision = selectRevision(db).get()?.revision;
-  if (!db.$client.inTransaction) {
-    recentRevisions.set(db, revision);
-    queueMicrotask(() => expireRevision(db));
-  }
-  return revision;
-}
-
-/** Call with each write to `shoes`, so that a read in the same synchronous run sees the write. */
-export function expireRevision(db: Database): void {
-  recentRevisions.delete(db);
-}
+const getRevision = createCachedTableQuery('catalogue_state', db => selectRevision(db).get());
 
 /**
  * Memoises a value derived from the approved shoes. The revision is stored in the database, so a

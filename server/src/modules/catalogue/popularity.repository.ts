@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { catalogueState } from '../../db/schema/catalogue.js';
-import { expireRevision } from './catalogueCache.repository.js';
 
 export function getLastRankingTime(db: Database): number {
   return db.select().from(catalogueState).get()?.rankedAt ?? 0;
@@ -25,7 +24,6 @@ export function updatePopularityRanks(db: Database, rankedAt: number): void {
       INSERT INTO shoe_search (rowid, name_terms, detail_terms, sku_terms)
       SELECT popularity_rank, name_terms, detail_terms, sku_terms FROM shoes ORDER BY popularity_rank
     `);
-    expireRevision(db);
   }
   db.update(catalogueState).set({ rankedAt }).run();
 }

@@ -1,6 +1,12 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { packColumns } from '../../db/packedColumns.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
+
+/** What an index holds of a pair. `rowId` is valid only within the transaction that read it. */
+export interface PairReference extends Pick<ClosetItemRow, 'id' | 'ownerId' | 'shoeId' | 'sizeUS'> {
+  rowId: number;
+}
 
 /** Matches the `closet_items_owner` index. Binds the placeholder `ownerId`. */
 export const isInCloset = and(
@@ -8,9 +14,11 @@ export const isInCloset = and(
   isNull(closetItems.archivedAt),
 );
 
+export const packedClosetItem = packColumns(getTableColumns(closetItems));
+
 const selectItem = memoisePerDatabase(db =>
   db
-    .select()
+    .select({ item: packedClosetItem })
     .from(closetItems)
     .where(eq(closetItems.id, sql.placeholder('id')))
     .prepare(),
@@ -18,7 +26,24 @@ const selectItem = memoisePerDatabase(db =>
 
 /** Includes archived pairs. */
 export function findClosetItem(db: Database, id: string): ClosetItemRow | undefined {
-  return selectItem(db).get({ id });
+  return selectItem(db).get({ id })?.item;
+}
+
+const selectItemByRowId = memoisePerDatabase(db =>
+  db
+    .select({ item: packedClosetItem })
+    .from(closetItems)
+    .where(sql`rowid = ${sql.placeholder('rowId')}`)
+    .prepare(),
+);
+
+/** Reads one page fewer than `findClosetItem`, since it skips the index on `id`. */
+export function getReferencedItem(db: Database, { id, rowId }: PairReference): ClosetItemRow {
+  const row = selectItemByRowId(db).get({ rowId })?.item;
+  if (row?.id !== id) {
+    throw new Error(`Row ${rowId} of closet_items is not pair ${id}`);
+  }
+  return row;
 }
 
 const NEW_ITEM_PLACEHOLDERS = {

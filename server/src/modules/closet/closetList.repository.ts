@@ -1,11 +1,22 @@
-import { and, asc, count, desc, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  isNotNull,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { MAX_ID } from '../../db/ids.js';
 import { shoes } from '../../db/schema/catalogue.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 import { shoeSizeStats } from '../../db/schema/market.js';
 import { wishlistSizes } from '../../db/schema/wishlist.js';
-import { isInCloset } from './closet.repository.js';
+import { isInCloset, packedClosetItem } from './closet.repository.js';
 import { buildSearchSubstrings } from './closet.rules.js';
 import type { ClosetQuery } from './closet.schemas.js';
 
@@ -18,8 +29,10 @@ const joinsShoe = eq(shoes.id, closetItems.shoeId);
 const joinsSizeStats = and(
   eq(shoeSizeStats.shoeId, closetItems.shoeId),
   eq(shoeSizeStats.sizeUS, closetItems.sizeUS),
+  isNotNull(shoeSizeStats.medianValueCents),
 );
-const estimatedValue = sql`coalesce(${shoeSizeStats.medianValueCents}, ${shoes.estimatedValueCents})`;
+const medianValue = sql`(SELECT ${shoeSizeStats.medianValueCents} FROM ${shoeSizeStats} INDEXED BY shoe_size_stats_median WHERE ${joinsSizeStats})`;
+const estimatedValue = sql`coalesce(${medianValue}, ${shoes.estimatedValueCents})`;
 
 const STATE_PREDICATES: Record<NonNullable<ClosetQuery['state']>, SQL> = {
   offerable: sql`${closetItems.isPublic} AND ${closetItems.inspectionHold} IS NULL AND ${closetItems.lockTradeId} IS NULL`,
@@ -27,6 +40,11 @@ const STATE_PREDICATES: Record<NonNullable<ClosetQuery['state']>, SQL> = {
   needs_photos: sql`${closetItems.condition} = 'used' AND ${closetItems.photoUrls} = '[]'`,
   needs_correction: sql`${closetItems.inspectionHold} IS 'needs_correction' AND ${closetItems.lockTradeId} IS NULL`,
 };
+
+/** Unlike a join, a subquery reads the pair's shoe only if a filter or the sort needs it. */
+function selectFromShoe(expression: SQLWrapper): SQL {
+  return sql`(SELECT ${expression} FROM ${shoes} WHERE ${joinsShoe})`;
+}
 
 /** `predicate` applies only when placeholder `name` is not null, so one statement serves all filters. */
 function applyWhenBound(name: string, predicate: SQL): SQL {
@@ -48,15 +66,15 @@ const matchesFilters = and(
   matchOptionalValue('sizeUS', closetItems.sizeUS),
   matchOptionalValue('condition', closetItems.condition),
   matchOptionalValue('willingness', closetItems.willingness),
-  matchOptionalValue('brand', sql`${shoes.brand} COLLATE NOCASE`),
-  matchOptionalValue('sizeCategory', shoes.sizeCategory),
+  matchOptionalValue('brand', sql`${selectFromShoe(shoes.brand)} COLLATE NOCASE`),
+  matchOptionalValue('sizeCategory', selectFromShoe(shoes.sizeCategory)),
   applyWhenBound(
     'state',
     sql`CASE ${sql.placeholder('state')} ${sql.join(stateCases, sql` `)} END`,
   ),
   applyWhenBound(
     'searchSubstrings',
-    sql`NOT EXISTS (SELECT 1 FROM json_each(${sql.placeholder('searchSubstrings')}) WHERE instr(${searchText}, value) = 0)`,
+    sql`NOT EXISTS (SELECT 1 FROM json_each(${sql.placeholder('searchSubstrings')}) WHERE instr(${selectFromShoe(searchText)}, value) = 0)`,
   ),
 );
 
@@ -75,10 +93,8 @@ function createPageReader(sortExpression: SQLWrapper, direction: 'asc' | 'desc')
   const followsCursor = sql`(${sortExpression}, ${closetItems.id}) ${comparison} (${sql.placeholder('cursorValue')}, ${sql.placeholder('cursorId')})`;
   const selectPage = memoisePerDatabase(db =>
     db
-      .select({ item: closetItems, sortValue: sql<SortValue>`${sortExpression}` })
+      .select({ item: packedClosetItem, sortValue: sql<SortValue>`${sortExpression}` })
       .from(closetItems)
-      .innerJoin(shoes, joinsShoe)
-      .leftJoin(shoeSizeStats, joinsSizeStats)
       .where(and(isInCloset, followsCursor, matchesFilters))
       .orderBy(orderBy(sortExpression), orderBy(closetItems.id))
       .limit(sql.placeholder('limit'))
@@ -90,8 +106,8 @@ function createPageReader(sortExpression: SQLWrapper, direction: 'asc' | 'desc')
 
 const PAGE_READERS: Record<ClosetQuery['sort'], PageReader> = {
   newest: createPageReader(closetItems.createdAt, 'desc'),
-  value: createPageReader(estimatedValue, 'desc'),
-  name: createPageReader(sql`lower(${shoes.name})`, 'asc'),
+  value: createPageReader(selectFromShoe(estimatedValue), 'desc'),
+  name: createPageReader(selectFromShoe(sql`lower(${shoes.name})`), 'asc'),
 };
 
 /** Returns up to `query.limit + 1` rows. */
@@ -131,7 +147,6 @@ const selectTotals = memoisePerDatabase(db =>
     })
     .from(closetItems)
     .innerJoin(shoes, joinsShoe)
-    .leftJoin(shoeSizeStats, joinsSizeStats)
     .where(isInCloset)
     .groupBy(shoes.sizeCategory, closetItems.sizeUS, shoes.brand)
     .orderBy(shoes.sizeCategory, closetItems.sizeUS, shoes.brand)

@@ -1,10 +1,14 @@
-import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { packColumns } from '../../db/packedColumns.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 import { activities, activityItems, type ActivityRow } from '../../db/schema/feed.js';
 import { follows } from '../../db/schema/social.js';
+import { packedClosetItem } from '../closet/closet.repository.js';
 import { ACTIVITY_PREVIEW_PAIR_COUNT } from './feed.rules.js';
+
+export type FeedActivityRow = Omit<ActivityRow, 'importJobId'>;
 
 const belongsToOwner = eq(activities.ownerId, sql.placeholder('ownerId'));
 
@@ -58,19 +62,15 @@ const selectFollowedActivities = memoisePerDatabase(db => {
     .select({ id: follows.followeeId })
     .from(follows)
     .where(eq(follows.followerId, sql.placeholder('followerId')));
-  const pageIds = db
-    .select({ id: activities.id })
+  const { id, ownerId, wishlistShoeId, pairCount, createdAt } = activities;
+  return db
+    .select({ activity: packColumns({ id, ownerId, wishlistShoeId, pairCount, createdAt }) })
     .from(activities)
     .where(
       and(inArray(activities.ownerId, followeeIds), lt(activities.id, sql.placeholder('beforeId'))),
     )
     .orderBy(desc(activities.id))
-    .limit(sql.placeholder('limit'));
-  return db
-    .select()
-    .from(activities)
-    .where(inArray(activities.id, pageIds))
-    .orderBy(desc(activities.id))
+    .limit(sql.placeholder('limit'))
     .prepare();
 });
 
@@ -80,13 +80,15 @@ export function listFollowedActivities(
   followerId: string,
   beforeId: string,
   limit: number,
-): ActivityRow[] {
-  return selectFollowedActivities(db).all({ followerId, beforeId, limit });
+): FeedActivityRow[] {
+  return selectFollowedActivities(db)
+    .all({ followerId, beforeId, limit })
+    .map(row => row.activity);
 }
 
 const selectPreviewPairs = memoisePerDatabase(db =>
   db
-    .select(getTableColumns(closetItems))
+    .select({ item: packedClosetItem })
     .from(activityItems)
     .innerJoin(closetItems, eq(closetItems.id, activityItems.itemId))
     .where(eq(activityItems.activityId, sql.placeholder('activityId')))
@@ -96,7 +98,9 @@ const selectPreviewPairs = memoisePerDatabase(db =>
 );
 
 export function listPreviewPairs(db: Database, activityId: string): ClosetItemRow[] {
-  return selectPreviewPairs(db).all({ activityId });
+  return selectPreviewPairs(db)
+    .all({ activityId })
+    .map(row => row.item);
 }
 
 export function deleteUserActivities(db: Database, ownerId: string): void {

@@ -1,3 +1,5 @@
+import type { PairReference } from '../closet/closet.repository.js';
+
 export const ACTIVITY_PREVIEW_PAIR_COUNT = 3;
 
 export const TRENDING_WINDOW_DAYS = 30;
@@ -33,11 +35,7 @@ export const MATCH_REASONS = [
 export type MatchReason = (typeof MATCH_REASONS)[number];
 
 /** Another member's requestable pair. */
-export interface CandidatePair {
-  id: string;
-  ownerId: string;
-  shoeId: string;
-}
+export type CandidatePair = PairReference;
 
 export interface Match extends CandidatePair {
   reason: MatchReason;
@@ -53,6 +51,15 @@ const MAX_CARDS_PER_SHOE: Record<MatchReason, number> = {
 };
 
 const MAX_CARDS_PER_OWNER = 3;
+
+/** The first item of every list, then the second of every list, and so on. */
+export function interleaveLists<Item>(lists: Item[][]): Item[] {
+  const rounds: Item[][] = [];
+  for (const list of lists) {
+    list.forEach((item, index) => (rounds[index] ??= []).push(item));
+  }
+  return rounds.flat();
+}
 
 /** Yields `matches` in order, within the limits per owner and per shoe, and each owner's shoe once. */
 export function* diversifyMatches(matches: Iterable<Match>): Generator<Match> {

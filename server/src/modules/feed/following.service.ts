@@ -1,6 +1,5 @@
 import type { AppContext } from '../../context.js';
 import { MAX_ID } from '../../db/ids.js';
-import type { ActivityRow } from '../../db/schema/feed.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { formatTimestamp } from '../../time.js';
@@ -8,10 +7,14 @@ import { getShoe } from '../catalogue/catalogue.service.js';
 import { toClosetItem } from '../closet/closetItems.service.js';
 import { getMemberSummary } from '../members/members.service.js';
 import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
-import { listFollowedActivities, listPreviewPairs } from './activity.repository.js';
+import {
+  listFollowedActivities,
+  listPreviewPairs,
+  type FeedActivityRow,
+} from './activity.repository.js';
 import type { Activity } from './feed.schemas.js';
 
-function toActivity(context: AppContext, row: ActivityRow, viewerId: string): Activity {
+function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string): Activity {
   const sharedFields = {
     id: row.id,
     member: getMemberSummary(context, row.ownerId),

@@ -3,7 +3,8 @@ import type { UserRow } from '../../db/schema/users.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
 import { listPopularShoeIds } from '../catalogue/shoeSearch.repository.js';
-import { getOwnedItem, toClosetItem } from '../closet/closetItems.service.js';
+import { getReferencedItem } from '../closet/closet.repository.js';
+import { toClosetItem } from '../closet/closetItems.service.js';
 import { createOfferSuggester } from '../market/suggestedOffer.service.js';
 import { getMemberSummary } from '../members/members.service.js';
 import { BRAND_SHOE_COUNT, diversifyMatches, type Match } from './feed.rules.js';
@@ -52,7 +53,7 @@ export function listForYouFeed(
     if (!('reason' in row)) {
       return { type: 'shoe', id: row.id, shoe: getShoe(context, row.id) };
     }
-    const theirPair = toClosetItem(context, getOwnedItem(context, row.ownerId, row.id), viewer.id);
+    const theirPair = toClosetItem(context, getReferencedItem(context.db, row), viewer.id);
     const { isMutual, myPair, offer } = suggestOffer(theirPair);
     return {
       type: 'match',

@@ -1,25 +1,28 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
+import type { Shoe } from '../catalogue/catalogue.schemas.js';
+import { getShoe } from '../catalogue/catalogue.service.js';
 import { convertProfileSize, getWomenSizeOffset } from '../catalogue/sizes.rules.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
 import { listBlockedUserIds } from '../social/blocks.repository.js';
-import { listMatchingPairs } from '../wishlist/matching.repository.js';
 import {
-  filterMutualMemberIds,
-  listAvailableSizes,
+  createClosetMatcher,
+  createWishlistMatcher,
+  getRequestablePair,
+  listRequestableKeys,
+} from '../wishlist/matching.repository.js';
+import { decodeSizeKey, type ShoeSize } from '../wishlist/sizeKeys.js';
+import {
+  listAvailableShoeIds,
   listNewestClosetSizes,
   listNewestRequestablePairs,
   listNewestWishlistSizes,
   listPairsInNegotiation,
-  listRequestableSizes,
-  listValuedPairs,
   listWishlistOwnerIds,
-  type BrandedShoeSize,
-  type ShoeSize,
-  type ValuedPair,
 } from './candidates.repository.js';
 import {
+  interleaveLists,
   MATCH_REASONS,
   SCAN_LIMITS,
   type CandidatePair,
@@ -30,8 +33,14 @@ import {
 /** Members whose Wishlist holds one of the viewer's pairs, each with that pair's shoe and size. */
 type InterestedMembers = Map<string, ShoeSize>;
 
-function isViewerSize(viewer: UserRow, shoeSize: BrandedShoeSize): boolean {
-  return convertProfileSize(viewer.sizeUS, shoeSize) === shoeSize.sizeUS;
+type SizedShoe = ShoeSize & { shoe: Shoe };
+
+function toSizedShoe(context: AppContext, { shoeId, sizeUS }: ShoeSize): SizedShoe {
+  return { shoeId, sizeUS, shoe: getShoe(context, shoeId) };
+}
+
+function isViewerSize(viewer: UserRow, { shoe, sizeUS }: SizedShoe): boolean {
+  return convertProfileSize(viewer.sizeUS, shoe) === sizeUS;
 }
 
 /** The newest pair of each size comes before the second newest of any, so that shoes alternate. */
@@ -42,20 +51,21 @@ function listWishlistPairs(db: Database, viewerId: string): CandidatePair[] {
     Math.floor(SCAN_LIMITS.wishlistPairs / sizes.length),
   );
   const pairsBySize = sizes.map(size => listNewestRequestablePairs(db, size, limitPerSize));
-  return pairsBySize
-    .flatMap(pairs => [...pairs.entries()])
-    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-    .map(([, pair]) => pair);
+  return interleaveLists(pairsBySize);
 }
 
 function findInterestedMembers(db: Database, viewerId: string): InterestedMembers {
-  const sizes = listRequestableSizes(db, viewerId, SCAN_LIMITS.viewerSizes);
+  const sizes = listRequestableKeys(db, viewerId)
+    .slice(0, SCAN_LIMITS.viewerSizes)
+    .map(decodeSizeKey);
   const limitPerSize = Math.ceil(SCAN_LIMITS.interestedMembers / sizes.length);
-  return new Map(
-    sizes.flatMap(size =>
-      listWishlistOwnerIds(db, size, limitPerSize).map(memberId => [memberId, size] as const),
-    ),
-  );
+  const interestedMembers: InterestedMembers = new Map();
+  for (const size of sizes) {
+    for (const memberId of listWishlistOwnerIds(db, size, limitPerSize)) {
+      interestedMembers.set(memberId, size);
+    }
+  }
+  return interestedMembers;
 }
 
 /** Searches from both sides, so a rare pair finds its match even when the other shoe is common. */
@@ -69,12 +79,18 @@ function* findMutualPairs(
     ...wishlistPairs.map(pair => pair.ownerId),
     ...interestedMembers.keys(),
   ]);
+  const matchViewerCloset = createClosetMatcher(db, viewerId);
+  const matchViewerWishlist = createWishlistMatcher(db, viewerId);
   // Each owner's first pair comes before the second of any, so that owners alternate.
   const remainingPairs: CandidatePair[] = [];
-  for (const ownerId of filterMutualMemberIds(db, viewerId, [...memberIds])) {
-    const pairs = listMatchingPairs(db, ownerId, viewerId).map(pair => ({ ...pair, ownerId }));
-    yield* pairs.slice(0, 1);
-    remainingPairs.push(...pairs.slice(1));
+  for (const memberId of memberIds) {
+    const isInterested = interestedMembers.has(memberId) || matchViewerCloset(memberId).length > 0;
+    const keys = isInterested ? matchViewerWishlist(memberId) : [];
+    if (keys.length > 0) {
+      const pairs = keys.map(key => getRequestablePair(db, memberId, decodeSizeKey(key)));
+      yield* pairs.slice(0, 1);
+      remainingPairs.push(...pairs.slice(1));
+    }
   }
   yield* remainingPairs;
 }
@@ -87,22 +103,26 @@ function* findInterestedMemberPairs(
 ): Generator<CandidatePair> {
   for (const [memberId, { shoeId, sizeUS }] of interestedMembers) {
     const giveCents = getEstimatedValueCents(context, shoeId, sizeUS);
-    const getValueDifference = (pair: ValuedPair): number => Math.abs(pair.valueCents - giveCents);
-    const pairs = listValuedPairs(context.db, memberId, SCAN_LIMITS.pairsPerMember)
-      .filter(pair => pair.shoeId !== shoeId && isViewerSize(viewer, pair))
+    const getValueDifference = ({ shoe }: SizedShoe): number =>
+      Math.abs(shoe.estimatedValueCents - giveCents);
+    const sizes = listRequestableKeys(context.db, memberId)
+      .slice(0, SCAN_LIMITS.pairsPerMember)
+      .map(key => toSizedShoe(context, decodeSizeKey(key)))
+      .filter(size => size.shoeId !== shoeId && isViewerSize(viewer, size))
       .sort((first, second) => getValueDifference(first) - getValueDifference(second));
-    const bestPair = pairs.find(pair => viewer.favouriteBrands.includes(pair.brand)) ?? pairs[0];
-    if (bestPair) {
-      yield bestPair;
+    const bestSize =
+      sizes.find(({ shoe }) => viewer.favouriteBrands.includes(shoe.brand)) ?? sizes[0];
+    if (bestSize) {
+      yield getRequestablePair(context.db, memberId, bestSize);
     }
   }
 }
 
 /** Reads in batches, because the first one usually fills the page. */
 function* scanAvailableSizes(
-  db: Database,
+  context: AppContext,
   { sizeUS, favouriteBrands }: UserRow,
-): Generator<BrandedShoeSize> {
+): Generator<SizedShoe> {
   if (sizeUS === null) {
     return;
   }
@@ -110,22 +130,25 @@ function* scanAvailableSizes(
   const womenSizes = favouriteBrands.map(brand => sizeUS + getWomenSizeOffset(brand));
   for (const boxSize of new Set([sizeUS, ...womenSizes])) {
     for (let offset = 0; offset < availableShoes; offset += availableShoeBatch) {
-      yield* listAvailableSizes(db, boxSize, availableShoeBatch, offset);
+      for (const shoeId of listAvailableShoeIds(context.db, boxSize, availableShoeBatch, offset)) {
+        yield toSizedShoe(context, { shoeId, sizeUS: boxSize });
+      }
     }
   }
 }
 
 /** Pairs in the viewer's size, of shoes that the viewer does not own in that size. */
 function* findPairsByBrand(
-  db: Database,
+  context: AppContext,
   viewer: UserRow,
   isBrandIncluded: (brand: string) => boolean,
 ): Generator<CandidatePair> {
+  const { db } = context;
   const ownedSizes = listNewestClosetSizes(db, viewer.id, SCAN_LIMITS.viewerSizes);
   const isOwned = ({ shoeId, sizeUS }: ShoeSize): boolean =>
     ownedSizes.some(owned => owned.shoeId === shoeId && owned.sizeUS === sizeUS);
-  for (const size of scanAvailableSizes(db, viewer)) {
-    if (isBrandIncluded(size.brand) && isViewerSize(viewer, size) && !isOwned(size)) {
+  for (const size of scanAvailableSizes(context, viewer)) {
+    if (isBrandIncluded(size.shoe.brand) && isViewerSize(viewer, size) && !isOwned(size)) {
       yield* listNewestRequestablePairs(db, size, SCAN_LIMITS.pairsPerSize);
     }
   }
@@ -135,12 +158,11 @@ function createEligibilityFilter(
   { db, clock }: AppContext,
   viewerId: string,
 ): (pair: CandidatePair) => boolean {
-  const getListingKey = (pair: CandidatePair): string => `${pair.ownerId}:${pair.shoeId}`;
   const excludedOwnerIds = new Set([viewerId, ...listBlockedUserIds(db, viewerId)]);
-  const negotiatedKeys = new Set(
-    listPairsInNegotiation(db, viewerId, clock.getTime()).map(getListingKey),
-  );
-  return pair => !excludedOwnerIds.has(pair.ownerId) && !negotiatedKeys.has(getListingKey(pair));
+  const negotiatedPairs = listPairsInNegotiation(db, viewerId, clock.getTime());
+  return ({ ownerId, shoeId }) =>
+    !excludedOwnerIds.has(ownerId) &&
+    !negotiatedPairs.some(pair => pair.ownerId === ownerId && pair.shoeId === shoeId);
 }
 
 /** Yields the pairs that `viewer` could ask for, best first. A tier is queried only when reached. */
@@ -153,14 +175,16 @@ export function* rankMatches(context: AppContext, viewer: UserRow): Generator<Ma
     mutual: findMutualPairs(db, viewer.id, wishlistPairs, interestedMembers),
     on_my_wishlist: wishlistPairs,
     on_their_wishlist: findInterestedMemberPairs(context, viewer, interestedMembers),
-    favourite_brand: findPairsByBrand(db, viewer, brand => viewer.favouriteBrands.includes(brand)),
-    my_size: findPairsByBrand(db, viewer, brand => !viewer.favouriteBrands.includes(brand)),
+    favourite_brand: findPairsByBrand(context, viewer, brand =>
+      viewer.favouriteBrands.includes(brand),
+    ),
+    my_size: findPairsByBrand(context, viewer, brand => !viewer.favouriteBrands.includes(brand)),
   };
 
   for (const reason of MATCH_REASONS) {
     for (const pair of pairsByReason[reason]) {
       if (isEligible(pair)) {
-        yield { ...pair, reason };
+        yield { reason, ...pair };
       }
     }
   }

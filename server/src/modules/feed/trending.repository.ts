@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, lt, or } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { createCachedTableQuery } from '../../db/readSnapshot.js';
 import { shoes } from '../../db/schema/catalogue.js';
 import { trendingShoes, trendingTrades } from '../../db/schema/feed.js';
 import { shoeStats } from '../../db/schema/market.js';
@@ -10,18 +11,14 @@ export interface TrendingRow {
   tradeCount: number;
 }
 
-const selectMostTradedShoes = memoisePerDatabase(db =>
+export const listMostTradedShoes = createCachedTableQuery('trending_shoes', (db): TrendingRow[] =>
   db
     .select({ id: trendingShoes.shoeId, tradeCount: trendingShoes.tradeCount })
     .from(trendingShoes)
     .orderBy(desc(trendingShoes.tradeCount), desc(trendingShoes.shoeId))
     .limit(MAX_RANKED_ITEMS)
-    .prepare(),
+    .all(),
 );
-
-export function listMostTradedShoes(db: Database): TrendingRow[] {
-  return selectMostTradedShoes(db).all();
-}
 
 const selectShoesByDemand = memoisePerDatabase(db =>
   db

@@ -1,14 +1,12 @@
-import { and, count, eq, lte, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { packColumns } from '../../db/packedColumns.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { queueEntries, type QueueEntryRow, type QueueName } from '../../db/schema/inspections.js';
 import { trades, tradeSides, type TradeSideRow } from '../../db/schema/trades.js';
-import { users } from '../../db/schema/users.js';
 
-export interface QueueListRow extends Pick<TradeSideRow, 'pairsPreview'> {
-  entry: QueueEntryRow;
+export interface QueueListRow extends QueueEntryRow, Pick<TradeSideRow, 'pairsPreview'> {
   code: string;
-  username: string | null;
 }
 
 const isListed = and(
@@ -41,14 +39,14 @@ export function countQueueEntries(db: Database, queue: QueueName, now: number): 
 const selectPage = memoisePerDatabase(db =>
   db
     .select({
-      entry: queueEntries,
-      code: trades.code,
-      username: users.username,
-      pairsPreview: tradeSides.pairsPreview,
+      entry: packColumns({
+        ...getTableColumns(queueEntries),
+        code: trades.code,
+        pairsPreview: tradeSides.pairsPreview,
+      }),
     })
     .from(queueEntries)
     .innerJoin(trades, eq(trades.id, queueEntries.tradeId))
-    .innerJoin(users, eq(users.id, queueEntries.userId))
     .innerJoin(
       tradeSides,
       and(eq(tradeSides.tradeId, queueEntries.tradeId), eq(tradeSides.userId, queueEntries.userId)),
@@ -68,5 +66,7 @@ export function listQueueRows(
   db: Database,
   page: { queue: QueueName; now: number; afterTime: number; afterId: string; limit: number },
 ): QueueListRow[] {
-  return selectPage(db).all(page);
+  return selectPage(db)
+    .all(page)
+    .map(row => row.entry);
 }

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context.js';
 import { QUEUE_NAMES, type QueueName } from '../../db/schema/inspections.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
 import { formatTimestamp } from '../../time.js';
+import { getMemberSummary } from '../members/members.service.js';
 import { formatTradeCode } from '../trades/tradeCode.rules.js';
 import { countQueueEntries, listQueueRows, type QueueListRow } from './queues.repository.js';
 import { getDueTime, QUEUE_ENTRY_TYPES } from './queues.rules.js';
@@ -16,8 +17,8 @@ export function getQueueCounts({ db, clock }: AppContext): QueueCounts {
   return Object.fromEntries(counts);
 }
 
-function toQueueEntry({ entry, code, username, pairsPreview }: QueueListRow): QueueEntry {
-  const { id, kind, tradeId, userId } = entry;
+function toQueueEntry(context: AppContext, entry: QueueListRow): QueueEntry {
+  const { id, kind, tradeId, userId, code, pairsPreview } = entry;
   return {
     id,
     kind,
@@ -25,7 +26,7 @@ function toQueueEntry({ entry, code, username, pairsPreview }: QueueListRow): Qu
     tradeId,
     code: formatTradeCode(code),
     userId,
-    username,
+    username: getMemberSummary(context, userId).username,
     pairsPreview,
     listedAt: formatTimestamp(entry.listedAt),
     dueAt: formatTimestamp(getDueTime(entry)),
@@ -33,12 +34,18 @@ function toQueueEntry({ entry, code, username, pairsPreview }: QueueListRow): Qu
 }
 
 export function listQueue(
-  { db, clock }: AppContext,
+  context: AppContext,
   queue: QueueName,
   { cursor, limit }: PageQuery,
 ): Page<QueueEntry> {
+  const { db, clock } = context;
   const [afterTime, afterId] = decodeCursor(cursor, sortKeySchema) ?? [0, ''];
   const now = clock.getTime();
   const rows = listQueueRows(db, { queue, now, afterTime, afterId, limit: limit + 1 });
-  return createPage(rows, limit, ({ entry }) => [entry.listedAt, entry.id], toQueueEntry);
+  return createPage(
+    rows,
+    limit,
+    entry => [entry.listedAt, entry.id],
+    entry => toQueueEntry(context, entry),
+  );
 }

@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context.js';
 import type { PriceHistoryRow } from '../../db/schema/market.js';
-import { createNotFoundError } from '../../http/ApiError.js';
+import { getShoe } from '../catalogue/catalogue.service.js';
 import { calculateMedianValueCents, ESTIMATE_TRADE_COUNT } from './estimates.rules.js';
 import { insertPriceHistory, listLatestValues } from './priceHistory.repository.js';
-import { findEstimateCents, setMedianValue } from './shoeStats.repository.js';
+import { findMedianValueCents, setMedianValue } from './shoeStats.repository.js';
 
 export type NewPriceHistory = Omit<PriceHistoryRow, 'id' | 'at'>;
 
@@ -13,11 +13,9 @@ export function getEstimatedValueCents(
   shoeId: string,
   sizeUS: number,
 ): number {
-  const estimateCents = findEstimateCents(context.db, shoeId, sizeUS);
-  if (estimateCents === null) {
-    throw createNotFoundError('shoe');
-  }
-  return estimateCents;
+  return (
+    findMedianValueCents(context.db, shoeId, sizeUS) ?? getShoe(context, shoeId).estimatedValueCents
+  );
 }
 
 /** Appends `rows` and stores each size's new estimate. Call inside the trade's transaction. */

@@ -7,7 +7,7 @@ const selectPhotos = memoisePerDatabase(db =>
     SELECT photo_urls ->> 0 FROM closet_items
     WHERE is_public = 1 AND photo_urls <> '[]' AND shoe_id = ?
       AND owner_id NOT IN (SELECT value FROM json_each(?))
-    ORDER BY id DESC LIMIT +?`,
+    ORDER BY id DESC LIMIT ?`,
     )
     .pluck(),
 );

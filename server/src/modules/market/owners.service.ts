@@ -3,22 +3,22 @@ import type { AppContext } from '../../context.js';
 import { MAX_ID } from '../../db/ids.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import type { UserRow } from '../../db/schema/users.js';
-import { ApiError, createNotFoundError } from '../../http/ApiError.js';
+import { ApiError } from '../../http/ApiError.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { getVisibleShoe } from '../catalogue/catalogue.service.js';
 import { SIZES_BY_CATEGORY } from '../catalogue/sizes.rules.js';
-import { findClosetItem } from '../closet/closet.repository.js';
+import { getReferencedItem, type PairReference } from '../closet/closet.repository.js';
 import { isOfferable } from '../closet/closet.rules.js';
 import { getOwnedItem, toClosetItem } from '../closet/closetItems.service.js';
 import { getMemberSummary } from '../members/members.service.js';
 import { listBlockedUserIds } from '../social/blocks.repository.js';
 import type { OwnerListing, OwnersQuery } from './market.schemas.js';
 import {
-  findScanFloorId,
-  listMutualPairIds,
-  listOtherPairIds,
-  type PairFilter,
-} from './owners.repository.js';
+  createMutualMatchPredicate,
+  createSwapMatchPredicate,
+  type MutualMatchPredicate,
+} from './mutualOwners.service.js';
+import { listPairs, type PairFilter } from './owners.repository.js';
 import {
   createOfferSuggester,
   createSwapSuggester,
@@ -31,7 +31,10 @@ export const OWNERS_SCAN_LIMIT = 200;
 /** `scanFloorId` is fixed by the first page, so that new listings cause no repeat or gap. */
 const sortKeySchema = z.object({ scanFloorId: z.string(), isMutual: z.boolean(), id: z.string() });
 
-type SortKey = z.infer<typeof sortKeySchema>;
+interface RankedPair {
+  pair: PairReference;
+  sortKey: z.infer<typeof sortKeySchema>;
+}
 
 function getSwapRow(context: AppContext, viewerId: string, itemId: string): ClosetItemRow {
   const row = getOwnedItem(context, viewerId, itemId);
@@ -46,42 +49,50 @@ function getSwapRow(context: AppContext, viewerId: string, itemId: string): Clos
   return row;
 }
 
-/** Returns up to `query.limit + 1` keys: the remaining mutual matches, then the other pairs. */
-function listSortKeys({ db }: AppContext, filter: PairFilter, query: OwnersQuery): SortKey[] {
+/** The remaining mutual matches, then the other pairs: more than `query.limit` if that many remain. */
+function rankPairs(
+  { db }: AppContext,
+  filter: PairFilter,
+  query: OwnersQuery,
+  isMutualMatch: MutualMatchPredicate,
+): RankedPair[] {
+  const readBatch = (beforeId: string): PairReference[] =>
+    listPairs(db, filter, beforeId, OWNERS_SCAN_LIMIT);
+  const newestPairs = readBatch(MAX_ID);
   const cursor = decodeCursor(query.cursor, sortKeySchema) ?? {
-    scanFloorId: findScanFloorId(db, filter, OWNERS_SCAN_LIMIT),
+    scanFloorId: newestPairs[OWNERS_SCAN_LIMIT - 1]?.id ?? '',
     isMutual: true,
     id: MAX_ID,
   };
   const { scanFloorId } = cursor;
-  const range = {
-    scanFloorId,
-    beforeId: cursor.id,
-    swapItemId: query.swapItemId ?? null,
-    limit: query.limit + 1,
+  const toRankedPair = (pair: PairReference): RankedPair => {
+    const isMutual =
+      pair.id >= scanFloorId && isMutualMatch(pair.ownerId, pair.shoeId, pair.sizeUS);
+    return { pair, sortKey: { scanFloorId, isMutual, id: pair.id } };
   };
-  const mutualIds = cursor.isMutual ? listMutualPairIds(db, filter, range) : [];
-  const otherIds = listOtherPairIds(db, filter, {
-    ...range,
-    beforeId: cursor.isMutual ? MAX_ID : cursor.id,
-    limit: range.limit - mutualIds.length,
-  });
-  return [
-    ...mutualIds.map(id => ({ scanFloorId, isMutual: true, id })),
-    ...otherIds.map(id => ({ scanFloorId, isMutual: false, id })),
-  ];
+  const newestBatch = newestPairs.map(toRankedPair);
+  const rankBatch = (beforeId: string): RankedPair[] =>
+    beforeId === MAX_ID ? newestBatch : readBatch(beforeId).map(toRankedPair);
+
+  const rankedPairs = cursor.isMutual
+    ? rankBatch(cursor.id).filter(({ sortKey }) => sortKey.isMutual)
+    : [];
+  let beforeId: string | undefined = cursor.isMutual ? MAX_ID : cursor.id;
+  while (beforeId !== undefined && rankedPairs.length <= query.limit) {
+    const batch = rankBatch(beforeId);
+    rankedPairs.push(...batch.filter(({ sortKey }) => !sortKey.isMutual));
+    beforeId = batch[OWNERS_SCAN_LIMIT - 1]?.pair.id;
+  }
+  return rankedPairs;
 }
 
 function getListing(
   context: AppContext,
   viewerId: string,
-  itemId: string,
+  reference: PairReference,
   suggestOffer: OfferSuggester,
 ): OwnerListing {
-  const row = findClosetItem(context.db, itemId);
-  if (!row) {
-    throw createNotFoundError('pair');
-  }
+  const row = getReferencedItem(context.db, reference);
   const pair = toClosetItem(context, row, viewerId);
   return { owner: getMemberSummary(context, row.ownerId), pair, ...suggestOffer(pair) };
 }
@@ -98,19 +109,22 @@ export function listOwners(
   const filter = {
     viewerId: viewer.id,
     shoeId,
-    sizes: (query.sizes ?? SIZES_BY_CATEGORY[shoe.sizeCategory]).filter(
+    sizes: [...new Set(query.sizes ?? SIZES_BY_CATEGORY[shoe.sizeCategory])].filter(
       size => size !== swappedSize,
     ),
     blockedUserIds: listBlockedUserIds(context.db, viewer.id),
   };
+  const isMutualMatch = swapRow
+    ? createSwapMatchPredicate(context.db, swapRow)
+    : createMutualMatchPredicate(context.db, viewer.id);
   const suggestOffer = swapRow
     ? createSwapSuggester(context, swapRow)
     : createOfferSuggester(context, viewer.id);
 
   return createPage(
-    listSortKeys(context, filter, query),
+    rankPairs(context, filter, query, isMutualMatch),
     query.limit,
-    sortKey => sortKey,
-    sortKey => getListing(context, viewer.id, sortKey.id, suggestOffer),
+    ({ sortKey }) => sortKey,
+    ({ pair }) => getListing(context, viewer.id, pair, suggestOffer),
   );
 }

@@ -26,7 +26,7 @@ const selectLatestValues = memoisePerDatabase(db =>
   db.$client.prepare<[string, number, number], ValuePointRow>(`
     SELECT at, value_cents AS valueCents FROM price_history
     WHERE shoe_id = ? AND size_us = ?
-    ORDER BY at DESC, id DESC LIMIT +?`),
+    ORDER BY at DESC, id DESC LIMIT ?`),
 );
 
 /** Newest first. */
@@ -44,7 +44,7 @@ function buildPastTradesSql(condition: string): string {
     SELECT id, at, size_us AS sizeUS, cash_cents AS cashCents, value_cents AS valueCents
     FROM price_history
     WHERE ${condition} AND (at, id) < (:beforeTime, :beforeId)
-    ORDER BY at DESC, id DESC LIMIT +:limit`;
+    ORDER BY at DESC, id DESC LIMIT :limit`;
 }
 
 const selectShoeTrades = memoisePerDatabase(db =>

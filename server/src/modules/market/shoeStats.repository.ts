@@ -1,46 +1,74 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { MAX_CACHED_SHOES } from '../../db/cacheLimits.js';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import type { ShoeSizeStatsRow, ShoeStatsRow } from '../../db/schema/market.js';
+import { packColumns } from '../../db/packedColumns.js';
+import { createCachedQuery } from '../../db/readSnapshot.js';
+import {
+  shoeSizeStats,
+  shoeStats,
+  type ShoeSizeStatsRow,
+  type ShoeStatsRow,
+} from '../../db/schema/market.js';
 
 export type ShoeStats = Omit<ShoeStatsRow, 'shoeId'>;
 export type SizeStats = Omit<ShoeSizeStatsRow, 'shoeId'>;
 
-const selectShoeStats = memoisePerDatabase(db =>
-  db.$client.prepare<[string], ShoeStats>(
-    'SELECT supply, demand FROM shoe_stats WHERE shoe_id = ?',
-  ),
-);
+const getStatements = memoisePerDatabase(db => {
+  const { shoeId, ...sizeStatsColumns } = getTableColumns(shoeSizeStats);
+  return {
+    selectShoeStats: db
+      .select({ supply: shoeStats.supply, demand: shoeStats.demand })
+      .from(shoeStats)
+      .where(eq(shoeStats.shoeId, sql.placeholder('shoeId')))
+      .prepare(),
+    selectSizeStats: db
+      .select({ stats: packColumns(sizeStatsColumns) })
+      .from(shoeSizeStats)
+      .where(
+        and(eq(shoeId, sql.placeholder('shoeId')), sql`available_count + demand + trade_count > 0`),
+      )
+      .orderBy(shoeSizeStats.sizeUS)
+      .prepare(),
+    selectMedians: db.$client
+      .prepare<[string], [number, number]>(
+        `SELECT size_us, median_value_cents FROM shoe_size_stats
+        WHERE shoe_id = ? AND median_value_cents IS NOT NULL`,
+      )
+      .raw(),
+  };
+});
 
-export function getShoeStats(db: Database, shoeId: string): ShoeStats {
-  return selectShoeStats(db).get(shoeId) ?? { supply: 0, demand: 0 };
-}
-
-const selectSizeStats = memoisePerDatabase(db =>
-  db.$client.prepare<[string], SizeStats>(`
-    SELECT size_us AS sizeUS, available_count AS availableCount, demand,
-      trade_count AS tradeCount, median_value_cents AS medianValueCents
-    FROM shoe_size_stats
-    WHERE shoe_id = ? AND available_count + demand + trade_count > 0
-    ORDER BY size_us`),
-);
+export const getShoeStats = createCachedQuery<ShoeStats>({
+  table: 'shoe_stats',
+  keyColumn: 'shoe_id',
+  maxEntryCount: MAX_CACHED_SHOES,
+  load: (db, shoeId) =>
+    getStatements(db).selectShoeStats.get({ shoeId }) ?? { supply: 0, demand: 0 },
+});
 
 /** The sizes with an available pair, a Wishlist entry or a trade, smallest first. */
 export function listSizeStats(db: Database, shoeId: string): SizeStats[] {
-  return selectSizeStats(db).all(shoeId);
+  return getStatements(db)
+    .selectSizeStats.all({ shoeId })
+    .map(row => row.stats);
 }
 
-const selectEstimate = memoisePerDatabase(db =>
-  db.$client
-    .prepare<[string, number, string], number | null>(
-      `SELECT coalesce(
-        (SELECT median_value_cents FROM shoe_size_stats WHERE shoe_id = ? AND size_us = ?),
-        (SELECT estimated_value_cents FROM shoes WHERE id = ?))`,
-    )
-    .pluck(),
-);
+const listMedians = createCachedQuery({
+  table: 'shoe_size_stats',
+  keyColumn: 'shoe_id',
+  maxEntryCount: MAX_CACHED_SHOES,
+  load: (db, shoeId) =>
+    getStatements(db)
+      .selectMedians.all(shoeId)
+      .map(([sizeUS, valueCents]) => ({ sizeUS, valueCents })),
+});
 
-/** Returns null when no shoe has `shoeId`. */
-export function findEstimateCents(db: Database, shoeId: string, sizeUS: number): number | null {
-  return selectEstimate(db).get(shoeId, sizeUS, shoeId) ?? null;
+export function findMedianValueCents(
+  db: Database,
+  shoeId: string,
+  sizeUS: number,
+): number | undefined {
+  return listMedians(db, shoeId).find(median => median.sizeUS === sizeUS)?.valueCents;
 }
 
 const updateMedian = memoisePerDatabase(db =>

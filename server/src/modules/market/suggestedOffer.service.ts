@@ -1,16 +1,26 @@
 import type { AppContext } from '../../context.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
+import { getReferencedItem } from '../closet/closet.repository.js';
 import type { ClosetItem } from '../closet/closet.schemas.js';
-import { getOwnedItem, toClosetItem } from '../closet/closetItems.service.js';
+import { toClosetItem } from '../closet/closetItems.service.js';
 import { calculateBalancingCash } from '../offers/offers.rules.js';
-import { listMatchingPairs } from '../wishlist/matching.repository.js';
-import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
+import {
+  createClosetMatcher,
+  getRequestablePair,
+  listRequestableKeys,
+} from '../wishlist/matching.repository.js';
+import { decodeSizeKey, type ShoeSize, type SizeKey } from '../wishlist/sizeKeys.js';
 import { getEstimatedValueCents } from './estimates.service.js';
 import type { OwnerListing } from './market.schemas.js';
-import { listPairValues, type PairValue } from './owners.repository.js';
+import { createSwapMatchPredicate } from './mutualOwners.service.js';
 
 export type OfferSuggestion = Pick<OwnerListing, 'isMutual' | 'myPair' | 'offer'>;
 export type OfferSuggester = (theirPair: ClosetItem) => OfferSuggestion;
+
+interface PairValue extends ShoeSize {
+  key: SizeKey;
+  valueCents: number;
+}
 
 /** How many of the viewer's pairs are compared by value when none is on the owner's Wishlist. */
 const MAX_FALLBACK_PAIR_COUNT = 100;
@@ -55,25 +65,32 @@ function findClosestInValue(candidates: PairValue[], theirPair: ClosetItem): Pai
  */
 export function createOfferSuggester(context: AppContext, viewerId: string): OfferSuggester {
   const { db } = context;
-  const fallbackPairs = listPairValues(db, viewerId, MAX_FALLBACK_PAIR_COUNT);
-  const myPairsById = new Map<string, ClosetItem>();
+  const listMatchingKeys = createClosetMatcher(db, viewerId);
+  const fallbackPairs = listRequestableKeys(db, viewerId)
+    .slice(0, MAX_FALLBACK_PAIR_COUNT)
+    .map(toPairValue);
+  const myPairsByKey = new Map<SizeKey, ClosetItem>();
 
-  function getMyPair(itemId: string): ClosetItem {
-    const myPair =
-      myPairsById.get(itemId) ??
-      toClosetItem(context, getOwnedItem(context, viewerId, itemId), viewerId);
-    myPairsById.set(itemId, myPair);
+  function toPairValue(key: SizeKey): PairValue {
+    const { shoeId, sizeUS } = decodeSizeKey(key);
+    return { key, shoeId, sizeUS, valueCents: getEstimatedValueCents(context, shoeId, sizeUS) };
+  }
+
+  function getMyPair(pair: PairValue): ClosetItem {
+    let myPair = myPairsByKey.get(pair.key);
+    if (!myPair) {
+      const row = getReferencedItem(db, getRequestablePair(db, viewerId, pair));
+      myPair = toClosetItem(context, row, viewerId);
+      myPairsByKey.set(pair.key, myPair);
+    }
     return myPair;
   }
 
   return theirPair => {
-    const matchingPairs = listMatchingPairs(db, viewerId, theirPair.ownerId).map(pair => ({
-      ...pair,
-      valueCents: getEstimatedValueCents(context, pair.shoeId, pair.sizeUS),
-    }));
+    const matchingPairs = listMatchingKeys(theirPair.ownerId).map(toPairValue);
     const mutualPair = findClosestInValue(matchingPairs, theirPair);
     const chosenPair = mutualPair ?? findClosestInValue(fallbackPairs, theirPair);
-    const myPair = chosenPair ? getMyPair(chosenPair.id) : null;
+    const myPair = chosenPair ? getMyPair(chosenPair) : null;
     return createSuggestion(theirPair, myPair, mutualPair !== undefined);
   };
 }
@@ -81,8 +98,6 @@ export function createOfferSuggester(context: AppContext, viewerId: string): Off
 /** Suggests `swapRow`, a pair of the viewer's, in every offer. */
 export function createSwapSuggester(context: AppContext, swapRow: ClosetItemRow): OfferSuggester {
   const myPair = toClosetItem(context, swapRow, swapRow.ownerId);
-  return theirPair => {
-    const wishlistSizes = listWishlistSizes(context.db, theirPair.ownerId, myPair.shoeId);
-    return createSuggestion(theirPair, myPair, wishlistSizes.includes(myPair.sizeUS));
-  };
+  const isMutualMatch = createSwapMatchPredicate(context.db, swapRow);
+  return theirPair => createSuggestion(theirPair, myPair, isMutualMatch(theirPair.ownerId));
 }

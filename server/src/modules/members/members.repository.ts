@@ -1,17 +1,20 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { packColumns } from '../../db/packedColumns.js';
 import { users, type UserRow } from '../../db/schema/users.js';
+
+export const packedUser = packColumns(getTableColumns(users));
 
 const selectUserById = memoisePerDatabase(db =>
   db
-    .select()
+    .select({ user: packedUser })
     .from(users)
     .where(eq(users.id, sql.placeholder('id')))
     .prepare(),
 );
 
 export function findUserById(db: Database, id: string): UserRow | undefined {
-  return selectUserById(db).get({ id });
+  return selectUserById(db).get({ id })?.user;
 }
 
 export function findUserByEmail(db: Database, email: string): UserRow | undefined {

@@ -1,4 +1,6 @@
 import type { AppContext } from '../../context.js';
+import { MAX_CACHED_MEMBERS } from '../../db/cacheLimits.js';
+import { createCachedQuery } from '../../db/readSnapshot.js';
 import type { MemberSummaryRow, UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { findUserById } from './members.repository.js';
@@ -17,7 +19,7 @@ export function toMemberSummary(user: MemberSummaryRow): MemberSummary {
 }
 
 /** Includes deleted accounts, whose anonymised rows remain for trade history. */
-export function getUser(context: AppContext, userId: string): UserRow {
+export function getUser(context: Pick<AppContext, 'db'>, userId: string): UserRow {
   const user = findUserById(context.db, userId);
   if (!user) {
     throw createNotFoundError('collector');
@@ -25,8 +27,15 @@ export function getUser(context: AppContext, userId: string): UserRow {
   return user;
 }
 
+const getCachedSummary = createCachedQuery({
+  table: 'users',
+  keyColumn: 'id',
+  maxEntryCount: MAX_CACHED_MEMBERS,
+  load: (db, userId) => toMemberSummary(getUser({ db }, userId)),
+});
+
 export function getMemberSummary(context: AppContext, userId: string): MemberSummary {
-  return toMemberSummary(getUser(context, userId));
+  return getCachedSummary(context.db, userId);
 }
 
 /** A trader with a profile. Authenticators and deleted accounts give 404. */

@@ -5,9 +5,10 @@ import {
   sentMatchAlerts,
   type SentMatchAlertRow,
 } from '../../db/schema/wishlist.js';
-import { buildMatchingPairsSql, type MatchingPair } from './matching.repository.js';
+import type { ShoeSize } from './sizeKeys.js';
 
 type Listing = Pick<SentMatchAlertRow, 'ownerId' | 'shoeId' | 'sizeUS'>;
+type MatchingPair = ShoeSize & { id: string };
 type ListingRecipient = Omit<SentMatchAlertRow, 'sentAt'>;
 
 const replaceListing = memoisePerDatabase(db =>
@@ -29,7 +30,7 @@ const selectNextRecipients = memoisePerDatabase(db =>
     FROM queued_listings AS listing
     CROSS JOIN wishlist_sizes AS wishlist_size USING (shoe_id, size_us)
     WHERE listing.owner_id = ? AND wishlist_size.owner_id > listing.last_recipient_id
-    ORDER BY listing.shoe_id, listing.size_us, wishlist_size.owner_id LIMIT +?`),
+    ORDER BY listing.shoe_id, listing.size_us, wishlist_size.owner_id LIMIT ?`),
 );
 
 export function listNextRecipients(
@@ -56,13 +57,13 @@ export function deleteQueuedListings(db: Database, ownerId: string): void {
 
 const selectQueuedMatches = memoisePerDatabase(db =>
   db.$client.prepare<{ ownerId: string; recipientId: string }, MatchingPair>(`
-    SELECT matching_pair.id, matching_pair.shoe_id AS shoeId, matching_pair.size_us AS sizeUS
-    ${buildMatchingPairsSql(':ownerId', ':recipientId')}
-      AND EXISTS (
-        SELECT 1 FROM queued_listings AS listing
-        WHERE listing.owner_id = :ownerId
-          AND listing.shoe_id = wishlist_size.shoe_id AND listing.size_us = wishlist_size.size_us)
-    ORDER BY matching_pair.id DESC`),
+    SELECT pair.id, shoe_id AS shoeId, size_us AS sizeUS
+    FROM wishlist_sizes AS wishlist_size
+    CROSS JOIN queued_listings AS listing USING (shoe_id, size_us)
+    CROSS JOIN closet_items AS pair INDEXED BY closet_items_owner_requestable USING (shoe_id, size_us)
+    WHERE wishlist_size.owner_id = :recipientId AND listing.owner_id = :ownerId
+      AND pair.owner_id = :ownerId AND pair.is_requestable = 1
+    ORDER BY pair.id DESC`),
 );
 
 /** The owner's queued pairs that are still requestable and on the recipient's Wishlist, newest first. */

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import type { AppContext } from '../../context.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import type { OutboxTaskRow } from '../../db/schema/infrastructure.js';
@@ -19,10 +19,13 @@ import {
 } from './matchAlerts.repository.js';
 
 export const MATCH_ALERT_TASK = 'wishlist.matchAlerts';
-export const MATCH_ALERT_CHUNK_SIZE = 100;
+export const MATCH_ALERT_CHUNK_SIZE = 25;
 
 /** A member hears about one owner's shoe and size at most once in this period. */
 const ALERT_SUPPRESSION_MS = 30 * DAY_MS;
+
+/** Admits one chunk to each commit, so that a backlog of alerts cannot crowd out requests. */
+const limitChunks = pLimit(1);
 
 function enqueueAlertTask(context: AppContext, ownerId: string): void {
   context.outbox.enqueueTask({
@@ -89,24 +92,25 @@ function alertRecipient(context: AppContext, ownerId: string, recipientId: strin
   );
 }
 
-/** Sends one chunk of an owner's alerts, and enqueues itself again while recipients remain. */
-export async function sendMatchAlerts(context: AppContext, task: OutboxTaskRow): Promise<void> {
-  const { db, transactions } = context;
-  const ownerId = task.subjectId;
-  // Yields to the event loop, so that requests are answered between chunks.
-  await setImmediate();
-  transactions.runAtomically(() => {
-    const recipients = listNextRecipients(db, ownerId, MATCH_ALERT_CHUNK_SIZE);
-    for (const recipient of recipients) {
-      alertRecipient(context, ownerId, recipient.recipientId);
-      setLastRecipient(db, recipient);
-    }
-    if (recipients.length === MATCH_ALERT_CHUNK_SIZE) {
-      enqueueAlertTask(context, ownerId);
-    } else {
-      deleteQueuedListings(db, ownerId);
-    }
-  });
+/** Enqueues the task again while recipients remain. */
+function sendAlertChunk(context: AppContext, ownerId: string): void {
+  const { db } = context;
+  const recipients = listNextRecipients(db, ownerId, MATCH_ALERT_CHUNK_SIZE);
+  for (const recipient of recipients) {
+    alertRecipient(context, ownerId, recipient.recipientId);
+    setLastRecipient(db, recipient);
+  }
+  if (recipients.length === MATCH_ALERT_CHUNK_SIZE) {
+    enqueueAlertTask(context, ownerId);
+  } else {
+    deleteQueuedListings(db, ownerId);
+  }
+}
+
+export function sendMatchAlerts(context: AppContext, task: OutboxTaskRow): Promise<void> {
+  return limitChunks(() =>
+    context.transactions.runInBatch(() => sendAlertChunk(context, task.subjectId)),
+  );
 }
 
 export function purgeSentMatchAlerts(context: AppContext): void {

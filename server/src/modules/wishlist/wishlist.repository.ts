@@ -2,6 +2,8 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { wishlistItems, wishlistSizes, type WishlistItemRow } from '../../db/schema/wishlist.js';
+import { listWishlistKeys } from './matching.repository.js';
+import { filterSizesOfShoe } from './sizeKeys.js';
 
 const belongsToOwner = eq(wishlistItems.ownerId, sql.placeholder('ownerId'));
 const isItem = and(belongsToOwner, eq(wishlistItems.shoeId, sql.placeholder('shoeId')));
@@ -37,13 +39,13 @@ export interface WishlistFilter {
 const selectPage = memoisePerDatabase(db =>
   db.$client.prepare<Omit<WishlistFilter, 'keywords'> & { keywordsJson: string }, WishlistItemRow>(`
     SELECT item.id, item.owner_id AS ownerId, item.shoe_id AS shoeId, item.created_at AS createdAt
-    FROM wishlist_items AS item CROSS JOIN shoes ON shoes.id = item.shoe_id
+    FROM wishlist_items AS item
     WHERE item.owner_id = :ownerId AND item.id < :beforeId
-      AND (:viewerId = :ownerId OR shoes.status = 'approved')
+      AND (:viewerId = :ownerId OR (SELECT status FROM shoes WHERE id = item.shoe_id) = 'approved')
       AND NOT EXISTS (
-        SELECT 1 FROM json_each(:keywordsJson) AS keyword
+        SELECT 1 FROM json_each(:keywordsJson) AS keyword CROSS JOIN shoes ON shoes.id = item.shoe_id
         WHERE NOT instr(' ' || name_terms || ' ' || detail_terms || ' ' || sku_terms, ' ' || keyword.value))
-    ORDER BY item.id DESC LIMIT +:limit`),
+    ORDER BY item.id DESC LIMIT :limit`),
 );
 
 /** Newest first. */
@@ -77,20 +79,9 @@ export function deleteUserWishlist(db: Database, ownerId: string): void {
   db.delete(wishlistItems).where(eq(wishlistItems.ownerId, ownerId)).run();
 }
 
-const selectSizes = memoisePerDatabase(db =>
-  db
-    .select({ sizeUS: wishlistSizes.sizeUS })
-    .from(wishlistSizes)
-    .where(isSizeOfItem)
-    .orderBy(wishlistSizes.sizeUS)
-    .prepare(),
-);
-
 /** Smallest first. Empty when the shoe is not on the member's Wishlist. */
 export function listWishlistSizes(db: Database, ownerId: string, shoeId: string): number[] {
-  return selectSizes(db)
-    .all({ ownerId, shoeId })
-    .map(row => row.sizeUS);
+  return filterSizesOfShoe(listWishlistKeys(db, ownerId), shoeId);
 }
 
 const selectAllSizes = memoisePerDatabase(db =>

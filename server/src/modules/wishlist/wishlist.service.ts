@@ -11,10 +11,11 @@ import { extractKeywords } from '../catalogue/searchTerms.rules.js';
 import { convertProfileSize } from '../catalogue/sizes.rules.js';
 import { recordWishlistActivity } from '../feed/activity.service.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
-import { countMutualOwners, countPairs, hasRequestablePair } from '../market/owners.repository.js';
+import { createMutualMatchPredicate, scanOwners } from '../market/mutualOwners.service.js';
+import { countPairs } from '../market/owners.repository.js';
 import { getActiveTrader } from '../members/members.service.js';
 import { isBlockedBetween, listBlockedUserIds } from '../social/blocks.repository.js';
-import { listMatchingPairs } from './matching.repository.js';
+import { listMatchingPairs, listRequestableKeys } from './matching.repository.js';
 import {
   countWishlistItems,
   deleteWishlistItem,
@@ -56,16 +57,23 @@ function createItemMapper(
 ): (row: WishlistItemRow) => WishlistItem {
   const { db } = context;
   const blockedUserIds = listBlockedUserIds(db, owner.id);
-  const canMatch = hasRequestablePair(db, owner.id);
+  const canMatch = listRequestableKeys(db, owner.id).length > 0;
+  const isMutualMatch = createMutualMatchPredicate(db, owner.id);
   return row => {
     const entry = toWishlistEntry(context, owner, row);
     const filter = { viewerId: owner.id, shoeId: row.shoeId, sizes: entry.sizes, blockedUserIds };
-    const availableCount = countPairs(db, filter);
+    const { scannedPairCount, mutualOwnerCount } = scanOwners(
+      db,
+      filter,
+      isMutualMatch,
+      WISHLIST_SCAN_LIMIT,
+    );
+    const availableCount =
+      scannedPairCount < WISHLIST_SCAN_LIMIT ? scannedPairCount : countPairs(db, filter);
     return {
       ...entry,
       availableCount,
-      mutualOwnerCount:
-        canMatch && availableCount > 0 ? countMutualOwners(db, filter, WISHLIST_SCAN_LIMIT) : 0,
+      mutualOwnerCount,
       isMutualOwnerCountCapped: canMatch && availableCount > WISHLIST_SCAN_LIMIT,
     };
   };
