@@ -83,8 +83,10 @@ export function createApiClient(clientOptions: ClientOptions): ApiClient {
   }
 
   function bindMethod<M extends Method>(method: M): TypedRequest<M> {
-    return (path, ...[options]) =>
-      sendRequest(createRequestConfig(method, path, (options ?? {}) as RequestOptions));
+    const sendMethodRequest: unknown = (path: string, options: RequestOptions = {}) =>
+      sendRequest(createRequestConfig(method, path, options));
+    // Checking this against every operation exceeds the compiler's limit on union size.
+    return sendMethodRequest as TypedRequest<M>;
   }
 
   return {
