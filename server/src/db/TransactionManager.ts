@@ -61,22 +61,24 @@ export class TransactionManager {
   private commitBatch(): void {
     const writes = this.batchedWrites.splice(0);
     try {
-      this.runAtomically(() => writes.forEach(write => this.runBatchedWrite(write)));
+      const settlers = this.runAtomically(() => writes.map(write => this.runBatchedWrite(write)));
+      settlers.forEach(settlePromise => settlePromise());
     } catch (error) {
       writes.forEach(write => write.reject(error));
     }
   }
 
-  private runBatchedWrite({ callback, resolve, reject }: BatchedWrite): void {
+  /** Returns the function that settles the write's promise. */
+  private runBatchedWrite({ callback, resolve, reject }: BatchedWrite): () => void {
     try {
       const result = this.runAtomically(callback);
-      this.runAfterCommit(() => resolve(result));
+      return () => resolve(result);
     } catch (error) {
       // An error such as a full disk rolls back the whole batch, not only this savepoint.
       if (!this.db.$client.inTransaction) {
         throw error;
       }
-      this.runAfterCommit(() => reject(error));
+      return () => reject(error);
     }
   }
 }

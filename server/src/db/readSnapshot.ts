@@ -77,6 +77,9 @@ export function endReadSnapshot(db: Database): void {
  * Separate statements would each lock and unlock the database file.
  */
 export function runInReadSnapshot<Result>(db: Database, callback: () => Result): Result {
+  if (db.$client.inTransaction) {
+    return callback();
+  }
   try {
     beginReadSnapshot(db);
     return callback();
