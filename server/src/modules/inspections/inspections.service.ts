@@ -11,8 +11,9 @@ import type { Inspection, InspectionEvent } from './inspections.schemas.js';
 
 function toInspectionEvent(context: AppContext, event: TradeEventRow): InspectionEvent {
   const { userId, authenticatorId } = event;
+  const authenticator = authenticatorId === null ? null : getUser(context, authenticatorId);
   const authenticatorName =
-    authenticatorId && (getUser(context, authenticatorId).username ?? 'Centre staff');
+    authenticator && (authenticator.username ?? authenticator.email ?? 'Centre staff');
   return { ...toTradeEvent(event), userId, authenticatorName };
 }
 
