@@ -18,6 +18,9 @@ import { expectHeading, openTrade } from './support/trades';
 
 const TRUSTED_WAITING_MESSAGE = 'Your pair is verified; waiting on the other pair';
 
+// Each check drives three instances of the app.
+test.slow();
+
 /** Opens the trade on both traders' phones, then scans both parcels in on the authenticator's. */
 async function receiveBothParcels(openApp, trade) {
   const senderPage = await openTrade(openApp, trade, trade.sender);

@@ -130,5 +130,5 @@ test('payment and shipping ran out of time', async ({ openApp }) => {
   const latePage = await openTrade(openApp, trade, trade.sender);
   await captureState(latePage, 'wasn’t shipped', 'return-shipping-timeout');
   const punctualPage = await openTrade(openApp, trade, trade.accepter);
-  await captureState(punctualPage, 'didn’t pay and ship', 'return-other-side-late');
+  await captureState(punctualPage, 'didn’t ship', 'return-other-side-late');
 });

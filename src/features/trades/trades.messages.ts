@@ -1,5 +1,14 @@
-import type { Card, Charge, Parcel, Refund, TradeSide } from '../../core/api/generated/types';
+import type {
+  Card,
+  Charge,
+  Parcel,
+  Refund,
+  TradePair,
+  TradeSide,
+} from '../../core/api/generated/types';
 import { joinDetails } from '../../ui/format/text';
+import { formatSizeWithScale } from '../catalogue/sizes';
+import { CONDITION_LABELS } from '../closet/closet.messages';
 
 export const LABEL_ERROR = {
   code: 'label_unavailable',
@@ -14,6 +23,14 @@ const TRACKING_LABELS: Record<Parcel['kind'], string> = {
 
 export function describeTracking({ kind, carrier }: Parcel): string {
   return joinDetails(TRACKING_LABELS[kind], carrier);
+}
+
+/** "US 11 · listed as Deadstock". */
+export function describeFailedPair({ sizeUS, shoe, condition }: TradePair): string {
+  return joinDetails(
+    formatSizeWithScale(sizeUS, shoe.sizeCategory),
+    `listed as ${CONDITION_LABELS[condition]}`,
+  );
 }
 
 /** "Visa ···· 4242", with non-breaking spaces. */

@@ -11,6 +11,8 @@ import { describeBox, describePair } from '../closet.messages';
 interface PairRowProps {
   /** A Closet item or an offer's snapshot of one. */
   pair: Pick<ClosetItem, 'shoe' | 'sizeUS' | 'condition' | 'hasBox' | 'coverUrl'>;
+  /** Replaces the size, condition and box under the name. */
+  details?: string;
   onPress?(): void;
   /** Outside the pressable area, so it can be a control. */
   trailing?: ReactNode;
@@ -20,12 +22,12 @@ interface PairRowProps {
 /** Children, such as a pill, go under the pair's details. */
 export function PairRow({
   pair,
+  details = joinDetails(describePair(pair), !pair.hasBox && describeBox(false)),
   onPress,
   trailing,
   imageSize = 72,
   children,
 }: PropsWithChildren<PairRowProps>): ReactElement {
-  const details = joinDetails(describePair(pair), !pair.hasBox && describeBox(false));
   const content = (
     <Row gap={14}>
       <ShoeTile url={pair.coverUrl} size={imageSize} />

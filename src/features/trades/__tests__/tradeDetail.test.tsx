@@ -78,13 +78,14 @@ describe('after a fail', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a received return asks for a correction until its listing is confirmed', async () => {
+  test('a received return asks for a correction until its listing is edited', async () => {
     await trade.dispatchParcelTo(trade.accepter);
     await renderTradeDetail(trade.accepter);
     await pressControl('My parcel has arrived');
     await pressControl('Yes, I have it');
     await pressControl('Correct the listing');
-    await pressControl('Confirm it as listed');
+    await enterText('Flaws (optional)', 'Heel wear on both outsoles.');
+    await pressControl('Save changes');
     expect(
       await screen.findByRole('button', { name: 'Get help with this result' }),
     ).toBeOnTheScreen();

@@ -22,7 +22,8 @@ export function ReviewRequest({ trade }: { trade: Trade }): ReactElement {
           <Column gap={2}>
             <Text variant="bodyStrong">Think we got it wrong?</Text>
             <Text variant="caption" colour="secondaryText">
-              Ask for a second opinion by {formatDateTime(trade.reviewDeadlineAt)}.
+              A second authenticator can check the result if you ask by{' '}
+              {formatDateTime(trade.reviewDeadlineAt)}.
             </Text>
           </Column>
           <Button label="Request a review" variant="muted" isCompact onPress={sheet.openSheet} />

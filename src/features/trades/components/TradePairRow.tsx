@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { TradePair } from '../../../core/api/generated/types';
 import { Pill } from '../../../ui/components/Pill';
 import { PairRow } from '../../closet/components/PairRow';
+import { describeFailedPair } from '../trades.messages';
 
 export function VerifiedPill(): ReactElement {
   return <Pill label="Verified" tone="success" icon="check-decagram" />;
@@ -14,7 +15,11 @@ interface TradePairRowProps {
 
 export function TradePairRow({ pair, onOpenPair }: TradePairRowProps): ReactElement {
   return (
-    <PairRow pair={pair} onPress={() => onOpenPair(pair)}>
+    <PairRow
+      pair={pair}
+      details={pair.evidence && describeFailedPair(pair)}
+      onPress={() => onOpenPair(pair)}
+    >
       {pair.authResult === 'pass' && <VerifiedPill />}
     </PairRow>
   );
