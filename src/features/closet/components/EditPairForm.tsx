@@ -40,13 +40,6 @@ export function EditPairForm({
     }
   }, [isSaved, onSaved]);
 
-  // A mutation's callback can run before the render that disables DiscardGuard. An effect cannot.
-  useEffect(() => {
-    if (isSaved) {
-      onSaved();
-    }
-  }, [isSaved, onSaved]);
-
   return (
     <>
       <PairForm
