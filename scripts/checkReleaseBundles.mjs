@@ -11,7 +11,7 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform ==
 
 function checkBundle(platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
-  const bundleArguments = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
+  const bundleArguments = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map --assets-dest ${OUTPUT_DIRECTORY}/${platform}`;
   execFileSync('npx', ['react-native', 'bundle', ...bundleArguments.split(' ')]);
 
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));

@@ -5,6 +5,10 @@ import type { AppContext } from './context.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { jobs } from './modules/registry.js';
 import { attachSocketServer } from './realtime/socketServer.js';
+import { MINUTE_MS } from './time.js';
+
+/** Longer than a proxy's or client's idle timeout, so neither reuses a socket that we have closed. */
+const KEEP_ALIVE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface RunningServer {
   port: number;
@@ -17,7 +21,7 @@ export async function startServer(
   context: AppContext,
   requestListener: RequestListener,
 ): Promise<RunningServer> {
-  const httpServer = createServer(requestListener);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
   await once(httpServer.listen(context.settings.PORT, context.settings.HOST), 'listening');
   const socketServer = attachSocketServer(context, httpServer);
   const scheduler = startScheduler(context, jobs);

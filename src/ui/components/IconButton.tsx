@@ -19,6 +19,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof ICON_COLOURS;
+  iconSize?: number;
   badgeCount?: number;
   disabled?: boolean;
 }
@@ -28,6 +29,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  iconSize = 24,
   badgeCount = 0,
   disabled,
 }: IconButtonProps): ReactElement {
@@ -39,7 +41,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={24} colour={ICON_COLOURS[variant]} />
+      <Icon name={icon} size={iconSize} colour={ICON_COLOURS[variant]} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <CountBadge count={badgeCount} />

@@ -62,6 +62,7 @@ export function Screen({
                 {onBack && (
                   <IconButton
                     icon="chevron-left"
+                    iconSize={32}
                     label="Back"
                     variant={hasTileHeader ? 'onTile' : 'plain'}
                     onPress={onBack}
