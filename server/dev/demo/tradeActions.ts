@@ -1,5 +1,7 @@
 import type { FailReason } from '../../src/db/schema/inspections.js';
 import type { ShipmentRow } from '../../src/db/schema/shipments.js';
+import { WILLINGNESS } from '../../src/modules/closet/closet.rules.js';
+import { updateWillingness } from '../../src/modules/closet/closet.service.js';
 import { dispatchParcel } from '../../src/modules/inspections/dispatch.service.js';
 import type { PairVerdict } from '../../src/modules/inspections/inspectionInput.schemas.js';
 import { receiveParcel } from '../../src/modules/inspections/receiving.service.js';
@@ -91,6 +93,12 @@ export const markParcelLost: SideAction = (context, side) =>
     getAuthenticatorId(context),
     { tradeId: side.tradeId, shipmentId: getInbound(context, side).id },
     { outcome: 'lost' },
+  );
+
+/** The side's pairs reach their new owner as Untouchable. That owner marks them Open. */
+export const reopenTradedPairs: SideAction = (context, side) =>
+  listPairs(context, side).forEach(pair =>
+    updateWillingness(context, pair.itemId, WILLINGNESS.open),
   );
 
 export const applyDeadlines: SideAction = cancelOverdueTrades;

@@ -8,6 +8,7 @@ import {
   dispatchOutboundParcel,
   passPairs,
   payCharge,
+  reopenTradedPairs,
   scanParcel,
   shipParcel,
   type SideAction,
@@ -43,6 +44,7 @@ export function listCompletedScenarios(): TradeScenario[] {
         [hoursAgo - 99.5, passPairs],
         [hoursAgo - 118.1, dispatchOutboundParcel],
         [hoursAgo - 165.8, deliverParcel],
+        [hoursAgo - 170, reopenTradedPairs, 'from'],
       ],
     };
   });

@@ -46,7 +46,7 @@ export const NEGOTIATIONS: Negotiation[] = [
     from: 'heatcheck_hal',
     fromShoes: ['neon95'],
     to: 'kicksbyjo',
-    toShoes: ['thunder'],
-    cashDollars: 45,
+    toShoes: ['universityBlue'],
+    cashDollars: 15,
   },
 ];
