@@ -1,4 +1,3 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { MemberEvent } from '../../src/core/api/generated/types';
 import { useServices } from '../../src/core/device/ServicesContext';
@@ -6,13 +5,11 @@ import { Row } from '../../src/ui/components/Layout';
 import { Text } from '../../src/ui/components/Text';
 import { DevActionButton } from './DevActionButton';
 import { DevList } from './DevList';
+import { useDevQuery } from './useDevRoute';
 
 export function SocketEventButtons({ onEmit }: { onEmit(): void }): ReactElement {
   const { sessionStorage } = useServices();
-  const { data: session } = useQuery({
-    queryKey: ['session'] as QueryKey,
-    queryFn: () => sessionStorage.readSession(),
-  });
+  const { data: session } = useDevQuery('session', () => sessionStorage.readSession());
   if (!session) {
     return <Text colour="secondaryText">Sign in to receive events.</Text>;
   }

@@ -22,13 +22,14 @@ export function createDevQueryClient(): QueryClient {
   });
 }
 
+export function useDevQuery<Data>(key: string, queryFn: () => Promise<Data>): UseQueryResult<Data> {
+  // The dev tools have their own query client, so the app's key roots do not apply.
+  return useQuery({ queryKey: [key] as QueryKey, queryFn });
+}
+
 export function useDevList<Item>(path: string): UseQueryResult<Item[]> {
   const { apiUrl } = useServices();
-  return useQuery({
-    // The dev tools have their own query client, so the app's key roots do not apply.
-    queryKey: [path] as QueryKey,
-    queryFn: async () => (await callDevRoute<{ items: Item[] }>(apiUrl, path)).items,
-  });
+  return useDevQuery(path, async () => (await callDevRoute<{ items: Item[] }>(apiUrl, path)).items);
 }
 
 export function useDevAction<Result>(path: string): UseMutationResult<Result, AppError, object> {

@@ -4,7 +4,7 @@ import type { AccountName } from './collectors.js';
 export const DEMO_LOGINS: [accountName: AccountName, description: string][] = [
   [
     'kicksbyjo',
-    'Start here. Matches, offers, the Trusted waiting message, and a refund after their pair failed.',
+    'Start here. Matches, offers, the Trusted waiting message, and a refund after the other pair failed.',
   ],
   ['authenticator', 'The console, with parcels in every queue.'],
   ['reviewer', 'A second authenticator, who can decide the requested review.'],
