@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { joinDetails } from '../format/text';
 import { createThemedStyles } from '../theme';
 import { MIN_TOUCH_SIZE, radii } from '../tokens';
 import { CountBadge } from './CountBadge';
@@ -42,6 +43,7 @@ export function SegmentedControl<Value>({
           <Touchable
             key={String(segment.value)}
             role={role}
+            aria-label={segment.detail && joinDetails(segment.label, segment.detail)}
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
             disabled={disabled}
