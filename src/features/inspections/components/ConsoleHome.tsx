@@ -1,15 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { QueueEntry, QueueName } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { EmptyState } from '../../../ui/components/EmptyState';
 import { Column, Divider, Section } from '../../../ui/components/Layout';
 import { ListRow } from '../../../ui/components/ListRow';
-import { OfflineNote } from '../../../ui/components/Notice';
+import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { PagedList } from '../../../ui/components/PagedList';
 import { Footer, Toolbar } from '../../../ui/components/Screen';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { GUTTER } from '../../../ui/tokens';
 import { QUEUE_MESSAGES } from '../inspections.messages';
 import { useQueue, useQueueCounts, useSubmissionCount } from '../useQueues';
 import { CodeField, type LookupProps } from './CodeField';
@@ -70,7 +70,11 @@ export function ConsoleHome({
           getKey={entry => entry.id}
           Separator={Divider}
           skeleton={<ListSkeleton imageSize={64} />}
-          emptyState={<EmptyState icon="check" title={emptyTitle} message={emptyMessage} />}
+          emptyState={
+            <View style={styles.emptyState}>
+              <Notice tone="success" icon="check" title={emptyTitle} message={emptyMessage} />
+            </View>
+          }
         />
       </Column>
       <SafeAreaView edges={['bottom']}>
@@ -84,5 +88,6 @@ export function ConsoleHome({
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingHorizontal: GUTTER, paddingVertical: 10 },
   queueTitle: { paddingTop: 10, paddingBottom: 2 },
 });

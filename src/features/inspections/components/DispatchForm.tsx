@@ -4,7 +4,7 @@ import { TRACKING_NUMBER_RULE } from '../../../core/api/generated/constants';
 import { useForm } from '../../../core/forms/useForm';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { Card, Divider } from '../../../ui/components/Layout';
+import { Card, Divider, Section } from '../../../ui/components/Layout';
 import { ErrorNotice, Notice } from '../../../ui/components/Notice';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { TextField } from '../../../ui/components/TextField';
@@ -34,7 +34,8 @@ export function DispatchForm({
 }: OutboundParcelProps & { onDispatched(): void }): ReactElement {
   const { address, labelUrl } = parcel;
   const canDispatch = side.allowedActions.includes('dispatch');
-  const openLabel = useOpenLabel(inspection.code);
+  // A trade has several labels, and each needs its own file name.
+  const openLabel = useOpenLabel(`${inspection.code}-${parcel.trackingNumber}`);
   const dispatch = useInspectionMutation({
     mutationFn: (api, trackingNumber: string) =>
       dispatchParcel(api, { tradeId: inspection.id, userId: parcel.trader.id }, trackingNumber),
@@ -65,6 +66,7 @@ export function DispatchForm({
       <ScrollBody>
         <TitleBlock title={describeParcelRoute(parcel)} message={describeDispatch(side, parcel)} />
         <Card>
+          <Section title={`Trade ${inspection.code}`} />
           {side.pairs.map(pair => (
             <PairRow key={pair.itemId} pair={pair} imageSize={56} />
           ))}
@@ -113,7 +115,7 @@ export function DispatchForm({
       <Footer>
         <ErrorNotice error={form.submitError} />
         <FooterMessage
-          message={canDispatch ? 'Check that the label on the box has this number.' : side.guidance}
+          message={canDispatch ? 'Dispatch once the label is on the box.' : side.guidance}
         />
         <Button
           label="Mark dispatched"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FAIL_REASONS, MAX_INSPECTION_NOTE_LENGTH } from '../../../core/api/generated/constants';
 import type { InspectionPair } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
@@ -7,6 +8,7 @@ import { DiscardGuard } from '../../../ui/components/DiscardGuard';
 import { Row, Section } from '../../../ui/components/Layout';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { FieldMessage, TextField } from '../../../ui/components/TextField';
+import { CONTROL_HEIGHT } from '../../../ui/tokens';
 import { PhotoField } from '../../media/components/PhotoField';
 import { useFailForm, type FailFormOptions } from '../useFailForm';
 import { FooterMessage } from './FooterMessage';
@@ -39,7 +41,7 @@ export function FailForm({
 
   return (
     <>
-      <ScrollBody gap={12}>
+      <ScrollBody gap={10}>
         <InspectionHeader {...selection} disabled={hasUnfinishedUploads} />
         <ListedPairCard pair={pair}>
           <VerdictButtons
@@ -69,6 +71,7 @@ export function FailForm({
           placeholder="Tell the sender what you found, and where"
           isLabelHidden
           multiline
+          style={styles.note}
           maxLength={MAX_INSPECTION_NOTE_LENGTH}
           value={draft.note}
           error={getFieldError('note')}
@@ -103,3 +106,8 @@ export function FailForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Starts at one line and grows, which keeps the photo buttons on screen.
+  note: { minHeight: CONTROL_HEIGHT },
+});

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
 import { Card, Column } from '../../../ui/components/Layout';
 import type { SheetController } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
-import { formatCount, formatUsername, joinDetails } from '../../../ui/format/text';
+import { formatCount, formatUsername } from '../../../ui/format/text';
 import { PairRow } from '../../closet/components/PairRow';
 import { recordVerdict, type SideKey } from '../inspections.service';
 import type { FailDraft } from '../useFailDrafts';
@@ -25,10 +25,8 @@ function FailSummary({ side, pair, draft }: UnconfirmedFail): ReactElement {
       <PairRow pair={pair} imageSize={52} />
       <Column gap={2}>
         <Text variant="caption" colour="secondaryText">
-          {joinDetails(
-            `${formatUsername(side.member.username)} will see`,
-            formatCount(draft.photoUrls.length, 'photo'),
-          )}
+          {formatUsername(side.member.username)} sees this, with{' '}
+          {formatCount(draft.photoUrls.length, 'photo')}:
         </Text>
         <Text variant="bodyStrong">{reason?.description}</Text>
         <Text colour="secondaryText">{draft.note}</Text>

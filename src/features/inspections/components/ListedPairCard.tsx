@@ -19,7 +19,7 @@ export function ListedPairCard({
   return (
     <Card>
       <Row gap={12}>
-        <ShoeTile url={shoe.stockImageUrl} size={84} />
+        <ShoeTile url={shoe.stockImageUrl} size={72} />
         <Column accessible flex={1} gap={1}>
           <Text variant="bodyStrong">{shoe.name}</Text>
           <Text variant="caption" colour="secondaryText">

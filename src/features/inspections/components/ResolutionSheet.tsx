@@ -14,7 +14,7 @@ function describeConsequence({ parcel, outcome }: ParcelResolution): string {
   const trader = formatUsername(parcel.trader.username);
   const isInbound = parcel.kind === 'inbound';
   if (outcome === 'delivered') {
-    return `This records that ${isInbound ? 'the centre' : trader} has the parcel. It can’t be undone.`;
+    return `This records that ${trader} has the parcel. It can’t be undone.`;
   }
   const loss = `The pairs are archived and ${trader} gets their fee back. You confirm any compensation next.`;
   return isInbound ? `If the trade is still open, it’s cancelled with full refunds. ${loss}` : loss;

@@ -11,11 +11,11 @@ import { TrackingNumber } from '../../trades/components/TrackingNumber';
 import { describeParcelRoute } from '../inspections.messages';
 import type { ShipmentResolution } from '../inspections.service';
 
-const OUTCOMES = ['delivered', 'lost'] as const;
+type Outcome = ShipmentResolution['outcome'];
 
 interface ShipmentCardProps {
   parcel: InspectionParcel;
-  onResolve(outcome: ShipmentResolution['outcome']): void;
+  onResolve(outcome: Outcome): void;
   onEnterAddress(): void;
 }
 
@@ -25,6 +25,8 @@ export function ShipmentCard({
   onEnterAddress,
 }: ShipmentCardProps): ReactElement {
   const { address, trackingNumber, isStalled } = parcel;
+  // “Mark received” records the delivery of an inbound parcel.
+  const outcomes: Outcome[] = parcel.kind === 'inbound' ? ['lost'] : ['delivered', 'lost'];
   return (
     <Card gap={10}>
       <StatusHeading title={describeParcelRoute(parcel)} statusPill={parcel.statusPill} />
@@ -42,9 +44,17 @@ export function ShipmentCard({
           trackingNumber={trackingNumber}
         />
       )}
+      {parcel.canSetAddress && (
+        <Button
+          label="Enter address"
+          icon="map-marker-outline"
+
+          onPress={onEnterAddress}
+        />
+      )}
       {parcel.canResolve && (
         <Row wraps gap={8}>
-          {OUTCOMES.map(outcome => (
+          {outcomes.map(outcome => (
             <Button
               key={outcome}
               label={`Mark ${outcome}`}
@@ -55,14 +65,6 @@ export function ShipmentCard({
             />
           ))}
         </Row>
-      )}
-      {parcel.canSetAddress && (
-        <Button
-          label="Enter address"
-          icon="map-marker-outline"
-          variant="muted"
-          onPress={onEnterAddress}
-        />
       )}
     </Card>
   );

@@ -25,17 +25,21 @@ function NextActions({
   const receive = useInspectionMutation({
     mutationFn: api => receiveParcel(api, { tradeId: inspection.id, userId }),
   });
+  // A lost parcel can still be received, but that is not the expected next step.
+  const isLost = side.inboundParcel?.status === 'lost';
+  const receiveButton = allowedActions.includes('receive') && (
+    <Button
+      label="Mark received"
+      icon="package-variant-closed-check"
+      variant={isLost ? 'secondary' : 'primary'}
+      isLoading={receive.isPending}
+      requiresNetwork
+      onPress={receive.mutate}
+    />
+  );
 
-  if (allowedActions.includes('receive')) {
-    return (
-      <Button
-        label="Mark received"
-        icon="package-variant-closed-check"
-        isLoading={receive.isPending}
-        requiresNetwork
-        onPress={receive.mutate}
-      />
-    );
+  if (receiveButton && !isLost) {
+    return receiveButton;
   }
   if (allowedActions.includes('dispatch')) {
     return (
@@ -50,7 +54,8 @@ function NextActions({
   const queuedSide = inspection.sides.find(other => other.dueAt !== null);
   return (
     <>
-      {isSideFinished && queuedSide && (
+      {receiveButton}
+      {isSideFinished && queuedSide && !isLost && (
         <Button
           label={`Continue with ${formatUsername(queuedSide.member.username)}`}
           variant="secondary"

@@ -61,7 +61,7 @@ export function SideOverview({
 
   return (
     <>
-      <ScrollBody gap={12} onRefresh={callbacks.onRefresh}>
+      <ScrollBody gap={10} onRefresh={callbacks.onRefresh}>
         <InspectionHeader {...selection} />
         {side.review && (
           <ReviewDecisionCard inspection={inspection} side={side} review={side.review} />
