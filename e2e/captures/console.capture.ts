@@ -27,8 +27,12 @@ function openSide(openApp, trade, trader, authenticator = trade.authenticator) {
 
 test('the console and scanner', async ({ openApp }) => {
   const page = await openApp(await createAuthenticator(API_URL));
+  // Every test shares the queues, so none is reliably empty.
+  await page.route('**/inspection-queues/reviews*', route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await pressControl(page, /^Reviews/, 'tab');
-  await captureState(page, /No reviews waiting|Review requested/, 'console-home-empty');
+  await captureState(page, 'No reviews waiting', 'console-home-empty');
   const failRequests = await holdRequests(page, '**/inspection-queues/toReturn*');
   await pressControl(page, /^To return/, 'tab');
   await captureState(page, 'To return · oldest first', 'console-home-loading');
