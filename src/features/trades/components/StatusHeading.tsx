@@ -11,7 +11,7 @@ interface StatusHeadingProps {
 
 export function StatusHeading({ title, statusPill }: StatusHeadingProps): ReactElement {
   return (
-    <Row gap={10} justify="space-between">
+    <Row wraps gap={10} justify="space-between">
       <Text role="heading" variant="overline" colour="secondaryText">
         {title}
       </Text>
