@@ -27,7 +27,6 @@ export function openDatabase(filePath: string): Database {
   // WAL defaults to NORMAL, which can lose a committed payment on power failure.
   client.pragma('synchronous = FULL');
   client.pragma(`cache_size = -${PAGE_CACHE_KIBIBYTES}`);
-  client.pragma('temp_store = MEMORY');
   const db = drizzle({ client, casing: 'snake_case' });
   applyMigrations(db);
   return db;
