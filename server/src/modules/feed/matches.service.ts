@@ -12,7 +12,7 @@ import {
   getRequestablePair,
   listRequestableKeys,
 } from '../wishlist/matching.repository.js';
-import { decodeSizeKey, type ShoeSize } from '../wishlist/sizeKeys.js';
+import { decodeSizeKey, type ShoeSize, type SizeKey } from '../wishlist/sizeKeys.js';
 import {
   listAvailableShoeIds,
   listNewestClosetSizes,
@@ -68,13 +68,33 @@ function findInterestedMembers(db: Database, viewerId: string): InterestedMember
   return interestedMembers;
 }
 
+/** Orders `theirKeys` by how close each one's estimate is to that of any of `myKeys`. */
+function sortByValueGap(context: AppContext, theirKeys: SizeKey[], myKeys: SizeKey[]): SizeKey[] {
+  const getValueCents = (key: SizeKey): number => {
+    const { shoeId, sizeUS } = decodeSizeKey(key);
+    return getEstimatedValueCents(context, shoeId, sizeUS);
+  };
+  const myValuesCents = myKeys.slice(0, SCAN_LIMITS.pairsPerMember).map(getValueCents);
+  return theirKeys
+    .map(key => {
+      const valueCents = getValueCents(key);
+      return {
+        key,
+        gapCents: Math.min(...myValuesCents.map(cents => Math.abs(cents - valueCents))),
+      };
+    })
+    .sort((first, second) => first.gapCents - second.gapCents)
+    .map(({ key }) => key);
+}
+
 /** Searches from both sides, so a rare pair finds its match even when the other shoe is common. */
 function* findMutualPairs(
-  db: Database,
+  context: AppContext,
   viewerId: string,
   wishlistPairs: CandidatePair[],
   interestedMembers: InterestedMembers,
 ): Generator<CandidatePair> {
+  const { db } = context;
   const memberIds = new Set([
     ...wishlistPairs.map(pair => pair.ownerId),
     ...interestedMembers.keys(),
@@ -87,7 +107,9 @@ function* findMutualPairs(
     const isInterested = interestedMembers.has(memberId) || matchViewerCloset(memberId).length > 0;
     const keys = isInterested ? matchViewerWishlist(memberId) : [];
     if (keys.length > 0) {
-      const pairs = keys.map(key => getRequestablePair(db, memberId, decodeSizeKey(key)));
+      const pairs = sortByValueGap(context, keys, matchViewerCloset(memberId)).map(key =>
+        getRequestablePair(db, memberId, decodeSizeKey(key)),
+      );
       yield* pairs.slice(0, 1);
       remainingPairs.push(...pairs.slice(1));
     }
@@ -172,7 +194,7 @@ export function* rankMatches(context: AppContext, viewer: UserRow): Generator<Ma
   const wishlistPairs = listWishlistPairs(db, viewer.id);
   const interestedMembers = findInterestedMembers(db, viewer.id);
   const pairsByReason: Record<MatchReason, Iterable<CandidatePair>> = {
-    mutual: findMutualPairs(db, viewer.id, wishlistPairs, interestedMembers),
+    mutual: findMutualPairs(context, viewer.id, wishlistPairs, interestedMembers),
     on_my_wishlist: wishlistPairs,
     on_their_wishlist: findInterestedMemberPairs(context, viewer, interestedMembers),
     favourite_brand: findPairsByBrand(context, viewer, brand =>

@@ -48,6 +48,16 @@ describe('ranking', () => {
     ]);
   });
 
+  it('orders one owner’s mutual matches by their difference in value', async () => {
+    const owner = createTrader(server);
+    addToWishlist(owner.id, listPair({ owner: viewer, shoe: { estimatedValueCents: 20_000 } }));
+    [90_000, 21_000, 10_000].forEach(estimatedValueCents =>
+      addToWishlist(viewer.id, listPair({ owner, shoe: { estimatedValueCents } })),
+    );
+    const valuesCents = (await readMatches()).map(match => match.theirPair.estimatedValueCents);
+    expect(valuesCents).toEqual([21_000, 10_000, 90_000]);
+  });
+
   it('is not mutual when the owner wants my shoe in another size', async () => {
     const theirPair = listPair();
     addToWishlist(viewer.id, theirPair);
