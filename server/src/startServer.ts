@@ -10,9 +10,6 @@ import { MINUTE_MS } from './time.js';
 /** Longer than a proxy's or client's idle timeout, so neither reuses a socket that we have closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 3 * MINUTE_MS;
 
-/** Node's default of 5 s closes idle sockets that a proxy or a busy client is about to reuse. */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
-
 export interface RunningServer {
   port: number;
   /** Finishes requests and jobs in progress, then closes the database. */
