@@ -124,3 +124,9 @@ test('a socket that has not authenticated after 5 seconds is closed', async () =
 
   expect((await once(socket, 'close'))[0]).toBe(4401);
 });
+
+test('an import of more than 500,000 cells is refused', async () => {
+  const rows = Array(2501).fill(Array(200).fill(''));
+  const { body } = await trader.api.post('/imports/preview').send({ rows }).expect(422);
+  expect(body.message).toContain('500,000 cells');
+});

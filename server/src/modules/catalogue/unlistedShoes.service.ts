@@ -91,7 +91,9 @@ export function addMissingShoes(
   inputs: UnlistedShoe[],
 ): void {
   const isMissing = ({ sku }: UnlistedShoe): boolean => !findShoeBySku(context, memberId, sku);
-  const missingShoes = [...new Map(inputs.map(input => [input.sku, input])).values()].filter(isMissing);
+  const missingShoes = [...new Map(inputs.map(input => [input.sku, input])).values()].filter(
+    isMissing,
+  );
   if (missingShoes.length > 0) {
     assertQueueCapacity(context, memberId, missingShoes.length);
   }

@@ -1,17 +1,24 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
 import { idSchema, timestampSchema } from '../../http/schemas.js';
-import { colourwaySchema, shoeSchema, sizeCategorySchema, sizeSchema, unlistedShoeSchema } from '../catalogue/catalogue.schemas.js';
+import {
+  colourwaySchema,
+  shoeSchema,
+  sizeCategorySchema,
+  sizeSchema,
+  unlistedShoeSchema,
+} from '../catalogue/catalogue.schemas.js';
 import { conditionSchema, flawNoteSchema, willingnessSchema } from '../closet/closet.schemas.js';
 import { IMPORT_FIELDS } from './columns.rules.js';
 import {
   MAX_IMPORT_BYTES,
+  MAX_IMPORT_CELLS,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_LINES,
   MAX_IMPORT_QUANTITY,
   MAX_IMPORT_ROWS,
 } from './imports.rules.js';
-import { truncateAtInvalidRow, truncateExcessItems } from './truncation.rules.js';
+import { countCells, truncateAtInvalidRow, truncateExcessItems } from './truncation.rules.js';
 
 export const TOO_MANY_ROWS_MESSAGE = `That file has more than ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows. Split it and import one part at a time.`;
 
@@ -69,11 +76,22 @@ const cellsSchema = defineBoundedArray(
   `That file has more than ${MAX_IMPORT_COLUMNS} columns. Remove the ones you don’t need.`,
 );
 
+/** Refuses an oversized sheet before zod visits each of its cells. */
+function limitRows(rows: unknown, context: z.RefinementCtx): unknown {
+  if (countCells(rows) > MAX_IMPORT_CELLS) {
+    context.addIssue(
+      `That file has more than ${MAX_IMPORT_CELLS.toLocaleString('en-US')} cells. Remove the columns you don’t need.`,
+    );
+    return [];
+  }
+  return truncateAtInvalidRow(rows);
+}
+
 export const importRequestSchema = z
   .object({
     rows: z
       .preprocess(
-        truncateAtInvalidRow,
+        limitRows,
         defineBoundedArray(cellsSchema, MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE),
       )
       .meta({ description: 'The file’s cells, blank rows included.' }),

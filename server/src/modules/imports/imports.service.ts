@@ -51,7 +51,11 @@ function toClosetItemInputs(row: ImportRow): ClosetItemInput[] {
 function createUnlistedShoes(context: AppContext, ownerId: string, rows: ImportRow[]): ImportRow[] {
   const getAcceptedShoe = (row: ImportRow): ProposedShoe | null =>
     row.status === 'ready' && row.isUnlisted ? row.proposedShoe : null;
-  addMissingShoes(context, ownerId, rows.flatMap(row => getAcceptedShoe(row) ?? []));
+  addMissingShoes(
+    context,
+    ownerId,
+    rows.flatMap(row => getAcceptedShoe(row) ?? []),
+  );
   return rows.map(row => {
     const sku = getAcceptedShoe(row)?.sku;
     const shoe = sku && findShoeBySku(context, ownerId, sku);

@@ -73,7 +73,11 @@ export async function interpretSheet(
     ...sheetRow,
     fields: readFields(sheetRow.cells, sheet.mapping),
   }));
-  const matchShoe = createShoeMatcher(context, owner, dataRows.map(({ fields }) => fields));
+  const matchShoe = createShoeMatcher(
+    context,
+    owner,
+    dataRows.map(({ fields }) => fields),
+  );
   const shoesById = new Map<string, Shoe>();
   const sheetRows = dataRows.filter(
     ({ row }) => request.scope !== 'corrected' || corrections.has(row),

@@ -2,7 +2,12 @@ import type { AppContext } from '../../context.js';
 import type { SizeCategory } from '../../db/schema/catalogue.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Shoe } from '../catalogue/catalogue.schemas.js';
-import { findShoeBySku, getShoeRow, getVisibleShoe, listBrands } from '../catalogue/catalogue.service.js';
+import {
+  findShoeBySku,
+  getShoeRow,
+  getVisibleShoe,
+  listBrands,
+} from '../catalogue/catalogue.service.js';
 import { rankShoesByName, suggestShoesForSku } from '../catalogue/shoeSearch.service.js';
 import { normaliseSku, splitSkus } from '../catalogue/sku.rules.js';
 import { quoteCell } from './cells.rules.js';
@@ -107,7 +112,11 @@ function matchFields(
     : extractStyleCodes(fields.sku).length > 0;
   return hasStyleCode
     ? matchUnknownSku(context, fields, findProposal(fields.sku))
-    : matchByName(context, fields, inferSizeCategory({ ...fields, name: fields.name || fields.sku }));
+    : matchByName(
+        context,
+        fields,
+        inferSizeCategory({ ...fields, name: fields.name || fields.sku }),
+      );
 }
 
 /** All rows with one SKU get the same proposal, because they become pairs of one shoe. */

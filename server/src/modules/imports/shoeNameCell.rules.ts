@@ -5,11 +5,33 @@ import { normaliseWords } from './cells.rules.js';
 const MODEL_WORD_PATTERN = /\d|^(?:low|mid|hi|high|og|retro|sp|se|sb|qs|prm|premium|protro)$/;
 
 /** Brands to recognise in a name even while the catalogue has none of their shoes. */
-const ADDITIONAL_BRANDS = ['Anta', 'Autry', 'Balenciaga', 'BAPE', 'Birkenstock', 'Brooks', 'Clarks', 'Diadora', 'Fila', 'Karhu', 'Li-Ning', 'Merrell', 'Mizuno', 'On', 'Saucony', 'UGG', 'Under Armour', 'Veja'];
+const ADDITIONAL_BRANDS = [
+  'Anta',
+  'Autry',
+  'Balenciaga',
+  'BAPE',
+  'Birkenstock',
+  'Brooks',
+  'Clarks',
+  'Diadora',
+  'Fila',
+  'Karhu',
+  'Li-Ning',
+  'Merrell',
+  'Mizuno',
+  'On',
+  'Saucony',
+  'UGG',
+  'Under Armour',
+  'Veja',
+];
 
 /** Model names that identify a brand, for names that omit it. */
 const BRAND_PATTERNS: [brand: string, pattern: RegExp][] = [
-  ['Nike', /\b(?:dunks?|air|af1s?|am\d+|blazer|cortez|kobe|lebron|kd|shox|vomero|pegasus|zoomx?|nike\w+)\b/],
+  [
+    'Nike',
+    /\b(?:dunks?|air|af1s?|am\d+|blazer|cortez|kobe|lebron|kd|shox|vomero|pegasus|zoomx?|nike\w+)\b/,
+  ],
   ['adidas', /\b(?:yeezy|yzy|samba|gazelle|spezial|campus|superstar|stan smith|ultraboost|nmd)\b/],
   ['New Balance', /\b(?:nb\d*|99\dv\d|2002r|1906r|9060)\b/],
   ['ASICS', /\b(?:gel|kayano)\b/],

@@ -13,7 +13,12 @@ const OPTIONAL_WORDS = ['air', 'retro', 'og', 'yeezy', 'boost', 'v2', 'zoom', 'g
 const OPTIONAL_JORDAN_WORDS = [...OPTIONAL_WORDS, 'nike', 'sp'];
 
 /** The words of a name that an abbreviation replaces. */
-const ABBREVIATED_WORDS = new Map([['af', ['force']], ['airforce', ['force']], ['am', ['max']], ['airmax', ['max']]]);
+const ABBREVIATED_WORDS = new Map([
+  ['af', ['force']],
+  ['airforce', ['force']],
+  ['am', ['max']],
+  ['airmax', ['max']],
+]);
 
 /** The size category is compared separately from the name. */
 const CATEGORY_WORDS = new Set(['w', 'wmns', 'womens', 'gs', 'youth']);
@@ -53,7 +58,10 @@ function listNicknameWords(shoe: Candidate, queryWords: string[]): string[] {
 
 /** "Jordan 6" names no colourway even if the catalogue has only one. */
 function namesColourway(shoe: Candidate, queryWords: string[]): boolean {
-  return hasPhrase(queryWords, listColourwayWords(shoe)) || listNicknameWords(shoe, queryWords).length > 0;
+  return (
+    hasPhrase(queryWords, listColourwayWords(shoe)) ||
+    listNicknameWords(shoe, queryWords).length > 0
+  );
 }
 
 /**

@@ -18,3 +18,9 @@ export function truncateAtInvalidRow(rows: unknown): unknown {
   const invalidIndex = rows.findIndex(row => !isTextRow(row));
   return invalidIndex === -1 ? rows : rows.slice(0, invalidIndex + 1);
 }
+
+export function countCells(rows: unknown): number {
+  return Array.isArray(rows)
+    ? rows.reduce((total, row) => total + (Array.isArray(row) ? row.length : 0), 0)
+    : 0;
+}

@@ -38,7 +38,8 @@ function inferShoeCategory(name: string, rows: RowFields[]): SizeCategory {
 
 /** Appends the colourway to a name that is only a model, so that two "Dunk Low" rows differ. */
 export function formatShoeName({ name, colourway }: RowFields): string {
-  const isModelOnly = isModelWord(name.toLowerCase().split(' ').at(-1) ?? '') && !inferColourway(name);
+  const isModelOnly =
+    isModelWord(name.toLowerCase().split(' ').at(-1) ?? '') && !inferColourway(name);
   return isModelOnly ? `${name} ${colourway}` : name;
 }
 

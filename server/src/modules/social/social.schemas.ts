@@ -27,16 +27,12 @@ export const memberProfileSchema = z
     canInteract: z
       .boolean()
       .meta({ description: 'The viewer can follow this member and send them offers.' }),
-    theirMatchingItemIds: z
-      .array(z.string())
-      .meta({
-        description: 'Their requestable pairs on the viewer’s Wishlist, one per shoe and size.',
-      }),
-    myMatchingItemIds: z
-      .array(z.string())
-      .meta({
-        description: 'The viewer’s requestable pairs on their Wishlist, one per shoe and size.',
-      }),
+    theirMatchingItemIds: z.array(z.string()).meta({
+      description: 'Their requestable pairs on the viewer’s Wishlist, one per shoe and size.',
+    }),
+    myMatchingItemIds: z.array(z.string()).meta({
+      description: 'The viewer’s requestable pairs on their Wishlist, one per shoe and size.',
+    }),
   })
   .meta({ id: 'MemberProfile' });
 

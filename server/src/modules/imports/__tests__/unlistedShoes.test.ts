@@ -19,7 +19,10 @@ async function listSubmissions(server) {
 describe('a proposed shoe', () => {
   it.each([
     ['F804138,Fusion 2.0,9,ds,Karhu,Moss', { brand: 'Karhu', name: 'Fusion 2.0 Moss' }],
-    ['ct8529 141,Nike Air Jordan 6 Midnight Navy (2022),9,ds', { sku: 'CT8529-141', brand: 'Jordan', colourway: 'Midnight Navy' }],
+    [
+      'ct8529 141,Nike Air Jordan 6 Midnight Navy (2022),9,ds',
+      { sku: 'CT8529-141', brand: 'Jordan', colourway: 'Midnight Navy' },
+    ],
     ['IE3437,Samba Collegiate Green,9,ds', { brand: 'adidas', colourway: 'Green' }],
     ['HQ4218-100,Wmns Journey Run White,8,ds', { brand: 'Nike', sizeCategory: 'women' }],
     ['1201a019 200,Gel-Kayano 14 Birch,9,ds', { sku: '1201A019-200', brand: 'ASICS' }],
