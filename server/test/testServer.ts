@@ -15,6 +15,9 @@ import { jobs, outboxHandlers, routes } from '../src/modules/registry.js';
 
 const START_TIME = Date.UTC(2027, 0, 4, 12);
 
+/** A real PDF costs more than the rest of a test. The production test renders real ones. */
+export const renderPlainLabel = async label => Buffer.from(JSON.stringify(label));
+
 /**
  * The real application on in-memory SQLite, with stand-in providers and a stopped clock. No
  * scheduler runs: a test calls `runDueJobs` or `advanceClock`.
@@ -22,7 +25,7 @@ const START_TIME = Date.UTC(2027, 0, 4, 12);
 export function openTestServer(settingOverrides = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'crosslace-test-'));
   const store = new StandInStore(':memory:');
-  const standIns = createStandIns(store, { getTime: () => START_TIME });
+  const standIns = createStandIns(store, { getTime: () => START_TIME }, renderPlainLabel);
   const context = createContext(
     {
       db: openDatabase(':memory:'),

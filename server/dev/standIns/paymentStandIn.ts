@@ -20,7 +20,10 @@ const CAPTURED_STATE = {
   cardLast4: ACCEPTED_CARD_NUMBER.slice(-4),
 } as const;
 
-const UNCLAIMED_PAYOUT = { status: 'pending', claimUrl: 'https://payouts.crosslace.test/claim' } as const;
+const UNCLAIMED_PAYOUT = {
+  status: 'pending',
+  claimUrl: 'https://payouts.crosslace.test/claim',
+} as const;
 
 type PaymentRecord = NewPayment & Pick<PaymentState, 'status'>;
 type TransferStatus = TransferResult['status'];
@@ -133,7 +136,8 @@ export function createPaymentStandIn(store: StandInStore, faults: FaultInjector)
       }),
     sendPayout: payout =>
       faults.runOperation('sendPayout', fault => {
-        const result = fault === 'unclaimed' ? UNCLAIMED_PAYOUT : { status: getTransferStatus(fault) };
+        const result =
+          fault === 'unclaimed' ? UNCLAIMED_PAYOUT : { status: getTransferStatus(fault) };
         return saveTransferOnce(payouts, payout.payoutId, { ...payout, ...result });
       }),
     readWebhook: rejectWebhook,

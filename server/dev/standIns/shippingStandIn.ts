@@ -14,6 +14,8 @@ interface LabelRecord extends LabelRequest {
   isVoided: boolean;
 }
 
+export type LabelRenderer = typeof renderSampleLabel;
+
 export interface ShippingStandIn extends ShippingProvider {
   recordScan(event: TrackingEvent): void;
   listLabels(): LabelRecord[];
@@ -28,7 +30,7 @@ function createTrackingNumber(reference: string): string {
 export function createShippingStandIn(
   store: StandInStore,
   faults: FaultInjector,
-  renderLabel = renderSampleLabel,
+  renderLabel: LabelRenderer = renderSampleLabel,
 ): ShippingStandIn {
   const labels = store.openCollection<LabelRecord>('labels');
   const trackers = store.openCollection<string>('trackers');

@@ -7,7 +7,11 @@ import { createAdjustableClock, type AdjustableClock } from './adjustableClock.j
 import { FaultInjector } from './FaultInjector.js';
 import { createMailbox, type Mailbox } from './mailbox.js';
 import { createPaymentStandIn, type PaymentStandIn } from './paymentStandIn.js';
-import { createShippingStandIn, type ShippingStandIn } from './shippingStandIn.js';
+import {
+  createShippingStandIn,
+  type LabelRenderer,
+  type ShippingStandIn,
+} from './shippingStandIn.js';
 import type { StandInStore } from './StandInStore.js';
 import { createSupportStandIn, type SupportStandIn } from './supportStandIn.js';
 
@@ -21,7 +25,11 @@ export interface StandIns {
   support: SupportStandIn;
 }
 
-export function createStandIns(store: StandInStore, baseClock: Clock): StandIns {
+export function createStandIns(
+  store: StandInStore,
+  baseClock: Clock,
+  renderLabel?: LabelRenderer,
+): StandIns {
   const faults = new FaultInjector();
   return {
     store,
@@ -29,7 +37,7 @@ export function createStandIns(store: StandInStore, baseClock: Clock): StandIns 
     mailbox: createMailbox(store),
     faults,
     payments: createPaymentStandIn(store, faults),
-    shipping: createShippingStandIn(store, faults),
+    shipping: createShippingStandIn(store, faults, renderLabel),
     support: createSupportStandIn(store, faults),
   };
 }

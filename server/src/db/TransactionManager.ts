@@ -17,6 +17,10 @@ export class TransactionManager {
     this.transaction = db.$client.transaction(callback => callback());
   }
 
+  get hasBatchedWrites(): boolean {
+    return this.batchedWrites.length > 0;
+  }
+
   /** Runs a synchronous `callback` atomically. A nested call uses a savepoint. */
   runAtomically<Result>(callback: () => Result): Result {
     // A snapshot cannot become a write once another process has committed.
@@ -41,7 +45,7 @@ export class TransactionManager {
    */
   runInBatch<Result>(callback: () => Result): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.batchedWrites.length === 0) {
+      if (!this.hasBatchedWrites) {
         setImmediate(() => this.commitBatch());
       }
       this.batchedWrites.push({ callback, resolve, reject });

@@ -17,6 +17,7 @@ import { saveWishlistEntry } from '../../src/modules/wishlist/wishlistEntries.se
 import { ADDRESS } from '../members.js';
 import { createPair } from '../pairs.js';
 import { createShoe } from '../shoes.js';
+import { renderPlainLabel } from '../testServer.js';
 
 const START_TIME = Date.UTC(2027, 0, 4);
 const SETTINGS = createDevSettings({});
@@ -57,6 +58,7 @@ export class Simulation {
     this.standIns = createStandIns(
       { openCollection: openMemoryCollection },
       { getTime: () => START_TIME },
+      renderPlainLabel,
     );
     this.labelFiles = new Map();
     this.unexpectedErrors = [];
@@ -153,7 +155,9 @@ export class Simulation {
         () => (hasSucceeded = true),
         error => error instanceof ApiError || this.unexpectedErrors.push(error),
       );
-    await setImmediate();
+    do {
+      await setImmediate();
+    } while (this.context.transactions.hasBatchedWrites);
     if (this.unexpectedErrors.length > 0) {
       throw this.unexpectedErrors[0];
     }
