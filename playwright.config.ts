@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts' },
     ...CAPTURE_VIEWPORTS.map(viewport => ({
       name: `captures-${viewport.width}`,
       testDir: 'e2e/captures',

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { PREVIEW_URL } from './addresses';
+import { scaleText } from './textScale';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 
@@ -31,6 +32,9 @@ export const test = baseTest.extend({
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
         insets: SAFE_AREA_INSETS,
       });
+      if (process.env.TEXT_SCALE) {
+        await scaleText(page, Number(process.env.TEXT_SCALE));
+      }
       await page.goto(path);
       return page;
     });

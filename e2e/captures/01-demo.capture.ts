@@ -1,3 +1,4 @@
+// Named to run first: later captures advance the clock, which expires the demo offers.
 import { signInMember } from '../../test/apiFixtures';
 import { SKUS } from '../../test/offerFixtures';
 import { API_URL } from '../support/addresses';
