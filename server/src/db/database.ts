@@ -9,7 +9,7 @@ export const DATABASE_FILE_NAME = 'crosslace.sqlite';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-const PAGE_CACHE_KIBIBYTES = 48 * 1024;
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
 class Connection extends Sqlite {
   /** SQLite recompiles a statement whenever a bare LIMIT parameter is bound. `+` prevents that. */
