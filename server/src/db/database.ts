@@ -9,8 +9,6 @@ export const DATABASE_FILE_NAME = 'crosslace.sqlite';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-const PAGE_CACHE_KIBIBYTES = 32 * 1024;
-
 class Connection extends Sqlite {
   /** SQLite recompiles a statement whenever a bare LIMIT parameter is bound. `+` prevents that. */
   override prepare<Parameters extends unknown[] | object = unknown[], Result = unknown>(
@@ -26,7 +24,6 @@ export function openDatabase(filePath: string): Database {
   client.pragma('journal_mode = WAL');
   // WAL defaults to NORMAL, which can lose a committed payment on power failure.
   client.pragma('synchronous = FULL');
-  client.pragma(`cache_size = -${PAGE_CACHE_KIBIBYTES}`);
   const db = drizzle({ client, casing: 'snake_case' });
   applyMigrations(db);
   return db;
