@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTrader } from '../../../../test/apiFixtures';
 import { API_URL, createTestDevice, pressControl, renderApp } from '../../../../test/renderApp';
 
@@ -40,7 +40,7 @@ it('shows a banner for a pushed message', async () => {
 
 it('saves a setting on the server', async () => {
   await pressControl('Notification settings');
-  fireEvent(await screen.findByLabelText('Followers'), 'valueChange', false);
+  await pressControl(/^Followers/, 'switch');
   await waitFor(async () =>
     expect((await member.api.get('/account/notification-settings')).followers).toBe(false),
   );

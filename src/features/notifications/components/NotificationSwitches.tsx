@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
 import type { Notification } from '../../../core/api/generated/types';
-import { Icon } from '../../../ui/components/Icon';
-import { Card, Column, Row } from '../../../ui/components/Layout';
+import { Card } from '../../../ui/components/Layout';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { QueryView } from '../../../ui/components/QueryView';
 import { ScrollBody } from '../../../ui/components/Screen';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { Text } from '../../../ui/components/Text';
 import { useIsOnline } from '../../../ui/hooks/useIsOnline';
-import { useColours } from '../../../ui/theme';
 import { CATEGORY_DESCRIPTIONS } from '../notifications.messages';
 import { useNotificationSettings, useUpdateNotificationSettings } from '../useNotificationSettings';
 
@@ -24,29 +22,15 @@ function CategorySwitch({
   category: Category;
   isEnabled: boolean;
 }): ReactElement {
-  const colours = useColours();
   const isOnline = useIsOnline();
   const update = useUpdateNotificationSettings();
-  const { icon, title, detail } = CATEGORY_DESCRIPTIONS[category];
-
   return (
-    <Row gap={14} style={styles.row}>
-      <Icon name={icon} />
-      <Column flex={1}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" colour="secondaryText">
-          {detail}
-        </Text>
-      </Column>
-      <Switch
-        aria-label={title}
-        value={update.isPending ? update.variables[category] : isEnabled}
-        disabled={!isOnline}
-        trackColor={{ false: colours.secondaryText, true: colours.accent }}
-        thumbColor={colours.tileBadge}
-        onValueChange={value => update.mutate({ [category]: value })}
-      />
-    </Row>
+    <SwitchRow
+      {...CATEGORY_DESCRIPTIONS[category]}
+      isOn={update.isPending ? update.variables[category] === true : isEnabled}
+      disabled={!isOnline}
+      onChange={isOn => update.mutate({ [category]: isOn })}
+    />
   );
 }
 
@@ -59,7 +43,7 @@ export function NotificationSwitches(): ReactElement {
           <Text role="heading" variant="title">
             What should we tell you about?
           </Text>
-          <Card>
+          <Card gap={4}>
             {CATEGORIES.map(category => (
               <CategorySwitch key={category} category={category} isEnabled={settings[category]} />
             ))}
@@ -74,7 +58,3 @@ export function NotificationSwitches(): ReactElement {
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 52 },
-});
