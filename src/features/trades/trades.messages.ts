@@ -58,7 +58,7 @@ export function listPackingSteps({ pairs }: TradeSide, { carrier }: Parcel): str
     pairs.some(pair => pair.hasBox)
       ? `Pack ${contents}, with ${shoeBoxes}, inside one outer box.`
       : `Wrap ${contents} well and use one sturdy box.`,
-    'Print the label and tape it on. Keep its QR code uncovered.',
+    'Print both pages. Put the packing slip inside and tape the label on.',
     `Drop it off with ${carrier ?? 'the carrier'} and keep the receipt.`,
   ];
 }

@@ -61,6 +61,7 @@ export function SegmentedControl<Value>({
                 variant="captionStrong"
                 colour={colour}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >

@@ -38,7 +38,7 @@ export function ParcelScanner({ onOpenParcel }: LookupProps): ReactElement {
             <View style={styles.viewfinder} />
             <View style={styles.hint}>
               <Text aria-live="polite" variant="captionStrong" colour="onHeader" align="center">
-                {isPending ? 'Finding this parcel…' : 'Point at the label’s QR code'}
+                {isPending ? 'Finding this parcel…' : 'Point at the label or packing slip'}
               </Text>
             </View>
           </View>
