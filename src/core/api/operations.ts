@@ -38,9 +38,6 @@ export type SuccessBody<Operation> = Operation extends { responses: infer Respon
   ? ResponseBody<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
 
-/** The success body of an operation, for a response that has no named schema. */
-export type ResponseOf<Id extends keyof operations> = SuccessBody<operations[Id]>;
-
 export type BodyOf<Id extends keyof operations> = BodyOption<operations[Id]>['body'];
 
 export type QueryOf<Id extends keyof operations> = NonNullable<

@@ -23,7 +23,6 @@ export const SHIPMENT_STATUSES = [
   'replaced',
 ] as const;
 
-export type ShipmentKind = (typeof SHIPMENT_KINDS)[number];
 export type ShipmentStatus = (typeof SHIPMENT_STATUSES)[number];
 
 export const shipments = sqliteTable(
