@@ -9,7 +9,7 @@ function resolveForBrowser(context, moduleName, platform) {
   };
   return context.resolveRequest(
     browserContext,
-    moduleName === 'react-native' ? 'react-native-web' : moduleName,
+    moduleName === 'react-native' ? require.resolve('./reactNative.tsx') : moduleName,
     platform,
   );
 }

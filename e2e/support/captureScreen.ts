@@ -1,6 +1,10 @@
-const ANIMATION_DELAY_MS = 400;
+import { auditScreen } from './auditScreen';
+import { TEXT_SCALE } from './textScale';
 
-/** Saves `screenshots/<name>.<width>.<theme>.png` in both themes. */
+const ANIMATION_DELAY_MS = 400;
+const SCALE_SUFFIX = TEXT_SCALE === 1 ? '' : `-text${TEXT_SCALE}`;
+
+/** Saves `screenshots/<name>.<width>[-text<scale>].<theme>.png` in both themes, and audits it. */
 export async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
@@ -10,7 +14,8 @@ export async function captureScreen(page, name) {
     );
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({
-      path: `screenshots/${name}.${page.viewportSize().width}.${colorScheme}.png`,
+      path: `screenshots/${name}.${page.viewportSize().width}${SCALE_SUFFIX}.${colorScheme}.png`,
     });
   }
+  await auditScreen(page, name);
 }

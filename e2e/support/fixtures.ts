@@ -1,11 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { PREVIEW_URL } from './addresses';
-import { scaleText } from './textScale';
+import { TEXT_SCALE } from './textScale';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 
 function createStorageState(member) {
-  const localStorage = [{ name: 'crosslace-hide-dev-tools', value: 'true' }];
+  const localStorage = [
+    { name: 'crosslace-hide-dev-tools', value: 'true' },
+    { name: 'crosslace-text-scale', value: String(TEXT_SCALE) },
+  ];
   if (member) {
     localStorage.push({
       name: 'crosslace-session',
@@ -32,9 +35,6 @@ export const test = baseTest.extend({
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
         insets: SAFE_AREA_INSETS,
       });
-      if (process.env.TEXT_SCALE) {
-        await scaleText(page, Number(process.env.TEXT_SCALE));
-      }
       await page.goto(path);
       return page;
     });

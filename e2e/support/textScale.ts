@@ -1,16 +1,2 @@
-/**
- * Approximates the system's large text setting, which a browser lacks, by scaling the font sizes in
- * each style rule. It ignores `maxFontSizeMultiplier`, so it overstates text that has a lower cap.
- */
-export function scaleText(page, factor) {
-  return page.addInitScript(scale => {
-    const { insertRule } = CSSStyleSheet.prototype;
-    CSSStyleSheet.prototype.insertRule = function insertScaledRule(rule, index) {
-      const scaledRule = rule.replace(
-        /(?<=font-size:|line-height:)[\d.]+(?=px)/g,
-        size => size * scale,
-      );
-      return insertRule.call(this, scaledRule, index);
-    };
-  }, factor);
-}
+/** The system text size that the preview simulates: `TEXT_SCALE=1.3` captures large text. */
+export const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { createThemedStyles, useColours } from '../theme';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii } from '../tokens';
 import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -68,9 +70,19 @@ export function Button({
   );
 }
 
+/** Buttons side by side in equal widths, stacked when large text leaves too little room. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return useIsNarrowLayout() ? (
+    <Column gap={8}>{children}</Column>
+  ) : (
+    <Row gap={8}>{Children.map(children, child => child && <Column flex={1}>{child}</Column>)}</Row>
+  );
+}
+
 const useStyles = createThemedStyles(colours => ({
   button: {
     minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radii.control,

@@ -37,7 +37,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} colour={colour} />}
-      <Text variant="chip" colour={colour}>
+      <Text variant="chip" colour={colour} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} colour={colour} />}
@@ -64,6 +64,7 @@ export function ChipScroller({ children }: PropsWithChildren): ReactElement {
 const useStyles = createThemedStyles(colours => ({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     borderRadius: radii.round,
     borderWidth: 1,
@@ -72,6 +73,7 @@ const useStyles = createThemedStyles(colours => ({
     alignItems: 'center',
     gap: 5,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colours.text, borderColor: colours.text },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
   scrollerContent: { paddingHorizontal: GUTTER, gap: 8 },

@@ -30,5 +30,5 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement
 
 const styles = StyleSheet.create({
   pill: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radii.control },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
 });

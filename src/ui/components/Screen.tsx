@@ -74,7 +74,8 @@ export function Screen({
                 variant="navigation"
                 colour={hasTileHeader ? 'onTile' : 'text'}
                 align="center"
-                numberOfLines={1}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
                 style={styles.fill}
               >
                 {title}

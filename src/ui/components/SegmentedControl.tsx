@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinDetails } from '../format/text';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../theme';
 import { MIN_TOUCH_SIZE, radii } from '../tokens';
 import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_LABEL_SCALE = 1.3;
+const MAX_NARROW_ROW_SEGMENTS = 3;
 
 export interface Segment<Value> {
   value: Value;
@@ -25,6 +29,7 @@ interface SegmentedControlProps<Value> {
   disabled?: boolean;
 }
 
+/** Segments that do not fit wrap onto another row, so a label is never truncated. */
 export function SegmentedControl<Value>({
   label,
   segments,
@@ -34,6 +39,7 @@ export function SegmentedControl<Value>({
   disabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasTwoColumns = useIsNarrowLayout() && segments.length > MAX_NARROW_ROW_SEGMENTS;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {segments.map(segment => {
@@ -48,7 +54,7 @@ export function SegmentedControl<Value>({
             aria-checked={role === 'radio' ? isSelected : undefined}
             disabled={disabled}
             onPress={() => onChange(segment.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, hasTwoColumns && styles.halfWidth]}
           >
             <View
               style={[
@@ -60,9 +66,8 @@ export function SegmentedControl<Value>({
               <Text
                 variant="captionStrong"
                 colour={colour}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                align="center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 style={styles.label}
               >
                 {segment.label}
@@ -71,8 +76,8 @@ export function SegmentedControl<Value>({
                 <Text
                   variant="caption"
                   colour={colour}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  align="center"
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 >
                   {segment.detail}
                 </Text>
@@ -89,11 +94,13 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(colours => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: 4,
     borderRadius: radii.control,
     backgroundColor: colours.surface,
   },
   touchArea: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE + 2, paddingVertical: 4 },
+  halfWidth: { width: '50%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
