@@ -1,4 +1,4 @@
-import { blob, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './users.js';
 
 export const signInCodes = sqliteTable(
@@ -65,3 +65,16 @@ export const appleIdentities = sqliteTable('apple_identities', {
     .notNull()
     .references(() => users.id),
 });
+
+/** A row outlives its account until Apple has revoked the token. */
+export const appleRefreshTokens = sqliteTable(
+  'apple_refresh_tokens',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    subject: text().notNull(),
+    refreshToken: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.subject] })],
+);

@@ -43,6 +43,8 @@ export const supportMessages = sqliteTable(
     agentName: text(),
     /** The provider's id for an agent's message. */
     replyId: text(),
+    /** The sending app's id for a member's message. */
+    clientId: text(),
     /** Whether the provider has the message. */
     isSynced: integer({ mode: 'boolean' }).notNull(),
     createdAt: integer().notNull(),
