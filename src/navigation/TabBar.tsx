@@ -43,7 +43,11 @@ export function TabBar({
               badgeCount > 0 ? `${route.name}, ${badgeCount} waiting for you` : route.name
             }
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name, route.params);
+            }}
             style={styles.tab}
           >
             <Icon name={isSelected ? icons.selected : icons.unselected} size={26} colour={colour} />

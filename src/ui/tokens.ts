@@ -99,4 +99,5 @@ export const radii = { small: 10, control: 14, card: 18, body: 22, sheet: 24, ro
 export const GUTTER = 18;
 export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
+export const REGULAR_PHONE_WIDTH = 375;
 export const MAX_FONT_SCALE = 1.6;

@@ -1,5 +1,6 @@
 import { setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import type { ZodMiniType } from 'zod/mini';
 import { toAppError, type AppError } from '../errors/AppError';
 
@@ -10,7 +11,11 @@ interface FormOptions<Values, Output> {
   onSubmit(values: Output): Promise<unknown>;
 }
 
-interface TextFieldBinding {
+interface TextFieldBinding extends Pick<
+  TextInputProps,
+  'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
+> {
+  ref(input: TextInput | null): void;
   value: string;
   error: string | undefined;
   onChangeText(text: string): void;
@@ -24,8 +29,12 @@ export interface Form<Values> {
   submitError: AppError | null;
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   getFieldError(name: keyof Values & string): string | undefined;
-  bindTextField(name: keyof Values & string): TextFieldBinding;
+  /** With `nextName`, the keyboard's return key moves to that field. */
+  bindTextField(name: keyof Values & string, nextName?: keyof Values & string): TextFieldBinding;
+  /** If the first invalid field is a text field, it gets the focus, which scrolls it into view. */
   submitForm(): void;
+  /** Clears errors and the dirty state, and restores `values` or else the initial values. */
+  resetForm(values?: Values): void;
 }
 
 /** Formik with zod validation. Errors appear on submission, and a server error appears beside its field. */
@@ -35,6 +44,7 @@ export function useForm<Values extends FormikValues, Output>({
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values> {
   const [serverError, setServerError] = useState<AppError | null>(null);
+  const inputsByName = useRef(new Map<string, TextInput | null>()).current;
   const formik = useFormik<Values>({
     initialValues,
     validate: values =>
@@ -67,15 +77,29 @@ export function useForm<Values extends FormikValues, Output>({
     submitError: serverError?.field && serverError.field in initialValues ? null : serverError,
     setValue,
     getFieldError,
-    bindTextField: name => ({
+    bindTextField: (name, nextName) => ({
+      ref(input) {
+        inputsByName.set(name, input);
+      },
       value: formik.values[name],
       error: getFieldError(name),
       onChangeText: text => setValue(name, text),
+      ...(nextName && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => inputsByName.get(nextName)?.focus(),
+      }),
     }),
     submitForm() {
       if (!formik.isSubmitting) {
+        const firstIssue = schema.safeParse(formik.values).error?.issues[0];
+        inputsByName.get(String(firstIssue?.path[0]))?.focus();
         formik.handleSubmit();
       }
+    },
+    resetForm(values) {
+      setServerError(null);
+      formik.resetForm({ values });
     },
   };
 }

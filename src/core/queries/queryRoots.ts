@@ -17,6 +17,11 @@ export type QueryRoot =
   | 'notifications'
   | 'support';
 
-export function invalidateRoots(queryClient: QueryClient, roots: readonly QueryRoot[]): void {
-  roots.forEach(root => queryClient.invalidateQueries({ queryKey: [root] }));
+/** A root, or a longer key prefix under one. */
+export type QueryScope = QueryRoot | readonly [QueryRoot, ...unknown[]];
+
+export function invalidateScopes(queryClient: QueryClient, scopes: readonly QueryScope[]): void {
+  for (const scope of scopes) {
+    queryClient.invalidateQueries({ queryKey: typeof scope === 'string' ? [scope] : scope });
+  }
 }

@@ -10,14 +10,14 @@ import { useApi } from '../api/ApiContext';
 import type { ApiClient } from '../api/client';
 import { createLocalId } from '../createLocalId';
 import { AppError, OFFLINE_ERROR, toAppError } from '../errors/AppError';
-import { invalidateRoots, type QueryRoot } from './queryRoots';
+import { invalidateScopes, type QueryScope } from './queryRoots';
 
 export type ApiMutation<Result, Variables = void> = UseMutationResult<Result, AppError, Variables>;
 
 export interface ApiMutationOptions<Result, Variables> {
   /** `api` carries the intent's idempotency key, so send one write through it. */
   mutationFn(api: ApiClient, variables: Variables): Promise<Result>;
-  invalidates?: readonly QueryRoot[];
+  invalidates?: readonly QueryScope[];
   successMessage?: string;
   /** Use `inline` when the caller renders `error` itself, as a form or a sheet does. */
   errorDisplay?: 'toast' | 'inline';
@@ -62,7 +62,7 @@ export function useApiMutation<Result, Variables = void>(
     async onSuccess(result, variables) {
       unfinishedIntent.current = null;
       await onSuccess?.(result, variables);
-      invalidateRoots(queryClient, invalidates);
+      invalidateScopes(queryClient, invalidates);
       if (successMessage) {
         showToast(successMessage);
       }
@@ -70,7 +70,7 @@ export function useApiMutation<Result, Variables = void>(
     onError(error) {
       // A conflict means that the cached data is out of date.
       if (error.status === 409) {
-        invalidateRoots(queryClient, invalidates);
+        invalidateScopes(queryClient, invalidates);
       }
       if (errorDisplay === 'toast') {
         showToast(error.message, 'danger');

@@ -6,5 +6,6 @@ export const closetKeys = {
   memberList: (userId: string, filters: MemberClosetFilters) =>
     ['closet', 'member', userId, filters] as const,
   summary: ['closet', 'summary'] as const,
+  pairs: ['closet', 'pair'] as const,
   pair: (itemId: string) => ['closet', 'pair', itemId] as const,
 };

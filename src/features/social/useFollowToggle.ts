@@ -7,7 +7,7 @@ import {
 import { useApi } from '../../core/api/ApiContext';
 import type { Collector, MemberProfile } from '../../core/api/generated/types';
 import type { Page } from '../../core/api/operations';
-import { invalidateRoots } from '../../core/queries/queryRoots';
+import { invalidateScopes } from '../../core/queries/queryRoots';
 import { useToast } from '../../ui/components/Toast';
 import { socialKeys } from './social.keys';
 import { setFollowing } from './social.service';
@@ -62,7 +62,7 @@ export function useFollowToggle(collector: Collector): () => void {
         queryClient.invalidateQueries({ queryKey: socialKeys.profiles });
         // An open list keeps an unfollowed row, so that the member can undo the change.
         queryClient.invalidateQueries({ queryKey: socialKeys.collectorLists, refetchType: 'none' });
-        invalidateRoots(queryClient, ['feed']);
+        invalidateScopes(queryClient, ['feed']);
       }
     },
   });

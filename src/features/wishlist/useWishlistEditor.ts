@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Shoe, WishlistItem } from '../../core/api/generated/types';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
+import { useToast } from '../../ui/components/Toast';
 import { toggleValue } from '../../ui/toggleValue';
 import { removeWishlistItem, saveWishlistItem, type WishlistEntry } from './wishlist.service';
 
@@ -14,10 +15,11 @@ export interface WishlistTarget {
 
 export interface WishlistEditor {
   isNew: boolean;
+  savedSizes: number[];
   sizes: number[];
   toggleSize(sizeUS: number): void;
   saving: ApiMutation<WishlistItem, WishlistEntry>;
-  removal: ApiMutation<void, string>;
+  removal: ApiMutation<void, WishlistEntry>;
 }
 
 const MUTATION_OPTIONS = {
@@ -35,11 +37,13 @@ function getInitialSizes(target: WishlistTarget | undefined): number[] {
 /** The selection and any error belong to one `target` object, and reset when it is replaced. */
 export function useWishlistEditor(
   target: WishlistTarget | undefined,
-  onSuccess: () => void,
+  onSuccess: () => Promise<void>,
 ): WishlistEditor {
+  const showToast = useToast();
   const [draft, setDraft] = useState({ target, sizes: getInitialSizes(target) });
   const sizes = draft.target === target ? draft.sizes : getInitialSizes(target);
-  const isNew = !target?.savedSizes.length;
+  const savedSizes = target?.savedSizes ?? [];
+  const isNew = savedSizes.length === 0;
 
   const saving = useApiMutation({
     ...MUTATION_OPTIONS,
@@ -47,11 +51,22 @@ export function useWishlistEditor(
     successMessage: isNew ? 'Added to your Wishlist' : 'Sizes saved',
     onSuccess,
   });
+  const restoration = useApiMutation({
+    ...MUTATION_OPTIONS,
+    mutationFn: saveWishlistItem,
+    successMessage: 'Back on your Wishlist',
+    errorDisplay: 'toast',
+  });
   const removal = useApiMutation({
     ...MUTATION_OPTIONS,
-    mutationFn: removeWishlistItem,
-    successMessage: 'Removed from your Wishlist',
-    onSuccess,
+    mutationFn: (api, entry: WishlistEntry) => removeWishlistItem(api, entry.shoeId),
+    async onSuccess(_result, entry) {
+      await onSuccess();
+      showToast('Removed from your Wishlist', 'success', {
+        label: 'Undo',
+        onPress: () => restoration.mutate(entry),
+      });
+    },
   });
 
   const { reset: resetSaving } = saving;
@@ -65,5 +80,5 @@ export function useWishlistEditor(
     setDraft({ target, sizes: toggleValue(sizes, sizeUS) });
   }
 
-  return { isNew, sizes, toggleSize, saving, removal };
+  return { isNew, savedSizes, sizes, toggleSize, saving, removal };
 }

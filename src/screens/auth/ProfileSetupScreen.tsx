@@ -10,6 +10,7 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <Screen
       title="Your profile"
+      hasOfflineBanner={false}
       actions={<IconButton icon="logout" label="Sign out" onPress={signOut} />}
     >
       <ProfileForm submitLabel="Continue">

@@ -8,7 +8,7 @@ export function VerifyCodeScreen({
   route,
 }: AuthScreenProps<'VerifyCode'>): ReactElement {
   return (
-    <Screen onBack={navigation.goBack}>
+    <Screen hasOfflineBanner={false} onBack={navigation.goBack}>
       <CodeForm email={route.params.email} />
     </Screen>
   );

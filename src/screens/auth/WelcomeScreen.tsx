@@ -7,7 +7,7 @@ import type { AuthScreenProps } from './routes';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   return (
-    <Screen>
+    <Screen hasOfflineBanner={false}>
       <ScrollBody gap={10}>
         <WelcomeHero />
         <EmailForm onCodeSent={email => navigation.navigate('VerifyCode', { email })} />

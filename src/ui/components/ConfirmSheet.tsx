@@ -16,7 +16,7 @@ interface ConfirmSheetProps {
   onConfirm(): void;
   isDestructive?: boolean;
   /** The write that `onConfirm` starts. The sheet shows its progress and error, and needs a connection. */
-  mutation?: { isPending: boolean; error: Error | null };
+  mutation?: { isPending: boolean; error: Error | null; reset(): void };
 }
 
 export function ConfirmSheet({
@@ -30,8 +30,15 @@ export function ConfirmSheet({
   mutation,
   children,
 }: PropsWithChildren<ConfirmSheetProps>): ReactElement {
+  // Resetting a mutation that is still pending would drop its callbacks.
+  function clearError(): void {
+    if (mutation?.error) {
+      mutation.reset();
+    }
+  }
+
   return (
-    <Sheet controller={controller} title={title}>
+    <Sheet controller={controller} title={title} onClose={clearError}>
       <Text colour="secondaryText">{message}</Text>
       {children}
       {mutation && <ErrorNotice error={mutation.error} />}

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import emptyShoeImage from '../assets/empty-shoe.png';
 import { createThemedStyles } from '../theme';
 import { GUTTER, radii } from '../tokens';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+/** In a shorter window the picture shrinks, so that the action stays in view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -25,10 +28,12 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
+    <View style={[styles.container, isShortWindow && styles.short, isCompact && styles.compact]}>
       {!isCompact && (
-        <View style={[styles.circle, icon && styles.iconCircle]}>
+        <View style={[styles.circle, (icon || isShortWindow) && styles.smallCircle]}>
           {icon ? (
             <Icon name={icon} size={42} colour="onTile" />
           ) : (
@@ -57,6 +62,7 @@ const useStyles = createThemedStyles(colours => ({
     paddingHorizontal: GUTTER,
     paddingVertical: 28,
   },
+  short: { gap: 14, paddingVertical: 14 },
   compact: { flexGrow: 0, paddingVertical: 16 },
   circle: {
     width: 200,
@@ -67,7 +73,7 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.round,
     backgroundColor: colours.tile,
   },
-  iconCircle: { width: 104, height: 104 },
-  shoe: { width: 160, height: 100 },
+  smallCircle: { width: 104, height: 104 },
+  shoe: { width: '80%', height: '50%' },
   text: { paddingHorizontal: 14 },
 }));

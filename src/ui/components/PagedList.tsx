@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ComponentType, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useColours } from '../theme';
@@ -42,6 +43,8 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const colours = useColours();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
       <View style={styles.cell}>
@@ -69,6 +72,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       renderItem={renderCell}
       keyExtractor={getKey}

@@ -1,18 +1,5 @@
-import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import {
-  useContext,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  View,
-  type StatusBarStyle,
-} from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createThemedStyles, useIsDarkTheme } from '../theme';
@@ -20,12 +7,10 @@ import { GUTTER, MIN_TOUCH_SIZE, radii } from '../tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenContent, useFooterLayoutHandler } from './ScreenContent';
 import { Text } from './Text';
 
-/** Tabs stay mounted when hidden, so only the focused screen may set the status bar. */
-function FocusedStatusBar({ barStyle }: { barStyle: StatusBarStyle }): ReactElement | null {
-  return useIsFocused() ? <StatusBar barStyle={barStyle} /> : null;
-}
+const TAB_BODY_PADDING = 14;
 
 interface ScreenProps {
   title?: string;
@@ -34,6 +19,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Draws the header in the image tile colour, above a full-width picture. */
   hasTileHeader?: boolean;
+  /** False on a screen that shows no saved data, such as sign-in. */
+  hasOfflineBanner?: boolean;
 }
 
 /** A stack screen: header, offline banner, safe areas and keyboard avoidance. */
@@ -42,18 +29,15 @@ export function Screen({
   onBack,
   actions,
   hasTileHeader,
+  hasOfflineBanner = true,
   children,
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDarkHeader = useIsDarkTheme() && !hasTileHeader;
-  const isInNavigator = useContext(NavigationContext) !== undefined;
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      {isInNavigator && (
-        <FocusedStatusBar barStyle={isDarkHeader ? 'light-content' : 'dark-content'} />
-      )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[{ paddingTop: insets.top }, hasTileHeader && styles.tileHeader]}>
           {(title !== undefined || onBack) && (
@@ -85,9 +69,11 @@ export function Screen({
               </Row>
             </Row>
           )}
-          <OfflineBanner />
+          {hasOfflineBanner && <OfflineBanner style={styles.stackBanner} />}
         </View>
-        {children}
+        <ScreenContent barStyle={isDarkHeader ? 'light-content' : 'dark-content'}>
+          {children}
+        </ScreenContent>
       </KeyboardAvoidingView>
     </View>
   );
@@ -111,7 +97,6 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <FocusedStatusBar barStyle="light-content" />
       <Row gap={8} style={[styles.tabHeader, { paddingTop: insets.top + 10 }]}>
         {leading}
         <Text
@@ -129,8 +114,8 @@ export function TabScreen({
         </Row>
       </Row>
       <View style={styles.tabBody}>
-        <OfflineBanner />
-        {children}
+        <OfflineBanner style={styles.tabBanner} />
+        <ScreenContent barStyle="light-content">{children}</ScreenContent>
       </View>
     </KeyboardAvoidingView>
   );
@@ -174,7 +159,12 @@ export function Toolbar({ children }: PropsWithChildren): ReactElement {
 /** The screen's main actions, pinned under the scrolling content. */
 export function Footer({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  return <View style={styles.footer}>{children}</View>;
+  const handleLayout = useFooterLayoutHandler();
+  return (
+    <View onLayout={handleLayout} style={styles.footer}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colours => ({
@@ -192,10 +182,17 @@ const useStyles = createThemedStyles(colours => ({
   tabBody: {
     flex: 1,
     marginTop: -radii.body,
-    paddingTop: 14,
+    paddingTop: TAB_BODY_PADDING,
     borderTopLeftRadius: radii.body,
     borderTopRightRadius: radii.body,
     backgroundColor: colours.background,
+  },
+  stackBanner: { marginBottom: 10 },
+  tabBanner: {
+    marginTop: -TAB_BODY_PADDING,
+    marginBottom: 12,
+    borderTopLeftRadius: radii.body,
+    borderTopRightRadius: radii.body,
   },
   scrollContent: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 24 },
   toolbar: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 12 },

@@ -61,6 +61,7 @@ export interface SheetProps {
   title?: string;
   /** Actions pinned under the scrolling content. */
   footer?: ReactNode;
+  onClose?(): void;
 }
 
 /** A bottom sheet. Its children mount when it opens, so their state starts fresh each time. */
@@ -68,13 +69,17 @@ export function Sheet({
   controller,
   title,
   footer,
+  onClose,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
   const styles = useStyles();
   return (
     <ActionSheet
       ref={controller.sheetRef}
-      onClose={controller.handleClosed}
+      onClose={() => {
+        controller.handleClosed();
+        onClose?.();
+      }}
       gestureEnabled
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.45}

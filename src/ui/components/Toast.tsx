@@ -1,31 +1,53 @@
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../createRequiredContext';
 import { createThemedStyles } from '../theme';
-import { GUTTER, radii } from '../tokens';
+import { GUTTER, MIN_TOUCH_SIZE, radii } from '../tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ToastTone = 'success' | 'danger';
-type ShowToast = (message: string, tone?: ToastTone) => void;
 
-const DURATIONS_MS = { success: 2500, danger: 5000 };
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 88;
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
 
-const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
+interface Toast {
+  message: string;
+  tone: ToastTone;
+  action?: ToastAction;
+}
+
+type ShowToast = (message: string, tone?: ToastTone, action?: ToastAction) => void;
+
+const DURATIONS_MS = { success: 2500, danger: 5000, withAction: 8000 };
+
+const [ShowToastContext, useToast] = createRequiredContext<ShowToast>('ShowToastContext');
+const CurrentToastContext = createContext<Toast | null>(null);
 
 export { useToast };
 
+/** Holds the toast above navigation, so that it outlives the screen that showed it. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
+  const [toast, setToast] = useState<Toast | null>(null);
 
-  const showToast = useCallback<ShowToast>((message, tone = 'success') => {
-    setToast({ message, tone });
+  const showToast = useCallback<ShowToast>((message, tone = 'success', action) => {
+    function runAction(): void {
+      setToast(null);
+      action?.onPress();
+    }
+    setToast({ message, tone, action: action && { label: action.label, onPress: runAction } });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
@@ -33,30 +55,48 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+    const durationMs = DURATIONS_MS[toast.action ? 'withAction' : toast.tone];
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          role="status"
-          entering={FadeIn.duration(150)}
-          style={[styles.toast, styles[toast.tone], { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
-          <Icon
-            name={toast.tone === 'success' ? 'check-circle' : 'alert-circle'}
-            size={18}
-            colour="inverseText"
-          />
-          <Text variant="captionStrong" colour="inverseText" style={styles.message}>
-            {toast.message}
+    <ShowToastContext value={showToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ShowToastContext>
+  );
+}
+
+/** Draws the current toast over its parent, `bottomOffset` points above the parent's lower edge. */
+export function ToastView({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+  const styles = useStyles();
+  const toast = useContext(CurrentToastContext);
+  if (!toast) {
+    return null;
+  }
+  const { message, tone, action } = toast;
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(150)}
+      style={[styles.toast, styles[tone], !action && styles.inert, { bottom: bottomOffset }]}
+    >
+      <Icon
+        name={tone === 'success' ? 'check-circle' : 'alert-circle'}
+        size={18}
+        colour="inverseText"
+      />
+      <Text variant="captionStrong" colour="inverseText" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="bodyStrong" colour="inverseText" style={styles.actionLabel}>
+            {action.label}
           </Text>
-        </Animated.View>
+        </Touchable>
       )}
-    </ToastContext>
+    </Animated.View>
   );
 }
 
@@ -65,14 +105,18 @@ const useStyles = createThemedStyles(colours => ({
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
+    marginBottom: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: 14,
+    paddingHorizontal: 14,
     borderRadius: radii.control,
-    pointerEvents: 'none',
+    boxShadow: `0 8px 20px -8px ${colours.scrim}`,
   },
+  inert: { pointerEvents: 'none' },
   success: { backgroundColor: colours.text },
   danger: { backgroundColor: colours.danger },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: 14 },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
 }));

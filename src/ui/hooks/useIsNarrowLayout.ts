@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The window's width, in points of unscaled text, below which side-by-side labels do not fit. */
-const MIN_REGULAR_WIDTH = 280;
+/** Below this width, two labelled controls do not fit side by side. */
+const DEFAULT_MIN_WIDTH = 280;
 
-/** True when large text leaves too little width for a row, so that it should stack or wrap. */
-export function useIsNarrowLayout(): boolean {
+/** True when the window, measured in points of unscaled text, is narrower than `minWidth`. */
+export function useIsNarrowLayout(minWidth = DEFAULT_MIN_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

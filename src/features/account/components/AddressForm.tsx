@@ -7,11 +7,9 @@ import {
 } from '../../../core/api/generated/constants';
 import type { Address } from '../../../core/api/generated/types';
 import { useForm } from '../../../core/forms/useForm';
-import { Button } from '../../../ui/components/Button';
-import { DiscardGuard } from '../../../ui/components/DiscardGuard';
+import { FormFooter } from '../../../ui/components/FormFooter';
 import { Column, Row } from '../../../ui/components/Layout';
-import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
-import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { ScrollBody } from '../../../ui/components/Screen';
 import { TextField } from '../../../ui/components/TextField';
 
 function requireText(message: string): z.ZodMiniString {
@@ -66,26 +64,26 @@ export function AddressForm({
           label="Full name"
           autoComplete="name"
           {...LINE_PROPS}
-          {...form.bindTextField('name')}
+          {...form.bindTextField('name', 'line1')}
         />
         <TextField
           label="Street address"
           autoComplete="address-line1"
           {...LINE_PROPS}
-          {...form.bindTextField('line1')}
+          {...form.bindTextField('line1', 'line2')}
         />
         <TextField
           label="Apartment or unit (optional)"
           autoComplete="address-line2"
           {...LINE_PROPS}
-          {...form.bindTextField('line2')}
+          {...form.bindTextField('line2', 'city')}
         />
         <TextField
           label="City"
           autoComplete="postal-address-locality"
           textContentType="addressCity"
           {...LINE_PROPS}
-          {...form.bindTextField('city')}
+          {...form.bindTextField('city', 'state')}
         />
         <Row align="flex-start" gap={10}>
           <Column flex={2}>
@@ -95,7 +93,7 @@ export function AddressForm({
               textContentType="addressState"
               autoCapitalize="characters"
               autoCorrect={false}
-              {...form.bindTextField('state')}
+              {...form.bindTextField('state', 'postalCode')}
             />
           </Column>
           <Column flex={3}>
@@ -108,17 +106,7 @@ export function AddressForm({
           </Column>
         </Row>
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={form.submitError} />
-        <OfflineNote action="save this address" />
-        <Button
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          requiresNetwork
-          onPress={form.submitForm}
-        />
-      </Footer>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+      <FormFooter form={form} submitLabel={submitLabel} offlineAction="save this address" />
     </>
   );
 }

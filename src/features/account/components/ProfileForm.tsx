@@ -2,11 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import * as z from 'zod/mini';
 import { USERNAME_RULE } from '../../../core/api/generated/constants';
 import { useForm } from '../../../core/forms/useForm';
-import { Button } from '../../../ui/components/Button';
-import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
+import { FormFooter } from '../../../ui/components/FormFooter';
 import { Pill } from '../../../ui/components/Pill';
-import { Footer, ScrollBody } from '../../../ui/components/Screen';
+import { ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
 import { SizeField } from '../../catalogue/components/SizeField';
@@ -85,17 +83,7 @@ export function ProfileForm({
           onChange={brands => form.setValue('favouriteBrands', brands)}
         />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={form.submitError} />
-        <OfflineNote action="save your profile" />
-        <Button
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          requiresNetwork
-          onPress={form.submitForm}
-        />
-      </Footer>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+      <FormFooter form={form} submitLabel={submitLabel} offlineAction="save your profile" />
     </>
   );
 }

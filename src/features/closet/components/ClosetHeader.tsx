@@ -8,9 +8,9 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { formatEstimate } from '../../../ui/format/money';
 import { formatCount, formatNumber } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
-import { GUTTER, MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
-import { useIsNarrowLayout } from '../useIsNarrowLayout';
+import { GUTTER, MIN_TOUCH_SIZE, radii, REGULAR_PHONE_WIDTH } from '../../../ui/tokens';
 import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
 
 /** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
@@ -60,7 +60,7 @@ function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): 
 /** The totals and filters above the grid. */
 export function ClosetHeader(props: ClosetFilterProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
   const { estimatedValueCents, openToTradeCount, wantedByCount } = props.summary;
   return (
     <Column gap={10} style={styles.header}>

@@ -21,11 +21,6 @@ export function DeletePairRow({ pair, onOpenOffer, onDeleted }: DeletePairRowPro
   const deletePair = useDeletePair(pair.id, () => confirmSheet.closeSheet().then(onDeleted));
   const offerCount = pair.pendingOffers.length;
 
-  function requestDelete(): void {
-    deletePair.reset();
-    (offerCount > 0 ? blockedSheet : confirmSheet).openSheet();
-  }
-
   async function openOffer(offerId: string): Promise<void> {
     await blockedSheet.closeSheet();
     onOpenOffer(offerId);
@@ -38,7 +33,7 @@ export function DeletePairRow({ pair, onOpenOffer, onDeleted }: DeletePairRowPro
         title="Delete pair"
         isDestructive
         trailing={null}
-        onPress={requestDelete}
+        onPress={offerCount > 0 ? blockedSheet.openSheet : confirmSheet.openSheet}
       />
       <ConfirmSheet
         controller={confirmSheet}

@@ -8,11 +8,11 @@ import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles, useColours } from '../../../ui/theme';
-import { radii } from '../../../ui/tokens';
+import { radii, REGULAR_PHONE_WIDTH } from '../../../ui/tokens';
 import { describePair, formatKnownEstimate, listPairDetails } from '../closet.messages';
 import { getPairStatus, type PairStatus } from '../pairStatus';
-import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 function StatusBadge({ status }: { status: PairStatus }): ReactElement {
   const styles = useStyles();
@@ -42,7 +42,7 @@ interface PairTileProps {
 
 function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTileProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
   const status = getPairStatus(item);
   const description = describePair(item);
   const estimate = formatKnownEstimate(item.estimatedValueCents);

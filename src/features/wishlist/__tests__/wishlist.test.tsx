@@ -67,6 +67,17 @@ it('removes an entry', async () => {
   expect(await screen.findByText('What are you after?')).toBeOnTheScreen();
 });
 
+it('restores the saved sizes when a removal is undone', async () => {
+  await saveEntry();
+  await renderWishlist();
+  await pressControl(`Edit or remove ${shoe.name}`);
+  await pressControl('US 9', 'checkbox');
+  await pressControl('Remove from Wishlist');
+  await pressControl('Undo');
+  await screen.findByText('Back on your Wishlist');
+  expect((await member.api.get('/wishlist')).items).toMatchObject([{ sizes: [10.5] }]);
+});
+
 it('leads from a mutual match to a pre-filled offer', async () => {
   const owner = await createTrader(API_URL);
   const myPair = await addPair(member, SKUS.panda, { sizeUS: 9 });

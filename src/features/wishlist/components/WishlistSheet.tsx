@@ -33,7 +33,7 @@ function SizeSelection({ shoe, editor }: EditorProps): ReactElement {
 }
 
 function EditorActions({ shoe, editor }: EditorProps): ReactElement {
-  const { isNew, sizes, saving, removal } = editor;
+  const { isNew, savedSizes, sizes, saving, removal } = editor;
   const hasTooManySizes = sizes.length > MAX_WISHLIST_SIZES;
   return (
     <>
@@ -57,7 +57,7 @@ function EditorActions({ shoe, editor }: EditorProps): ReactElement {
           requiresNetwork
           disabled={saving.isPending}
           isLoading={removal.isPending}
-          onPress={() => removal.mutate(shoe.id)}
+          onPress={() => removal.mutate({ shoeId: shoe.id, sizes: savedSizes })}
         />
       )}
     </>
