@@ -24,6 +24,16 @@ function createTracker(trackingNumber, status = 'pending', eventCodes = []) {
   };
 }
 
+/** Karrio's own ZIP code format, and the field lengths of the USPS label API. */
+function isValidShipment({ reference, shipper, recipient }) {
+  return (
+    reference.length <= 30 &&
+    [shipper, recipient].every(
+      ({ city, postal_code }) => city.length <= 28 && /^\d{5}(-\d{4})?$/.test(postal_code),
+    )
+  );
+}
+
 function createRouter(shipments, trackers, labelImage) {
   const router = Router();
   router.use((request, response, next) =>
@@ -37,6 +47,9 @@ function createRouter(shipments, trackers, labelImage) {
     }),
   );
   router.post('/v1/shipments', ({ body }, response) => {
+    if (!isValidShipment(body)) {
+      return response.status(400).json({ errors: [{ code: 'validation' }] });
+    }
     const shipment = {
       ...body,
       id: `shp_${shipments.length}`,
@@ -85,7 +98,7 @@ export async function startKarrioServer() {
     labelImage,
     settings: { ...SETTINGS, KARRIO_URL: server.url },
     /** Updates the parcel's tracker, and returns the webhook that reports the change. */
-    scanParcel(trackingNumber, status, eventCodes = ['03', 'GX']) {
+    scanParcel(trackingNumber, status, eventCodes = ['03', 'GX', 'CREATED']) {
       trackers.set(trackingNumber, createTracker(trackingNumber, status, eventCodes));
       return {
         body: JSON.stringify({ event: 'tracker_updated', data: trackers.get(trackingNumber) }),

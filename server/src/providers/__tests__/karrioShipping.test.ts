@@ -7,7 +7,7 @@ import { karrioSettingsSchema } from '../shipping/karrio.schemas.js';
 import { createKarrioShipping } from '../shipping/karrioShipping.js';
 
 const REQUEST = {
-  reference: 'shipment-1',
+  reference: '01a2c3d4-7e5f-7a10-8b2c-5d6e7f8091a2',
   direction: 'to_centre',
   traderAddress: ADDRESS,
   tradeCode: '7K2M-9QXD',
@@ -44,6 +44,14 @@ describe('labels', () => {
     ]);
   });
 
+  it.each([
+    ['a ZIP+4 code without its dash', { postalCode: '972051234' }],
+    ['a city name over the USPS limit', { city: 'Village of Grosse Pointe Shores' }],
+  ])('buys a label for an address with %s', async (_description, overrides) => {
+    await shipping.buyLabel({ ...REQUEST, traderAddress: { ...ADDRESS, ...overrides } });
+    expect(karrio.shipments).toHaveLength(1);
+  });
+
   it('buys one label for a repeated reference', async () => {
     await shipping.buyLabel(REQUEST);
     await shipping.buyLabel(REQUEST);
@@ -52,7 +60,7 @@ describe('labels', () => {
 
   it('does not reuse a label whose reference only contains ours', async () => {
     await shipping.buyLabel({ ...REQUEST, reference: 'shipment-10' });
-    await shipping.buyLabel(REQUEST);
+    await shipping.buyLabel({ ...REQUEST, reference: 'shipment-1' });
     expect(karrio.shipments).toHaveLength(2);
   });
 
@@ -93,6 +101,8 @@ describe('tracking', () => {
   it.each([
     ['pending', [], undefined],
     ['in_transit', ['MA', 'GX'], undefined],
+    ['in_transit', ['GX', 'CREATED'], undefined],
+    ['in_transit', ['UNKNOWN'], undefined],
     ['picked_up', ['03', 'GX'], 'in_transit'],
     ['delivery_failed', ['02', '03'], 'in_transit'],
     ['delivered', ['01', '03'], 'delivered'],

@@ -20,15 +20,25 @@ import type { LabelRequest, ShippingProvider } from './ShippingProvider.js';
 const CARRIER = { code: 'usps', name: 'USPS' };
 
 const PARCEL_DIMENSIONS = { length: 16, width: 12, height: 8, dimension_unit: 'IN' };
+// Karrio passes these fields on unchecked, and the USPS label API refuses longer ones.
+const MAX_REFERENCE_LENGTH = 30;
+const MAX_CITY_LENGTH = 28;
+const ZIP_CODE_LENGTH = 5;
+
+/** Keeps the end of `reference`, which is the random part of an id. */
+function shortenReference(reference: string): string {
+  return reference.slice(-MAX_REFERENCE_LENGTH);
+}
 
 function toKarrioAddress(address: Address): object {
   return {
     person_name: address.name,
     address_line1: address.line1,
     address_line2: address.line2,
-    city: address.city,
+    city: address.city.slice(0, MAX_CITY_LENGTH),
     state_code: address.state,
-    postal_code: address.postalCode,
+    // Karrio refuses a ZIP+4 code without its dash, and never sends the last four digits to USPS.
+    postal_code: address.postalCode.slice(0, ZIP_CODE_LENGTH),
     country_code: 'US',
   };
 }
@@ -48,7 +58,7 @@ function createShipmentBody(settings: KarrioSettings, request: LabelRequest): ob
   const [shipper, recipient] =
     request.direction === 'to_centre' ? [trader, centre] : [centre, trader];
   return {
-    reference: request.reference,
+    reference: shortenReference(request.reference),
     service: settings.KARRIO_SERVICE,
     label_type: 'PNG',
     shipper,
@@ -61,16 +71,17 @@ async function listActiveShipments(
   client: ProviderClient,
   reference: string,
 ): Promise<KarrioShipment[]> {
+  const shortReference = shortenReference(reference);
   const { results } = await client.sendRequest({
     operation: 'list shipments',
     method: 'GET',
-    path: `/v1/shipments?${new URLSearchParams({ reference })}`,
+    path: `/v1/shipments?${new URLSearchParams({ reference: shortReference })}`,
     responseSchema: shipmentListSchema,
   });
   // Karrio's filters match substrings.
   return results.filter(
     shipment =>
-      shipment.reference === reference &&
+      shortenReference(shipment.reference ?? '') === shortReference &&
       shipment.tracking_number &&
       shipment.status !== 'cancelled',
   );

@@ -3,7 +3,12 @@ import type { TrackingEvent } from './ShippingProvider.js';
 
 // Karrio's USPS connector reports a label that was never scanned as `in_transit`, and a parcel that
 // went back to its sender as `delivered`. USPS's own event codes distinguish both.
-const PRE_SHIPMENT_CODE_PATTERN = /^(GX|MA)$/;
+
+/**
+ * USPS's "Shipping Label Created" and "Pre-Shipment Info Sent", then the placeholder events with
+ * which Karrio starts a tracker and which it keeps beside the carrier's.
+ */
+const PRE_SHIPMENT_CODES = ['GX', 'MA', 'CREATED', 'UNKNOWN'];
 const RETURN_TO_SENDER_CODE_PATTERN = /^(09|2[1-9]|31)$/;
 
 /** A tracker status that is absent here says nothing of where the parcel is. */
@@ -26,7 +31,7 @@ export function toTrackingEvent(tracker: KarrioTracker): TrackingEvent | undefin
   if (eventCodes.some(code => RETURN_TO_SENDER_CODE_PATTERN.test(code))) {
     return { trackingNumber, status: 'undeliverable' };
   }
-  if (eventCodes.every(code => PRE_SHIPMENT_CODE_PATTERN.test(code))) {
+  if (eventCodes.every(code => PRE_SHIPMENT_CODES.includes(code))) {
     return undefined;
   }
   const status = STATUSES_BY_TRACKER_STATUS.get(tracker.status);
