@@ -47,6 +47,7 @@ function toPayout({ payout_id, amount, currency, customer_id, profile_id, metada
     profile_id,
     metadata,
     status: 'requires_payout_method_data',
+    created: new Date().toISOString(),
     payout_link: {
       payout_link_id: 'link',
       link: `${origin}/payout_link/merchant/${payout_id}?locale=en`,
@@ -103,6 +104,9 @@ function createRouter({ customers, payments, refunds, payouts }) {
   });
   router.post('/payouts/create', ({ body }, response, next) =>
     customers.has(body.customer_id) ? next() : sendError(response, 404, 'HE_02'),
+  );
+  router.post('/payouts/:id/cancel', ({ params }, response) =>
+    response.json(Object.assign(payouts.get(params.id), { status: 'cancelled' })),
   );
   addResourceRoutes(router, 'customer', '/customers', customers, body => ({
     ...body,

@@ -72,7 +72,7 @@ export async function sendPayout(context: AppContext, task: OutboxTaskRow): Prom
     recipientId: payout.userId,
     amountCents,
   });
-  const claimUrl = result.status === 'pending' ? (result.claimUrl ?? payout.claimUrl) : null;
+  const claimUrl = result.status === 'pending' ? (result.claimUrl ?? null) : null;
   const changes = { ...getProgress(payout, result), claimUrl };
   updateTrade(context, payout.tradeId, () => {
     updatePayout(context.db, payout.id, changes);

@@ -146,6 +146,14 @@ describe('payouts', () => {
     expect(response.headers['content-security-policy']).toContain(`frame-src ${hyperswitch.url}`);
   });
 
+  it('cancels an unclaimed payout whose link has expired, and reports it as failed', async () => {
+    await payments.sendPayout(PAYOUT);
+    const [payout] = hyperswitch.payouts.values();
+    payout.created = '2020-01-01T00:00:00.000Z';
+    expect(await payments.sendPayout(PAYOUT)).toEqual({ status: 'failed' });
+    expect(payout.status).toBe('cancelled');
+  });
+
   it('refuses to frame another site', async () => {
     expect((await requestClaimPage('?link=https://other.test/payout_link/1')).status).toBe(404);
   });

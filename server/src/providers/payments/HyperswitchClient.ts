@@ -8,6 +8,7 @@ import {
   transferSchema,
   type HyperswitchPayment,
   type HyperswitchSettings,
+  type HyperswitchTransfer,
 } from './hyperswitch.schemas.js';
 
 const DUPLICATE_CODE = 'HE_01';
@@ -95,6 +96,17 @@ export class HyperswitchClient {
       path: `/payments/${this.toProviderId(paymentId)}/${action}`,
       body: {},
       responseSchema: paymentSchema,
+    });
+  }
+
+  cancelPayout(payoutId: string): Promise<HyperswitchTransfer> {
+    const providerId = this.toProviderId(payoutId);
+    return this.client.sendRequest({
+      operation: 'cancel payout',
+      method: 'POST',
+      path: `/payouts/${providerId}/cancel`,
+      body: { payout_id: providerId },
+      responseSchema: transferSchema,
     });
   }
 

@@ -40,7 +40,7 @@ export interface NewPayout {
 /** The state of a refund or payout. `failed` is final, so a retry needs a new id. */
 export interface TransferResult {
   status: 'pending' | 'succeeded' | 'failed';
-  /** The page where the recipient of a pending payout chooses how to receive it. */
+  /** The page where a payout's recipient chooses how to receive it. Absent once they have. */
   claimUrl?: string;
 }
 

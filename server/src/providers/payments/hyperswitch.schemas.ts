@@ -34,6 +34,7 @@ export type HyperswitchPayment = z.infer<typeof paymentSchema>;
 export const transferSchema = z.object({
   status: z.string(),
   payout_link: z.object({ link: z.string() }).nullish(),
+  created: z.string().nullish(),
 });
 
 export type HyperswitchTransfer = z.infer<typeof transferSchema>;

@@ -16,6 +16,7 @@ import { createClaimUrl } from './payoutClaimPage.js';
 const CLIENT_SECRET_LIFETIME_MS = 7 * DAY_MS;
 const CLAIM_LINK_LIFETIME_MS = 90 * DAY_MS;
 
+const UNCLAIMED_PAYOUT_STATUS = 'requires_payout_method_data';
 const FAILED_TRANSFER_STATUSES = [
   'failed',
   'cancelled',
@@ -57,6 +58,13 @@ function isCancellable({ status }: PaymentState): boolean {
   return status === 'authorised' || status === 'not_authorised';
 }
 
+function hasClaimLinkExpired({ status, created }: HyperswitchTransfer): boolean {
+  return (
+    status === UNCLAIMED_PAYOUT_STATUS &&
+    Date.parse(created ?? '') + CLAIM_LINK_LIFETIME_MS < Date.now()
+  );
+}
+
 function toTransferResult(
   transfer: HyperswitchTransfer | undefined,
   settings: HyperswitchSettings,
@@ -68,7 +76,7 @@ function toTransferResult(
   if (transfer.status === 'succeeded' || transfer.status === 'success') {
     return { status: 'succeeded' };
   }
-  return transfer.status === 'requires_payout_method_data' && transfer.payout_link
+  return transfer.status === UNCLAIMED_PAYOUT_STATUS && transfer.payout_link
     ? { status: 'pending', claimUrl: createClaimUrl(settings, transfer.payout_link.link) }
     : { status: 'pending' };
 }
@@ -146,6 +154,10 @@ export function createHyperswitchPayments(settings: HyperswitchSettings): Paymen
         auto_fulfill: true,
         session_expiry: CLAIM_LINK_LIFETIME_MS / SECOND_MS,
       });
+      // Hyperswitch expires the link but leaves its payout waiting. Cancelling allows a new one.
+      if (payout && hasClaimLinkExpired(payout)) {
+        return toTransferResult(await client.cancelPayout(payoutId), settings);
+      }
       return toTransferResult(payout, settings);
     },
     readWebhook(webhook) {

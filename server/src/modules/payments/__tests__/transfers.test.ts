@@ -159,6 +159,20 @@ describe('the cash payout', () => {
     expect(JSON.stringify(await trade.readTrade(trade.sender))).not.toContain(claimUrl);
   });
 
+  test('stops asking for a claim once the recipient has made one', async () => {
+    const { server, trade } = await startCashTrade('passed');
+    server.standIns.faults.injectFault('sendPayout', 'unclaimed');
+    await deliverBothParcels(trade);
+
+    vi.spyOn(server.standIns.payments, 'sendPayout').mockResolvedValue({ status: 'pending' });
+    await server.advanceClock(HOUR_MS);
+
+    expect(await trade.readTrade(trade.accepter)).toMatchObject({
+      allowedActions: [],
+      payouts: [{ claimUrl: null, statusPill: { label: 'On its way' } }],
+    });
+  });
+
   test('is listed for an authenticator when it keeps failing', async () => {
     const { server, trade } = await startCashTrade('passed');
     server.standIns.faults.injectFault('sendPayout', 'failed', 3);
