@@ -12,6 +12,7 @@ export const PROVIDER_OPERATIONS = [
   'openConversation',
   'sendMessage',
   'listReplies',
+  'deleteConversation',
 ] as const;
 
 /**

@@ -4,6 +4,7 @@ import { runAsyncTransaction } from '../asyncTransaction.js';
 export interface Collection<Value> {
   getValue(key: string): Value | undefined;
   setValue(key: string, value: Value): void;
+  deleteValue(key: string): void;
   /** In insertion order. */
   listValues(): Value[];
 }
@@ -35,6 +36,7 @@ export class StandInStore {
     const upsert = this.client.prepare(
       'INSERT INTO records VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET value = excluded.value',
     );
+    const deleteOne = this.client.prepare('DELETE FROM records WHERE collection = ? AND key = ?');
     return {
       getValue(key) {
         const json = selectOne.get(name, key);
@@ -42,6 +44,9 @@ export class StandInStore {
       },
       setValue(key, value) {
         upsert.run(name, key, JSON.stringify(value));
+      },
+      deleteValue(key) {
+        deleteOne.run(name, key);
       },
       listValues: () => selectAll.all(name).map(json => JSON.parse(json)),
     };

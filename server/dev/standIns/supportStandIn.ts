@@ -63,6 +63,8 @@ export function createSupportStandIn(store: StandInStore, faults: FaultInjector)
           .messages.filter(({ author }) => author === 'agent')
           .map(({ id, text }) => ({ replyId: id, agentName: AGENT_NAME, text })),
       ),
+    deleteConversation: conversationId =>
+      faults.runOperation('deleteConversation', () => conversations.deleteValue(conversationId)),
     readWebhook: rejectWebhook,
     listConversations: () => conversations.listValues(),
     addAgentReply: (conversationId, text) =>

@@ -42,8 +42,9 @@ interface ProviderClientOptions {
 interface ProviderRequest<Result> {
   /** Names the request in errors. */
   operation: string;
-  method: 'GET' | 'POST';
+  method: 'GET' | 'POST' | 'DELETE';
   path: string;
+  /** Sent as a form if it is a URLSearchParams, and otherwise as JSON. */
   body?: object;
   responseSchema: z.ZodType<Result>;
 }
@@ -57,14 +58,15 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
   return {
     async sendRequest({ operation, method, path, body, responseSchema }) {
       const failure = `${options.providerName} ${operation} failed`;
+      const isForm = body instanceof URLSearchParams;
       const response = await fetch(options.baseUrl + path, {
         method,
         headers: {
           Accept: 'application/json',
-          'Content-Type': 'application/json',
+          'Content-Type': isForm ? 'application/x-www-form-urlencoded' : 'application/json',
           ...options.headers,
         },
-        body: JSON.stringify(body),
+        body: isForm ? body : JSON.stringify(body),
         // Following a redirect would send the API key to another address.
         redirect: 'error',
         signal: AbortSignal.timeout(options.timeoutMs),

@@ -5,9 +5,13 @@ import { startProviderServer } from './providerServer.js';
 const SETTINGS = {
   CHATWOOT_INBOX_IDENTIFIER: 'chatwoot-inbox-identifier',
   CHATWOOT_WEBHOOK_SECRET: 'chatwoot-webhook-secret',
+  CHATWOOT_ACCOUNT_ID: '7',
+  CHATWOOT_ADMIN_TOKEN: 'chatwoot-admin-token',
 };
 const CONTACTS_PATH = `/public/api/v1/inboxes/${SETTINGS.CHATWOOT_INBOX_IDENTIFIER}/contacts`;
-const CONVERSATIONS_PATH = `${CONTACTS_PATH}/:sourceId/conversations`;
+const CONTACT_PATH = `${CONTACTS_PATH}/:sourceId`;
+const CONVERSATIONS_PATH = `${CONTACT_PATH}/conversations`;
+const ACCOUNT_PATH = `/api/v1/accounts/${SETTINGS.CHATWOOT_ACCOUNT_ID}`;
 
 function addMessage(contact, fields) {
   const [{ messages }] = contact.conversations;
@@ -17,12 +21,19 @@ function addMessage(contact, fields) {
 
 function createRouter(contacts) {
   const router = Router();
+  let nextContactId = 1;
   router.post(CONTACTS_PATH, ({ body: { source_id, name } }, response) => {
-    contacts.set(source_id, contacts.get(source_id) ?? { name, conversations: [] });
+    contacts.set(
+      source_id,
+      contacts.get(source_id) ?? { id: nextContactId++, name, conversations: [] },
+    );
     response.json({ source_id, name });
   });
-  router.use(CONVERSATIONS_PATH, ({ params }, response, next) =>
+  router.use(CONTACT_PATH, ({ params }, response, next) =>
     contacts.has(params.sourceId) ? next() : response.status(404).json({ error: 'Not found' }),
+  );
+  router.get(CONTACT_PATH, ({ params }, response) =>
+    response.json({ id: contacts.get(params.sourceId).id, source_id: params.sourceId }),
   );
   router.get(CONVERSATIONS_PATH, ({ params }, response) =>
     response.json(contacts.get(params.sourceId).conversations),
@@ -37,6 +48,14 @@ function createRouter(contacts) {
       addMessage(contacts.get(params.sourceId), { content: body.content, message_type: 0 }),
     ),
   );
+  router.delete(`${ACCOUNT_PATH}/contacts/:id`, (request, response) => {
+    if (request.get('Authorization') !== `Bearer ${SETTINGS.CHATWOOT_ADMIN_TOKEN}`) {
+      return response.status(401).json({ error: 'Invalid Access Token' });
+    }
+    const [sourceId] = [...contacts].find(([, { id }]) => id === Number(request.params.id));
+    contacts.delete(sourceId);
+    response.end();
+  });
   return router;
 }
 

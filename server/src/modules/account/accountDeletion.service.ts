@@ -13,7 +13,7 @@ import {
 } from '../notifications/notifications.repository.js';
 import { expireOffersOfMember } from '../offers/offerExpiry.service.js';
 import { deleteSocialData } from '../social/socialDeletion.service.js';
-import { deleteSupportData } from '../support/support.service.js';
+import { deleteSupportData } from '../support/supportDeletion.service.js';
 import { anonymiseTradeHistory } from '../trades/anonymisation.service.js';
 import { listUnsettledTrades } from '../trades/trades.service.js';
 import { deleteUserWishlist } from '../wishlist/wishlist.repository.js';

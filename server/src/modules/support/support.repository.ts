@@ -62,8 +62,14 @@ export function claimDueConversationIds(db: Database, now: number): string[] {
     .map(row => row.id);
 }
 
-export function deleteUserConversations(db: Database, userId: string): void {
-  db.delete(supportConversations).where(eq(supportConversations.userId, userId)).run();
+/** Returns the ids of the deleted conversations. */
+export function deleteUserConversations(db: Database, userId: string): string[] {
+  return db
+    .delete(supportConversations)
+    .where(eq(supportConversations.userId, userId))
+    .returning({ id: supportConversations.id })
+    .all()
+    .map(row => row.id);
 }
 
 export function insertMessage(

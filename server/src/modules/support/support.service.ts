@@ -3,7 +3,6 @@ import { createId } from '../../db/ids.js';
 import type { SupportConversationRow, SupportMessageRow } from '../../db/schema/support.js';
 import { getUser } from '../members/members.service.js';
 import {
-  deleteUserConversations,
   findConversationBySubject,
   insertConversation,
   insertMessage,
@@ -54,8 +53,4 @@ export function sendMemberReport(
     },
     note ? `${summary}\n\n${note}` : summary,
   );
-}
-
-export function deleteSupportData(context: AppContext, userId: string): void {
-  deleteUserConversations(context.db, userId);
 }

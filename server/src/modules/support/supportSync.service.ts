@@ -1,16 +1,12 @@
 import type { AppContext } from '../../context.js';
-import { createId } from '../../db/ids.js';
 import type { OutboxTaskRow } from '../../db/schema/infrastructure.js';
 import type { SupportConversationRow } from '../../db/schema/support.js';
-import type { AgentReply } from '../../providers/support/SupportProvider.js';
-import { publishEvent } from '../../realtime/events.js';
 import { getUser } from '../members/members.service.js';
-import { notifyMember } from '../notifications/notifications.service.js';
+import { saveNewReplies } from './agentReplies.service.js';
 import {
   claimDueConversationIds,
   findConversation,
   findConversationByReference,
-  insertMessage,
   listAllMessages,
   markMessageSynced,
   updateConversation,
@@ -76,46 +72,15 @@ async function forwardMessages(
   }
 }
 
-function saveNewReplies(
-  context: AppContext,
-  { id: conversationId, userId, subjectId: tradeId, attributes }: SupportConversationRow,
-  replies: AgentReply[],
-): void {
-  const { db, clock } = context;
-  const savedReplyIds = new Set(listAllMessages(db, conversationId).map(({ replyId }) => replyId));
-  const newReplies = replies.filter(({ replyId }) => !savedReplyIds.has(replyId));
-  for (const reply of newReplies) {
-    const message = insertMessage(db, {
-      ...reply,
-      id: createId(),
-      conversationId,
-      author: 'agent',
-      isSynced: true,
-      createdAt: clock.getTime(),
-    });
-    publishEvent(context, [userId], { type: 'support.message', tradeId, messageId: message.id });
-  }
-  if (newReplies.length > 0) {
-    notifyMember(context, userId, {
-      category: 'tradeUpdates',
-      title: 'Support replied',
-      body: `You have a new message about trade ${attributes.trade_code}.`,
-      subject: { type: 'support', id: tradeId },
-      delivery: 'email',
-    });
-  }
-}
-
 function scheduleNextPoll({ db, clock }: AppContext, conversationId: string): void {
   const now = clock.getTime();
   const lastMessageAt = listAllMessages(db, conversationId).at(-1)?.createdAt ?? now;
   updateConversation(db, conversationId, { nextPollAt: calculateNextPollTime(lastMessageAt, now) });
 }
 
-/** The app has no screen for replies to a member report, so only a trade's are fetched. */
 async function fetchReplies(context: AppContext, conversationId: string): Promise<void> {
   const conversation = findConversation(context.db, conversationId);
-  if (conversation?.subjectType !== 'trade' || !conversation.providerReference) {
+  if (!conversation?.providerReference) {
     return;
   }
   const replies = await context.providers.support.listReplies(conversation.providerReference);

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { startChatwootServer } from '../../../test/providerServers/chatwootServer.js';
 import { toWebhook } from '../../../test/providerServers/providerServer.js';
 import { chatwootSettingsSchema, createChatwootSupport } from '../support/chatwootSupport.js';
@@ -73,4 +73,30 @@ it('refuses a webhook whose timestamp differs from the signed one', () => {
   expect(support.readWebhook(toWebhook(webhook))).toBe(reference);
   webhook.headers['X-Chatwoot-Timestamp'] = '1';
   expect(() => support.readWebhook(toWebhook(webhook))).toThrow('signature');
+});
+
+describe('deleting a conversation', () => {
+  it('deletes its contact and no other', async () => {
+    await support.openConversation({ ...CONVERSATION, conversationId: 'conversation-2' });
+    await support.deleteConversation('conversation-2');
+    expect([...chatwoot.contacts.keys()]).toEqual([reference]);
+  });
+
+  it('resolves when the contact is already gone', async () => {
+    chatwoot.contacts.clear();
+    await expect(support.deleteConversation(CONVERSATION.conversationId)).resolves.toBeUndefined();
+  });
+
+  it('rejects when the account id is wrong', async () => {
+    const misconfigured = createChatwootSupport({ ...settings, CHATWOOT_ACCOUNT_ID: 1 });
+    await expect(misconfigured.deleteConversation(CONVERSATION.conversationId)).rejects.toThrow(
+      'delete contact failed',
+    );
+  });
+
+  it('keeps the contact when no administrator token is set', async () => {
+    const tokenless = createChatwootSupport({ ...settings, CHATWOOT_ADMIN_TOKEN: undefined });
+    await tokenless.deleteConversation(CONVERSATION.conversationId);
+    expect(chatwoot.contacts.size).toBe(1);
+  });
 });

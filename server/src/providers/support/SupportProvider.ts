@@ -29,6 +29,8 @@ export interface SupportProvider {
   sendMessage(conversationReference: string, message: MemberMessage): Promise<void>;
   /** Oldest first, without the agents' private notes. */
   listReplies(conversationReference: string): Promise<AgentReply[]>;
+  /** Erases the conversation and its member's details. Does nothing for an unknown `conversationId`. */
+  deleteConversation(conversationId: string): Promise<void>;
   /** Authenticates `webhook`, and returns the reference of a conversation that has a new reply. */
   readWebhook(webhook: Webhook): string | undefined;
 }

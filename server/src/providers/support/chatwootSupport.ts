@@ -17,6 +17,8 @@ export const chatwootSettingsSchema = providerSettingsSchema.extend({
   CHATWOOT_URL: baseUrlSchema,
   CHATWOOT_INBOX_IDENTIFIER: z.string().min(1),
   CHATWOOT_WEBHOOK_SECRET: z.string().min(16),
+  CHATWOOT_ACCOUNT_ID: z.coerce.number().int().positive().default(1),
+  CHATWOOT_ADMIN_TOKEN: z.string().optional(),
 });
 
 const messageSchema = z.object({
@@ -53,19 +55,31 @@ function toAgentReply({ id, sender, content, attachments }: Message): AgentReply
   };
 }
 
+function ignoreNotFound(error: unknown): undefined {
+  if (!hasResponseStatus(error, 404)) {
+    throw error;
+  }
+}
+
 /** Each of our conversations is one Chatwoot contact, whose `source_id` is the reference. */
 export function createChatwootSupport(
   settings: z.infer<typeof chatwootSettingsSchema>,
 ): SupportProvider {
-  const client = createProviderClient({
+  const inboxClient = createProviderClient({
     providerName: 'Chatwoot',
     baseUrl: `${settings.CHATWOOT_URL}/public/api/v1/inboxes/${settings.CHATWOOT_INBOX_IDENTIFIER}`,
     headers: {},
     timeoutMs: settings.PROVIDER_TIMEOUT_MS,
   });
+  const adminClient = createProviderClient({
+    providerName: 'Chatwoot',
+    baseUrl: `${settings.CHATWOOT_URL}/api/v1/accounts/${settings.CHATWOOT_ACCOUNT_ID}`,
+    headers: { Authorization: `Bearer ${settings.CHATWOOT_ADMIN_TOKEN}` },
+    timeoutMs: settings.PROVIDER_TIMEOUT_MS,
+  });
 
   function listConversations(sourceId: string): Promise<Conversation[]> {
-    return client.sendRequest({
+    return inboxClient.sendRequest({
       operation: 'list conversations',
       method: 'GET',
       path: `/contacts/${sourceId}/conversations`,
@@ -76,7 +90,7 @@ export function createChatwootSupport(
   return {
     async openConversation({ conversationId, memberName, attributes }) {
       // Chatwoot returns the existing contact for a `source_id` that it has seen.
-      const { source_id: sourceId } = await client.sendRequest({
+      const { source_id: sourceId } = await inboxClient.sendRequest({
         operation: 'create contact',
         method: 'POST',
         path: '/contacts',
@@ -84,7 +98,7 @@ export function createChatwootSupport(
         responseSchema: z.object({ source_id: z.string() }),
       });
       if ((await listConversations(sourceId)).length === 0) {
-        await client.sendRequest({
+        await inboxClient.sendRequest({
           operation: 'create conversation',
           method: 'POST',
           path: `/contacts/${sourceId}/conversations`,
@@ -105,7 +119,7 @@ export function createChatwootSupport(
       if (!conversation) {
         throw new ProviderError('Chatwoot contact has no conversation');
       }
-      await client.sendRequest({
+      await inboxClient.sendRequest({
         operation: 'create message',
         method: 'POST',
         path: `/contacts/${sourceId}/conversations/${conversation.id}/messages`,
@@ -114,15 +128,29 @@ export function createChatwootSupport(
       });
     },
     async listReplies(sourceId) {
-      try {
-        const conversations = await listConversations(sourceId);
-        return selectMessages(conversations, OUTGOING_MESSAGE_TYPE).map(toAgentReply);
-      } catch (error) {
-        // An agent deleted the contact.
-        if (hasResponseStatus(error, 404)) {
-          return [];
-        }
-        throw error;
+      // An agent may have deleted the contact.
+      const conversations = await listConversations(sourceId).catch(ignoreNotFound);
+      return selectMessages(conversations ?? [], OUTGOING_MESSAGE_TYPE).map(toAgentReply);
+    },
+    async deleteConversation(conversationId) {
+      if (!settings.CHATWOOT_ADMIN_TOKEN) {
+        return;
+      }
+      const contact = await inboxClient
+        .sendRequest({
+          operation: 'retrieve contact',
+          method: 'GET',
+          path: `/contacts/${conversationId}`,
+          responseSchema: z.object({ id: z.number() }),
+        })
+        .catch(ignoreNotFound);
+      if (contact) {
+        await adminClient.sendRequest({
+          operation: 'delete contact',
+          method: 'DELETE',
+          path: `/contacts/${contact.id}`,
+          responseSchema: z.unknown(),
+        });
       }
     },
     readWebhook(webhook) {

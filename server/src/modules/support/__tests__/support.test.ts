@@ -5,7 +5,8 @@ import { startTrade } from '../../../../test/trades.js';
 import { supportMessages } from '../../../db/schema/support.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../time.js';
 import { calculateNextPollTime } from '../support.rules.js';
-import { deleteSupportData, sendMemberReport } from '../support.service.js';
+import { sendMemberReport } from '../support.service.js';
+import { deleteSupportData } from '../supportDeletion.service.js';
 
 let server, support, trade, member, messagesPath;
 
@@ -120,19 +121,60 @@ describe('an agent’s reply', () => {
   });
 });
 
-it('forwards a member report with its reason and note', async () => {
-  sendMemberReport(server.context, member.id, trade.accepter.id, 'Spam', 'Ten offers today');
-  await server.runDueJobs();
-  expect(listForwardedTexts()).toEqual([
-    `Report about @${trade.accepter.username}: Spam\n\nTen offers today`,
-  ]);
+describe('a member report', () => {
+  beforeEach(async () => {
+    sendMemberReport(server.context, member.id, trade.accepter.id, 'Spam', 'Ten offers today');
+    await server.runDueJobs();
+  });
+
+  async function pollReply(text) {
+    support.addAgentReply(support.listConversations()[0].conversationId, text);
+    await server.advanceClock(MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
+  }
+
+  it('is forwarded with its reason and note', () => {
+    expect(listForwardedTexts()).toEqual([
+      `Report about @${trade.accepter.username}: Spam\n\nTen offers today`,
+    ]);
+  });
+
+  it('has its reply shown in the reporter’s notifications', async () => {
+    await pollReply('We have warned them.');
+    const { body } = await member.api.get('/notifications');
+    expect(body.items[0]).toMatchObject({
+      title: 'Support replied to your report',
+      body: 'We have warned them.',
+    });
+  });
+
+  it('has its reply e-mailed once, to the reporter only', async () => {
+    await pollReply('We have warned them.');
+    const mail = server.standIns.mailbox
+      .listMessages()
+      .filter(({ text }) => text.includes('We have warned them.'));
+    expect(mail).toMatchObject([{ to: member.email }]);
+  });
 });
 
-it('deletes one member’s messages and keeps the other’s', async () => {
-  await postMessage('Deleted');
-  await postMessage('Kept', trade.accepter);
-  deleteSupportData(server.context, member.id);
-  await server.runDueJobs();
-  expect(server.context.db.select().from(supportMessages).all()).toMatchObject([{ text: 'Kept' }]);
-  expect(listForwardedTexts()).toEqual(['Kept']);
+describe('deleting a member’s data', () => {
+  it('deletes their unforwarded messages and keeps the other trader’s', async () => {
+    await postMessage('Deleted');
+    await postMessage('Kept', trade.accepter);
+    deleteSupportData(server.context, member.id);
+    await server.runDueJobs();
+    expect(server.context.db.select().from(supportMessages).all()).toMatchObject([
+      { text: 'Kept' },
+    ]);
+    expect(listForwardedTexts()).toEqual(['Kept']);
+  });
+
+  it('deletes their conversation at the provider, even after an outage', async () => {
+    await openConversation();
+    server.standIns.faults.injectFault('deleteConversation', 'fail_before');
+    deleteSupportData(server.context, member.id);
+    await server.runDueJobs();
+    await server.advanceClock(MINUTE_MS);
+    expect(support.listConversations()).toEqual([]);
+  });
 });
