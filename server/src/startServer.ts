@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context.js';
+import { handleClientError } from './http/clientErrorHandler.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { jobs } from './modules/registry.js';
 import { attachSocketServer } from './realtime/socketServer.js';
@@ -16,12 +17,17 @@ export interface RunningServer {
   stopServer(): Promise<void>;
 }
 
+export function createHttpServer(requestListener: RequestListener): Server {
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
+  return httpServer.on('clientError', handleClientError);
+}
+
 /** Serves HTTP and WebSockets on the configured address, and starts the job scheduler. */
 export async function startServer(
   context: AppContext,
   requestListener: RequestListener,
 ): Promise<RunningServer> {
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestListener);
+  const httpServer = createHttpServer(requestListener);
   await once(httpServer.listen(context.settings.PORT, context.settings.HOST), 'listening');
   const socketServer = attachSocketServer(context, httpServer);
   const scheduler = startScheduler(context, jobs);

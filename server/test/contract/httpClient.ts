@@ -4,10 +4,11 @@ import { text as readText } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { attachSocketServer } from '../../src/realtime/socketServer.js';
+import { createHttpServer } from '../../src/startServer.js';
 
 /** Serves a test server's HTTP routes and WebSocket on loopback, and resolves to the port. */
 export async function startListening(server, registerCleanup = onTestFinished) {
-  const httpServer = server.httpApp.listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(server.httpApp).listen(0, '127.0.0.1');
   // An idle timeout can close a connection just as the client reuses it.
   httpServer.keepAliveTimeout = 0;
   const socketServer = attachSocketServer(server.context, httpServer);

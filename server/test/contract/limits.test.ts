@@ -6,7 +6,7 @@ import { importRequestSchema } from '../../src/modules/imports/imports.schemas.j
 import { settingsSchema } from '../../src/settings.js';
 import { createTrader } from '../members.js';
 import { createTestServer } from '../testServer.js';
-import { openSocket, startListening } from './httpClient.js';
+import { openSocket, sendRequest, startListening } from './httpClient.js';
 import { operations } from './operations.js';
 
 const KILOBYTE = 1024;
@@ -67,8 +67,22 @@ test.for([
   },
 );
 
-test('a URL over 16 KB is refused', async () => {
-  expect((await server.api.get(`/health?${'x'.repeat(16 * KILOBYTE)}`)).status).toBe(431);
+test('a URL over 16 KB is refused in JSON', async () => {
+  const path = `/health?${'x'.repeat(16 * KILOBYTE)}`;
+
+  expect(await sendRequest(port, { path })).toMatchObject({
+    status: 431,
+    body: { code: 'headers_too_large' },
+  });
+});
+
+test('invalid HTTP is refused in JSON', async () => {
+  const request = { path: '/health', headers: { 'Content-Length': 'many' } };
+
+  expect(await sendRequest(port, request)).toMatchObject({
+    status: 400,
+    body: { code: 'malformed_request' },
+  });
 });
 
 test.for([
