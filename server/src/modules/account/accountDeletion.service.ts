@@ -4,6 +4,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { deleteUserIdempotencyRecords } from '../../http/idempotency.repository.js';
 import { deleteUserCredentials } from '../auth/credentials.repository.js';
 import { revokeAllSessions } from '../auth/sessions.service.js';
+import { withdrawMemberShoes } from '../catalogue/shoeWithdrawal.service.js';
 import { deleteMemberCloset } from '../closet/closetRemoval.service.js';
 import { deleteImportData } from '../imports/imports.service.js';
 import { updateUser } from '../members/members.repository.js';
@@ -45,6 +46,7 @@ export function deleteAccount(context: AppContext, user: UserRow): void {
   replaceAvatar(context, user, null);
   deleteMemberCloset(context, user.id);
   deleteUserWishlist(db, user.id);
+  withdrawMemberShoes(context, user.id);
   deleteImportData(context, user.id);
   deleteSocialData(context, user.id);
   deleteSupportData(context, user.id);

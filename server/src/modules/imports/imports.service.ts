@@ -6,6 +6,7 @@ import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/
 import { idSchema } from '../../http/schemas.js';
 import { formatTimestamp } from '../../time.js';
 import { findShoeBySku } from '../catalogue/catalogue.service.js';
+import { withdrawShoesOfItems } from '../catalogue/shoeWithdrawal.service.js';
 import { addMissingShoes } from '../catalogue/unlistedShoes.service.js';
 import { needsPhotos } from '../closet/closet.rules.js';
 import type { ClosetItemInput } from '../closet/closet.schemas.js';
@@ -120,6 +121,7 @@ export function undoImport(context: AppContext, ownerId: string, importJobId: st
   }
   const itemIds = listImportedItemIds(context.db, ownerId, importJobId);
   const { changedItemIds, skippedItems } = deleteClosetItems(context, ownerId, itemIds);
+  withdrawShoesOfItems(context, ownerId, changedItemIds);
   return { removedCount: changedItemIds.length, keptCount: skippedItems.length };
 }
 

@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { uploadPhoto } from '../../../../test/media.js';
-import { createTrader } from '../../../../test/members.js';
+import { createAuthenticator, createTrader } from '../../../../test/members.js';
+import { createPair } from '../../../../test/pairs.js';
+import { createShoe } from '../../../../test/shoes.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { createTradeParty, startTrade } from '../../../../test/trades.js';
 
@@ -54,6 +56,14 @@ describe('without trades', () => {
     const trader = createTrader(server);
     await trader.api.delete('/account');
     await trader.api.get('/account').expect(401);
+  });
+
+  it('takes the member’s unlisted shoes out of the review queue', async () => {
+    const trader = createTrader(server);
+    const shoe = createShoe(server, { status: 'pending', submittedById: trader.id });
+    createPair(server, trader, { shoeId: shoe.id });
+    await trader.api.delete('/account').expect(204);
+    expect((await createAuthenticator(server).api.get('/shoe-submissions')).body.items).toEqual([]);
   });
 
   it('stops serving the member’s photos', async () => {

@@ -99,6 +99,61 @@ describe('importing accepted rows', () => {
   });
 });
 
+describe('undoing the import of an unlisted shoe', () => {
+  async function importUnlistedShoe() {
+    const setup = createImportSetup();
+    const importShoe = () =>
+      setup.importSheet(createSheet('FB8895-601,Dunk Low Stardust,9,ds'), acceptRows(2));
+    const job = await importShoe();
+    const [{ shoeId }] = await listPairs(setup.member);
+    const undoImport = () => setup.member.api.post(`/imports/${job.id}/undo`).expect(200);
+    return { ...setup, shoeId, importShoe, undoImport };
+  }
+
+  it('takes the shoe out of the review queue', async () => {
+    const { server, undoImport } = await importUnlistedShoe();
+    await undoImport();
+    expect(await listSubmissions(server)).toEqual([]);
+  });
+
+  it('takes the shoe out of the member’s search results', async () => {
+    const { member, undoImport } = await importUnlistedShoe();
+    await undoImport();
+    expect((await member.api.get('/shoes?query=stardust')).body.items).toEqual([]);
+  });
+
+  it('lets a new import submit the shoe again', async () => {
+    const { server, importShoe, undoImport } = await importUnlistedShoe();
+    await undoImport();
+    await importShoe();
+    expect(await listSubmissions(server)).toMatchObject([{ sizes: [9] }]);
+  });
+
+  it('keeps a shoe of which the member has another pair', async () => {
+    const { server, importSheet, undoImport } = await importUnlistedShoe();
+    await importSheet('FB8895-601,11,ds');
+    await undoImport();
+    expect(await listSubmissions(server)).toMatchObject([{ sizes: [11] }]);
+  });
+
+  it('keeps a shoe that is on the member’s Wishlist', async () => {
+    const { server, member, shoeId, undoImport } = await importUnlistedShoe();
+    await member.api
+      .put(`/wishlist/${shoeId}`)
+      .send({ sizes: [10] })
+      .expect(200);
+    await undoImport();
+    expect(await listSubmissions(server)).toHaveLength(1);
+  });
+
+  it('keeps a shoe that the import did not use', async () => {
+    const { server, member, undoImport } = await importUnlistedShoe();
+    const { id } = createShoe(server, { status: 'pending', submittedById: member.id });
+    await undoImport();
+    expect(await listSubmissions(server)).toMatchObject([{ shoe: { id } }]);
+  });
+});
+
 describe('the name of a shoe that only resembles a listed one', () => {
   it.each([
     ['Air Max 1 Golf Gold', { name: 'Nike Air Max 1 Gold' }],
