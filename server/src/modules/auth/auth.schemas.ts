@@ -3,6 +3,7 @@ import { userSchema } from '../account/account.schemas.js';
 import { SIGN_IN_CODE_LENGTH } from './signInCodes.rules.js';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like you@example.com.';
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`;
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
@@ -19,8 +20,10 @@ export const codeVerificationSchema = z.object({
   email: emailSchema,
   code: z
     .string()
-    .trim()
-    .length(SIGN_IN_CODE_LENGTH, `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`),
+    .overwrite(code => code.replace(/\s/g, ''))
+    .min(1, CODE_MESSAGE)
+    .max(64, CODE_MESSAGE)
+    .meta({ description: 'Spaces are ignored. A code of the wrong length is a wrong code.' }),
 });
 
 export const sessionSchema = z
@@ -31,4 +34,11 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const appleNonceSchema = z.object({ nonce: z.string().max(100) });
 
-export const appleSignInSchema = appleNonceSchema.extend({ identityToken: z.string().max(8192) });
+export const appleSignInSchema = appleNonceSchema.extend({
+  identityToken: z.string().max(8192),
+  authorizationCode: z
+    .string()
+    .max(1024)
+    .nullish()
+    .meta({ description: 'Lets account deletion revoke the member’s Apple authorisation.' }),
+});

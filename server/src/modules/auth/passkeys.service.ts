@@ -48,11 +48,7 @@ export function removePasskey(context: AppContext, userId: string, id: string): 
   }
 }
 
-export async function createRegistrationOptions(
-  context: AppContext,
-  user: UserRow,
-): Promise<PasskeyOptions> {
-  const existingPasskeys = listPasskeyRows(context.db, user.id);
+function assertPasskeyCapacity(existingPasskeys: PasskeyRow[]): void {
   if (existingPasskeys.length >= MAX_PASSKEY_COUNT) {
     throw new ApiError(
       409,
@@ -60,6 +56,14 @@ export async function createRegistrationOptions(
       `You can have ${MAX_PASSKEY_COUNT} passkeys. Remove one first.`,
     );
   }
+}
+
+export async function createRegistrationOptions(
+  context: AppContext,
+  user: UserRow,
+): Promise<PasskeyOptions> {
+  const existingPasskeys = listPasskeyRows(context.db, user.id);
+  assertPasskeyCapacity(existingPasskeys);
   const options = await generateRegistrationOptions({
     rpName: 'Crosslace',
     rpID: getRelyingPartyId(context.settings),
@@ -86,7 +90,7 @@ export async function registerPasskey(
     expectedOrigin: listAllowedOrigins(context.settings),
     expectedRPID: getRelyingPartyId(context.settings),
   }).catch(() => undefined);
-  if (!verification?.verified) {
+  if (!verification?.verified || getUser(context, userId).deletedAt !== null) {
     throw new ApiError(422, 'passkey_invalid', 'We couldn’t add that passkey. Try again.');
   }
 
@@ -94,6 +98,7 @@ export async function registerPasskey(
   if (findPasskeyByCredentialId(context.db, credentialId)) {
     throw new ApiError(409, 'passkey_exists', 'That passkey has already been added.');
   }
+  assertPasskeyCapacity(listPasskeyRows(context.db, userId));
   return toPasskey(
     insertPasskey(context.db, {
       id: createId(),

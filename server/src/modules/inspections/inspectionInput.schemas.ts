@@ -27,7 +27,7 @@ const pairVerdictSchema = z
     photoUrls: z
       .array(mediaUrlSchema)
       .max(MAX_EVIDENCE_PHOTO_COUNT, `Add at most ${MAX_EVIDENCE_PHOTO_COUNT} photos.`)
-      .optional(),
+      .nullish(),
   })
   .refine(({ result, reason }) => result === 'pass' || reason, {
     path: ['reason'],
@@ -67,7 +67,7 @@ export const shipmentResolutionSchema = z.object({ outcome: z.enum(['delivered',
 
 export type ShipmentResolution = z.infer<typeof shipmentResolutionSchema>;
 
-export const reviewRequestSchema = z.object({ message: noteSchema.optional() });
+export const reviewRequestSchema = z.object({ message: noteSchema.nullish() });
 
 export const reviewDecisionSchema = z.object({
   outcome: z.enum(REVIEW_OUTCOMES),

@@ -21,7 +21,7 @@ import {
 export function requestReview(
   context: AppContext,
   { tradeId, userId }: SideKey,
-  message?: string,
+  message?: string | null,
 ): void {
   const requestedAt = context.clock.getTime();
   updateTrade(context, tradeId, state => {

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTrader } from '../../../../test/members.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { MINUTE_MS } from '../../../time.js';
+import { MAX_PASSKEY_COUNT } from '../passkeys.rules.js';
 import { createVirtualAuthenticator } from './virtualAuthenticator.js';
 
 const ORIGIN = 'https://api.example.com';
@@ -53,6 +54,19 @@ describe('registration', () => {
   it('refuses a credential that another member has registered', async () => {
     await registerPasskey(trader);
     expect((await registerPasskey(createTrader(server))).status).toBe(409);
+  });
+
+  it('holds the limit when every challenge was issued below it', async () => {
+    const optionResponses = await Promise.all(
+      Array.from({ length: MAX_PASSKEY_COUNT + 1 }, () =>
+        trader.api.post('/account/passkeys/options'),
+      ),
+    );
+    for (const { body: options } of optionResponses) {
+      const credential = createVirtualAuthenticator(ORIGIN).createCredential(options);
+      await trader.api.post('/account/passkeys').send({ credential });
+    }
+    expect((await trader.api.get('/account/passkeys')).body.items).toHaveLength(MAX_PASSKEY_COUNT);
   });
 
   it('lets only the owner remove a passkey', async () => {

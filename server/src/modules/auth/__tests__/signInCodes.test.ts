@@ -48,6 +48,15 @@ describe('e-mail sign-in', () => {
     expect(body.code).toBe('code_incorrect');
   });
 
+  it('refuses a code of the wrong length as a wrong code', async () => {
+    const { body } = await verifyCode((await requestCode()).slice(1)).expect(401);
+    expect(body.code).toBe('code_incorrect');
+  });
+
+  it('accepts a code that is typed in two groups', async () => {
+    await verifyCode((await requestCode()).replace(/\d{3}/, '$& ')).expect(200);
+  });
+
   it('refuses a code the second time', async () => {
     const code = await requestCode();
     await verifyCode(code).expect(200);

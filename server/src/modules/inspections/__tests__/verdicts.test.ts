@@ -22,6 +22,14 @@ test.each([
   expect([response.status, response.body.field]).toEqual([422, `items.0.${field}`]);
 });
 
+test('a pass may give null for each optional field', async () => {
+  const trade = await startTradeAt('received');
+  const itemId = trade.sender.pairs[0].id;
+  const items = [{ itemId, result: 'pass', reason: null, note: null, photoUrls: null }];
+
+  await trade.postSideAction(trade.sender, 'verdict', { items }).expect(200);
+});
+
 test('a verdict needs a received parcel', async () => {
   const trade = await startTradeAt('in_transit');
 
