@@ -5,6 +5,11 @@ import { createContext, type AppContext } from './context.js';
 import { DATABASE_FILE_NAME, openDatabase } from './db/database.js';
 import { outboxHandlers } from './modules/registry.js';
 import { createAppleKeys } from './providers/apple/appleKeys.js';
+import {
+  appleSettingsSchema,
+  checkAppleSettings,
+  createAppleTokens,
+} from './providers/apple/appleTokens.js';
 import { createSmtpMailer, smtpSettingsSchema } from './providers/mail/smtpMailer.js';
 import { createDiskMediaStorage } from './providers/media/diskMediaStorage.js';
 import { hyperswitchSettingsSchema } from './providers/payments/hyperswitch.schemas.js';
@@ -18,12 +23,15 @@ import {
 import { settingsSchema } from './settings.js';
 import { systemClock } from './time.js';
 
-export const productionSettingsSchema = settingsSchema.extend({
-  ...smtpSettingsSchema.shape,
-  ...hyperswitchSettingsSchema.shape,
-  ...karrioSettingsSchema.shape,
-  ...chatwootSettingsSchema.shape,
-});
+export const productionSettingsSchema = settingsSchema
+  .extend({
+    ...smtpSettingsSchema.shape,
+    ...hyperswitchSettingsSchema.shape,
+    ...karrioSettingsSchema.shape,
+    ...chatwootSettingsSchema.shape,
+    ...appleSettingsSchema.shape,
+  })
+  .superRefine(checkAppleSettings);
 
 /** Opens and migrates the database, with the real adapter of every provider. */
 export function createProductionContext(
@@ -37,6 +45,7 @@ export function createProductionContext(
       settings,
       providers: {
         appleKeys: createAppleKeys(),
+        appleTokens: createAppleTokens(settings),
         mailer: createSmtpMailer(settings),
         mediaStorage: createDiskMediaStorage(settings.DATA_DIRECTORY),
         payments: createHyperswitchPayments(settings),

@@ -50,6 +50,7 @@ export function createDevProviders(
   const { payments, shipping, support } = standIns;
   return {
     appleKeys: createLocalJWKSet({ keys: [] }),
+    appleTokens: null,
     mailer,
     mediaStorage: createDiskMediaStorage(dataDirectory),
     payments,

@@ -1,4 +1,5 @@
 import type { JWTVerifyGetKey } from 'jose';
+import type { AppleTokenProvider } from './apple/AppleTokenProvider.js';
 import type { Mailer } from './mail/Mailer.js';
 import type { MediaStorage } from './media/MediaStorage.js';
 import type { PaymentProvider } from './payments/PaymentProvider.js';
@@ -7,6 +8,8 @@ import type { SupportProvider } from './support/SupportProvider.js';
 
 export interface Providers {
   appleKeys: JWTVerifyGetKey;
+  /** Null without a Sign in with Apple key. */
+  appleTokens: AppleTokenProvider | null;
   mailer: Mailer;
   mediaStorage: MediaStorage;
   payments: PaymentProvider;

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
 import { deleteUserIdempotencyRecords } from '../../http/idempotency.repository.js';
+import { enqueueAppleRevocation } from '../auth/appleTokens.service.js';
 import { deleteUserCredentials } from '../auth/credentials.repository.js';
 import { revokeAllSessions } from '../auth/sessions.service.js';
 import { withdrawMemberShoes } from '../catalogue/shoeWithdrawal.service.js';
@@ -52,6 +53,7 @@ export function deleteAccount(context: AppContext, user: UserRow): void {
   deleteSupportData(context, user.id);
   deleteAddress(db, user.id);
   deleteUserCredentials(db, user.id);
+  enqueueAppleRevocation(context, user.id);
   updateUser(db, user.id, {
     email: null,
     username: null,

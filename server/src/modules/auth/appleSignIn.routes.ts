@@ -28,6 +28,6 @@ export const appleSignInRoutes = [
       503: 'Apple’s keys could not be fetched.',
     },
     managesTransactions: true,
-    handler: ({ context, body }) => signInWithApple(context, body.identityToken, body.nonce),
+    handler: ({ context, body }) => signInWithApple(context, body),
   }),
 ];

@@ -3,10 +3,13 @@ import { errors, jwtVerify } from 'jose';
 import type { AppContext } from '../../context.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
+import { APPLE_ORIGIN } from '../../providers/apple/appleKeys.js';
 import { findOrCreateUser } from '../account/account.service.js';
 import { APPLICATION_ID } from '../links/links.rules.js';
 import { getUser } from '../members/members.service.js';
-import type { Session } from './auth.schemas.js';
+import { upsertRefreshToken } from './appleTokens.repository.js';
+import { requestRefreshToken } from './appleTokens.service.js';
+import type { AppleSignIn, Session } from './auth.schemas.js';
 import { consumeChallenge } from './challenges.service.js';
 import { findAppleUserId, insertAppleIdentity } from './credentials.repository.js';
 import { createSession } from './sessions.service.js';
@@ -42,7 +45,7 @@ async function verifyIdentityToken(
   try {
     const { payload } = await jwtVerify<AppleClaims>(identityToken, context.providers.appleKeys, {
       algorithms: ['RS256'],
-      issuer: 'https://appleid.apple.com',
+      issuer: APPLE_ORIGIN,
       audience: APPLICATION_ID,
       requiredClaims: ['sub', 'exp'],
       currentDate: new Date(context.clock.getTime()),
@@ -79,8 +82,7 @@ function findOrLinkUser(context: AppContext, claims: AppleClaims): UserRow {
 
 export async function signInWithApple(
   context: AppContext,
-  identityToken: string,
-  nonce: string,
+  { identityToken, nonce, authorizationCode }: AppleSignIn,
 ): Promise<Session> {
   const claims = await verifyIdentityToken(context, identityToken);
   if (
@@ -89,7 +91,12 @@ export async function signInWithApple(
   ) {
     throw createInvalidTokenError();
   }
-  return context.transactions.runAtomically(() =>
-    createSession(context, findOrLinkUser(context, claims)),
-  );
+  const refreshToken = authorizationCode && (await requestRefreshToken(context, authorizationCode));
+  return context.transactions.runAtomically(() => {
+    const user = findOrLinkUser(context, claims);
+    if (refreshToken) {
+      upsertRefreshToken(context.db, { userId: user.id, subject: claims.sub, refreshToken });
+    }
+    return createSession(context, user);
+  });
 }

@@ -1,5 +1,6 @@
 import type { AppModule } from '../AppModule.js';
 import { appleSignInRoutes } from './appleSignIn.routes.js';
+import { APPLE_REVOCATION_TASK, revokeAppleTokens } from './appleTokens.service.js';
 import { authRoutes } from './auth.routes.js';
 import { purgeChallenges } from './challenges.service.js';
 import { passkeyRoutes } from './passkeys.routes.js';
@@ -11,5 +12,6 @@ export const authModule: AppModule = {
   name: 'auth',
   routes: [...authRoutes, ...passkeyRoutes, ...appleSignInRoutes],
   jobs: [purgeSignInCodes, purgeChallenges, purgeExpiredSessions],
+  outboxHandlers: { [APPLE_REVOCATION_TASK]: revokeAppleTokens },
   constants: { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES },
 };

@@ -42,3 +42,5 @@ export const appleSignInSchema = appleNonceSchema.extend({
     .nullish()
     .meta({ description: 'Lets account deletion revoke the member’s Apple authorisation.' }),
 });
+
+export type AppleSignIn = z.infer<typeof appleSignInSchema>;
