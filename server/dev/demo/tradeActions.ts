@@ -128,7 +128,7 @@ export function createReviewAction(message: string): SideAction {
 
 export function createSupportAction(question: string, reply: string): SideAction {
   return async (context, side) => {
-    sendSupportMessage(context, side, question);
+    sendSupportMessage(context, side, { text: question });
     const { id } = requireValue(
       findConversationBySubject(context.db, side.userId, side.tradeId),
       'a support conversation',

@@ -34,7 +34,7 @@ export function createSupportRoutes({ support }: StandIns): RouteDefinition[] {
       summary: 'Reply to a conversation as a support agent',
       access: 'public',
       params: z.object({ conversationId: idSchema }),
-      body: supportMessageInputSchema,
+      body: supportMessageInputSchema.pick({ text: true }),
       response: null,
       managesTransactions: true,
       async handler({ context, params: { conversationId }, body }) {

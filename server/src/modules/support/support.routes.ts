@@ -29,6 +29,6 @@ export const supportRoutes = [
     status: 201,
     rateLimit: 'expensive',
     handler: ({ context, user, params, body }) =>
-      sendSupportMessage(context, { tradeId: params.id, userId: user.id }, body.text),
+      sendSupportMessage(context, { tradeId: params.id, userId: user.id }, body),
   }),
 ];

@@ -7,6 +7,7 @@ import {
   insertConversation,
   insertMessage,
 } from './support.repository.js';
+import type { SupportMessageInput } from './support.schemas.js';
 import { enqueueConversationSync } from './supportSync.service.js';
 
 type NewConversation = Pick<
@@ -18,7 +19,7 @@ type NewConversation = Pick<
 export function addMemberMessage(
   context: AppContext,
   newConversation: NewConversation,
-  text: string,
+  input: SupportMessageInput,
 ): SupportMessageRow {
   const { db, clock } = context;
   const conversation =
@@ -26,10 +27,10 @@ export function addMemberMessage(
     insertConversation(db, { ...newConversation, id: createId() });
   enqueueConversationSync(context, conversation.id);
   return insertMessage(db, {
+    ...input,
     id: createId(),
     conversationId: conversation.id,
     author: 'member',
-    text,
     isSynced: false,
     createdAt: clock.getTime(),
   });
@@ -51,6 +52,6 @@ export function sendMemberReport(
       subjectId: reportedUserId,
       attributes: { reported_member_id: reportedUserId },
     },
-    note ? `${summary}\n\n${note}` : summary,
+    { text: note ? `${summary}\n\n${note}` : summary },
   );
 }

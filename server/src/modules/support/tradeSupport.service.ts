@@ -10,17 +10,12 @@ import { formatTradeCode } from '../trades/tradeCode.rules.js';
 import { getSide } from '../trades/tradeState.rules.js';
 import { getTradeState } from '../trades/tradeState.service.js';
 import { findConversationBySubject, listMessagesBefore } from './support.repository.js';
-import type { SupportMessage } from './support.schemas.js';
+import type { SupportMessage, SupportMessageInput } from './support.schemas.js';
 import { addMemberMessage } from './support.service.js';
 
-function toSupportMessage({
-  id,
-  author,
-  agentName,
-  text,
-  createdAt,
-}: SupportMessageRow): SupportMessage {
-  return { id, author, agentName, text, createdAt: formatTimestamp(createdAt) };
+function toSupportMessage(row: SupportMessageRow): SupportMessage {
+  const { id, clientId, author, agentName, text } = row;
+  return { id, clientId, author, agentName, text, createdAt: formatTimestamp(row.createdAt) };
 }
 
 function getOwnTrade(context: AppContext, { tradeId, userId }: SideKey): TradeRow {
@@ -47,7 +42,7 @@ export function listSupportMessages(
 export function sendSupportMessage(
   context: AppContext,
   side: SideKey,
-  text: string,
+  input: SupportMessageInput,
 ): SupportMessage {
   const { tradeId, userId } = side;
   const attributes = {
@@ -57,7 +52,7 @@ export function sendSupportMessage(
   const message = addMemberMessage(
     context,
     { userId, subjectType: 'trade', subjectId: tradeId, attributes },
-    text,
+    input,
   );
   publishEvent(context, [userId], { type: 'support.message', tradeId, messageId: message.id });
   return toSupportMessage(message);

@@ -69,6 +69,13 @@ describe('a member’s message', () => {
     expect((await postMessage(text).expect(422)).body.field).toBe('text');
   });
 
+  it('is listed with the client id that it was sent with', async () => {
+    await member.api.post(messagesPath).send({ text: 'Question', clientId: 'draft-1' });
+    expect((await member.api.get(messagesPath)).body.items).toMatchObject([
+      { clientId: 'draft-1' },
+    ]);
+  });
+
   it('is listed newest first, in pages', async () => {
     await postMessage('First');
     await postMessage('Second');
