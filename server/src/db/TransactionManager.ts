@@ -1,5 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import type { Database } from './database.js';
+import { disableCaches, enableCaches } from './queryCache.js';
 import { endReadSnapshot } from './readSnapshot.js';
 
 interface BatchedWrite {
@@ -26,9 +27,10 @@ export class TransactionManager {
     // A snapshot cannot become a write once another process has committed.
     endReadSnapshot(this.db);
     const previousCallbackCount = this.commitCallbacks.length;
+    const body = this.db.$client.inTransaction ? callback : () => this.runWithCaches(callback);
     let result: Result;
     try {
-      result = this.transaction.immediate(callback) as Result;
+      result = this.transaction.immediate(body) as Result;
     } catch (error) {
       this.commitCallbacks.length = previousCallbackCount;
       throw error;
@@ -59,6 +61,15 @@ export class TransactionManager {
       this.commitCallbacks.push(callback);
     } else {
       callback();
+    }
+  }
+
+  private runWithCaches<Result>(callback: () => Result): Result {
+    enableCaches(this.db, 'read');
+    try {
+      return callback();
+    } finally {
+      disableCaches(this.db);
     }
   }
 

@@ -40,6 +40,8 @@ export const closetItems = sqliteTable(
     createdAt: integer().notNull(),
     /** Deleted and lost pairs are archived, because offers and trades refer to them. */
     archivedAt: integer(),
+    /** The pair's Following entry. A trigger clears it when the pair is hidden or changes owner. */
+    activityId: text(),
     /** Visible to other members. */
     isPublic: integer({ mode: 'boolean' })
       .notNull()
@@ -58,8 +60,29 @@ export const closetItems = sqliteTable(
       ),
   },
   table => [
+    // Holds every column, so that a Closet is read from adjacent pages, not from one page per pair.
     index('closet_items_owner')
-      .on(table.ownerId, table.createdAt, table.id)
+      .on(
+        table.ownerId,
+        table.createdAt,
+        table.id,
+        table.activityId,
+        table.shoeId,
+        table.sizeUS,
+        table.condition,
+        table.hasBox,
+        table.willingness,
+        table.photoUrls,
+        table.flawNote,
+        table.importJobId,
+        table.awaitsApproval,
+        table.inspectionHold,
+        table.lockTradeId,
+        table.verifiedAt,
+        table.archivedAt,
+        table.isPublic,
+        table.isRequestable,
+      )
       .where(sql`archived_at IS NULL`),
     index('closet_items_requestable')
       .on(table.shoeId, table.sizeUS, table.id, table.ownerId)

@@ -8,7 +8,6 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import { shoes } from './catalogue.js';
-import { closetItems } from './closet.js';
 import { users } from './users.js';
 
 /** An entry of the Following feed. Triggers delete it once its pairs or Wishlist item are gone. */
@@ -19,11 +18,12 @@ export const activities = sqliteTable(
     ownerId: text()
       .notNull()
       .references(() => users.id),
-    /** Null for a Closet entry, whose pairs are in `activity_items`. */
+    /** Null for a Closet entry, whose pairs have its id as `activityId`. */
     wishlistShoeId: text().references(() => shoes.id, { onDelete: 'cascade' }),
     importJobId: text(),
-    /** The number of rows in `activity_items`; maintained by triggers. */
+    /** The number of those pairs; maintained by a trigger. */
     pairCount: integer().notNull().default(0),
+    /** No earlier than the `createdAt` of any of its pairs. */
     createdAt: integer().notNull(),
   },
   table => [
@@ -44,20 +44,6 @@ export const activities = sqliteTable(
 );
 
 export type ActivityRow = typeof activities.$inferSelect;
-
-/** A trigger deletes the row when its pair stops being public or changes owner. */
-export const activityItems = sqliteTable(
-  'activity_items',
-  {
-    itemId: text()
-      .primaryKey()
-      .references(() => closetItems.id, { onDelete: 'cascade' }),
-    activityId: text()
-      .notNull()
-      .references(() => activities.id, { onDelete: 'cascade' }),
-  },
-  table => [index('activity_items_activity').on(table.activityId, table.itemId)],
-);
 
 /** The trades inside the Trending window. A trigger on `price_history` inserts; a job deletes. */
 export const trendingTrades = sqliteTable(

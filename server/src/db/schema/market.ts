@@ -56,7 +56,10 @@ export const shoeStats = sqliteTable(
 
 export type ShoeStatsRow = typeof shoeStats.$inferSelect;
 
-/** The counters are maintained by triggers. A size without a row has zero for each. */
+/**
+ * The counters are maintained by triggers. A size without a row has zero for each. A hand-written
+ * migration makes the table WITHOUT ROWID, which Drizzle cannot declare.
+ */
 export const shoeSizeStats = sqliteTable(
   'shoe_size_stats',
   {

@@ -1,5 +1,5 @@
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import { createCachedTableQuery } from '../../db/readSnapshot.js';
+import { createCachedTableQuery } from '../../db/queryCache.js';
 
 const selectRevision = memoisePerDatabase(db =>
   db.$client.prepare<[], string>('SELECT revision FROM catalogue_state').pluck(),

@@ -24,6 +24,7 @@ export function updatePopularityRanks(db: Database, rankedAt: number): void {
       INSERT INTO shoe_search (rowid, name_terms, detail_terms, sku_terms)
       SELECT popularity_rank, name_terms, detail_terms, sku_terms FROM shoes ORDER BY popularity_rank
     `);
+    db.run(sql`INSERT INTO shoe_search (shoe_search) VALUES ('optimize')`);
   }
   db.update(catalogueState).set({ rankedAt }).run();
 }

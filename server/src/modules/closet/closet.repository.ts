@@ -1,7 +1,8 @@
 import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import { packColumns } from '../../db/packedColumns.js';
+import { createPackedQuery, packColumns } from '../../db/packedColumns.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
+import type { ShoeSize } from '../matching/sizeKeys.js';
 
 /** What an index holds of a pair. `rowId` is valid only within the transaction that read it. */
 export interface PairReference extends Pick<ClosetItemRow, 'id' | 'ownerId' | 'shoeId' | 'sizeUS'> {
@@ -16,34 +17,44 @@ export const isInCloset = and(
 
 export const packedClosetItem = packColumns(getTableColumns(closetItems));
 
-const selectItem = memoisePerDatabase(db =>
-  db
-    .select({ item: packedClosetItem })
-    .from(closetItems)
-    .where(eq(closetItems.id, sql.placeholder('id')))
-    .prepare(),
-);
+const selectItem = createPackedQuery(getTableColumns(closetItems), 'closet_items WHERE id = ?');
 
 /** Includes archived pairs. */
 export function findClosetItem(db: Database, id: string): ClosetItemRow | undefined {
-  return selectItem(db).get({ id })?.item;
+  return selectItem(db, id)[0];
 }
 
-const selectItemByRowId = memoisePerDatabase(db =>
-  db
-    .select({ item: packedClosetItem })
-    .from(closetItems)
-    .where(sql`rowid = ${sql.placeholder('rowId')}`)
-    .prepare(),
+const selectItemByRowId = createPackedQuery(
+  getTableColumns(closetItems),
+  'closet_items WHERE rowid = ?',
 );
 
 /** Reads one page fewer than `findClosetItem`, since it skips the index on `id`. */
-export function getReferencedItem(db: Database, { id, rowId }: PairReference): ClosetItemRow {
-  const row = selectItemByRowId(db).get({ rowId })?.item;
-  if (row?.id !== id) {
-    throw new Error(`Row ${rowId} of closet_items is not pair ${id}`);
+export function getClosetItemByRowId(db: Database, rowId: number): ClosetItemRow {
+  const [row] = selectItemByRowId(db, rowId);
+  if (!row) {
+    throw new Error(`closet_items has no rowid ${rowId}`);
   }
   return row;
+}
+
+const selectOldestPair = memoisePerDatabase(db =>
+  db.$client
+    .prepare<[string, string, number], [string, number]>(
+      `SELECT min(id), rowid FROM closet_items INDEXED BY closet_items_owner_requestable
+      WHERE owner_id = ? AND shoe_id = ? AND size_us = ? AND is_requestable = 1`,
+    )
+    .raw(),
+);
+
+/** `ownerId` must have a requestable pair in the size. */
+export function getOldestRequestablePair(
+  db: Database,
+  ownerId: string,
+  { shoeId, sizeUS }: ShoeSize,
+): PairReference {
+  const [id, rowId] = selectOldestPair(db).get(ownerId, shoeId, sizeUS) as [string, number];
+  return { id, rowId, ownerId, shoeId, sizeUS };
 }
 
 const NEW_ITEM_PLACEHOLDERS = {
@@ -62,14 +73,18 @@ const NEW_ITEM_PLACEHOLDERS = {
 };
 
 const insertItem = memoisePerDatabase(db =>
-  db.insert(closetItems).values(NEW_ITEM_PLACEHOLDERS).returning().prepare(),
+  db
+    .insert(closetItems)
+    .values(NEW_ITEM_PLACEHOLDERS)
+    .returning({ item: packedClosetItem })
+    .prepare(),
 );
 
 export function insertClosetItem(
   db: Database,
   item: Pick<ClosetItemRow, keyof typeof NEW_ITEM_PLACEHOLDERS>,
 ): ClosetItemRow {
-  return insertItem(db).get(item);
+  return insertItem(db).get(item).item;
 }
 
 export function updateClosetItemRow(

@@ -16,7 +16,8 @@ import {
 } from './closet.schemas.js';
 import { addClosetItem, confirmListing, updateClosetItem } from './closet.service.js';
 import { deleteClosetItems, setWillingnessOfItems } from './closetBulk.service.js';
-import { getClosetSummary, listMemberCloset, listOwnCloset } from './closetList.service.js';
+import { listMemberCloset, listOwnCloset } from './closetList.service.js';
+import { getClosetSummary } from './closetSummary.service.js';
 import { deleteClosetItem } from './closetRemoval.service.js';
 import { pairDetailSchema } from './pairDetail.schemas.js';
 import { getPairDetail } from './pairDetail.service.js';

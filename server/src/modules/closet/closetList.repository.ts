@@ -1,21 +1,9 @@
-import {
-  and,
-  asc,
-  count,
-  desc,
-  eq,
-  isNotNull,
-  ne,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { MAX_ID } from '../../db/ids.js';
 import { shoes } from '../../db/schema/catalogue.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 import { shoeSizeStats } from '../../db/schema/market.js';
-import { wishlistSizes } from '../../db/schema/wishlist.js';
 import { isInCloset, packedClosetItem } from './closet.repository.js';
 import { buildSearchSubstrings } from './closet.rules.js';
 import type { ClosetQuery } from './closet.schemas.js';
@@ -34,7 +22,7 @@ const joinsSizeStats = and(
 const medianValue = sql`(SELECT ${shoeSizeStats.medianValueCents} FROM ${shoeSizeStats} INDEXED BY shoe_size_stats_median WHERE ${joinsSizeStats})`;
 const estimatedValue = sql`coalesce(${medianValue}, ${shoes.estimatedValueCents})`;
 
-const STATE_PREDICATES: Record<NonNullable<ClosetQuery['state']>, SQL> = {
+export const STATE_PREDICATES: Record<NonNullable<ClosetQuery['state']>, SQL> = {
   offerable: sql`${closetItems.isPublic} AND ${closetItems.inspectionHold} IS NULL AND ${closetItems.lockTradeId} IS NULL`,
   requestable: sql`${closetItems.isRequestable}`,
   needs_photos: sql`${closetItems.condition} = 'used' AND ${closetItems.photoUrls} = '[]'`,
@@ -131,55 +119,4 @@ export function listClosetRows(
     limit: query.limit + 1,
   };
   return PAGE_READERS[query.sort](db, filters, cursor);
-}
-
-const selectTotals = memoisePerDatabase(db =>
-  db
-    .select({
-      brand: shoes.brand,
-      sizeCategory: shoes.sizeCategory,
-      sizeUS: closetItems.sizeUS,
-      pairCount: count(),
-      estimatedValueCents: sql<number>`sum(${estimatedValue})`,
-      openToTradeCount: sql<number>`sum(${STATE_PREDICATES.requestable})`,
-      needsPhotosCount: sql<number>`sum(${STATE_PREDICATES.needs_photos})`,
-      needsCorrectionCount: sql<number>`sum(${STATE_PREDICATES.needs_correction})`,
-    })
-    .from(closetItems)
-    .innerJoin(shoes, joinsShoe)
-    .where(isInCloset)
-    .groupBy(shoes.sizeCategory, closetItems.sizeUS, shoes.brand)
-    .orderBy(shoes.sizeCategory, closetItems.sizeUS, shoes.brand)
-    .prepare(),
-);
-
-export type ClosetTotals = ReturnType<ReturnType<typeof selectTotals>['all']>[number];
-
-/** One row for each size and brand in the Closet, in size order. */
-export function listClosetTotals(db: Database, ownerId: string): ClosetTotals[] {
-  return selectTotals(db).all({ ownerId });
-}
-
-const selectInterestedCount = memoisePerDatabase(db => {
-  const publicSizes = db
-    .select({ shoeId: closetItems.shoeId, sizeUS: closetItems.sizeUS })
-    .from(closetItems)
-    .where(and(isInCloset, sql`${closetItems.isPublic}`));
-  const collectors = db
-    .selectDistinct({ id: wishlistSizes.ownerId })
-    .from(wishlistSizes)
-    .where(
-      and(
-        sql`(${wishlistSizes.shoeId}, ${wishlistSizes.sizeUS}) IN ${publicSizes}`,
-        ne(wishlistSizes.ownerId, sql.placeholder('ownerId')),
-      ),
-    )
-    .limit(sql.placeholder('limit'))
-    .as('collectors');
-  return db.select({ collectorCount: count() }).from(collectors).prepare();
-});
-
-/** Other members whose Wishlist has a public pair of `ownerId` in its size, up to `limit`. */
-export function countInterestedCollectors(db: Database, ownerId: string, limit: number): number {
-  return selectInterestedCount(db).get({ ownerId, limit })?.collectorCount ?? 0;
 }

@@ -6,15 +6,9 @@ import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { getActiveTrader } from '../members/members.service.js';
 import { isBlockedBetween } from '../social/blocks.repository.js';
-import { MAX_WANTED_BY_COUNT } from './closet.rules.js';
-import type { ClosetItem, ClosetQuery, ClosetSummary, MemberClosetItem } from './closet.schemas.js';
+import type { ClosetItem, ClosetQuery, MemberClosetItem } from './closet.schemas.js';
 import { toClosetItem, toMemberClosetItem } from './closetItems.service.js';
-import {
-  countInterestedCollectors,
-  listClosetRows,
-  listClosetTotals,
-  type ClosetTotals,
-} from './closetList.repository.js';
+import { listClosetRows } from './closetList.repository.js';
 
 const numberCursorSchema = z.tuple([z.number(), idSchema]);
 
@@ -63,28 +57,4 @@ export function listMemberCloset(
   return readClosetPage(context, { ownerId, isPublicOnly: true }, query, row =>
     toMemberClosetItem(context, row, viewerId),
   );
-}
-
-export function getClosetSummary({ db }: AppContext, ownerId: string): ClosetSummary {
-  const groups = listClosetTotals(db, ownerId);
-  const sumField = (field: keyof ClosetTotals & keyof ClosetSummary): number =>
-    groups.reduce((total, group) => total + group[field], 0);
-  const sizesByKey = new Map(
-    groups.map(({ sizeUS, sizeCategory }) => [
-      `${sizeCategory}:${sizeUS}`,
-      { sizeUS, sizeCategory },
-    ]),
-  );
-  return {
-    pairCount: sumField('pairCount'),
-    estimatedValueCents: sumField('estimatedValueCents'),
-    openToTradeCount: sumField('openToTradeCount'),
-    wantedByCount: countInterestedCollectors(db, ownerId, MAX_WANTED_BY_COUNT),
-    needsPhotosCount: sumField('needsPhotosCount'),
-    needsCorrectionCount: sumField('needsCorrectionCount'),
-    brands: [...new Set(groups.map(group => group.brand))].sort((first, second) =>
-      first.localeCompare(second, 'en'),
-    ),
-    sizes: [...sizesByKey.values()],
-  };
 }

@@ -1,11 +1,9 @@
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import { packColumns } from '../../db/packedColumns.js';
+import { createPackedQuery } from '../../db/packedColumns.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
-import { activities, activityItems, type ActivityRow } from '../../db/schema/feed.js';
-import { follows } from '../../db/schema/social.js';
-import { packedClosetItem } from '../closet/closet.repository.js';
+import { activities, type ActivityRow } from '../../db/schema/feed.js';
 import { ACTIVITY_PREVIEW_PAIR_COUNT } from './feed.rules.js';
 
 export type FeedActivityRow = Omit<ActivityRow, 'importJobId'>;
@@ -14,18 +12,12 @@ const belongsToOwner = eq(activities.ownerId, sql.placeholder('ownerId'));
 
 export const insertActivity = createPreparedInsert(activities);
 
-export const insertActivityItem = createPreparedInsert(activityItems);
-
-const selectActivityItem = memoisePerDatabase(db =>
-  db
-    .select({ itemId: activityItems.itemId })
-    .from(activityItems)
-    .where(eq(activityItems.itemId, sql.placeholder('itemId')))
-    .prepare(),
+const updateItemActivity = memoisePerDatabase(db =>
+  db.$client.prepare<[string, string]>('UPDATE closet_items SET activity_id = ? WHERE id = ?'),
 );
 
-export function hasActivityItem(db: Database, itemId: string): boolean {
-  return selectActivityItem(db).get({ itemId }) !== undefined;
+export function setItemActivity(db: Database, itemId: string, activityId: string): void {
+  updateItemActivity(db).run(activityId, itemId);
 }
 
 const selectImportActivity = memoisePerDatabase(db =>
@@ -57,22 +49,17 @@ export function hasWishlistActivity(db: Database, ownerId: string, shoeId: strin
 }
 
 // With IN, SQLite leaves each followee's index range at the first id too old for the page.
-const selectFollowedActivities = memoisePerDatabase(db => {
-  const followeeIds = db
-    .select({ id: follows.followeeId })
-    .from(follows)
-    .where(eq(follows.followerId, sql.placeholder('followerId')));
-  const { id, ownerId, wishlistShoeId, pairCount, createdAt } = activities;
-  return db
-    .select({ activity: packColumns({ id, ownerId, wishlistShoeId, pairCount, createdAt }) })
-    .from(activities)
-    .where(
-      and(inArray(activities.ownerId, followeeIds), lt(activities.id, sql.placeholder('beforeId'))),
-    )
-    .orderBy(desc(activities.id))
-    .limit(sql.placeholder('limit'))
-    .prepare();
-});
+const selectFollowedActivities = createPackedQuery(
+  {
+    id: activities.id,
+    ownerId: activities.ownerId,
+    wishlistShoeId: activities.wishlistShoeId,
+    pairCount: activities.pairCount,
+    createdAt: activities.createdAt,
+  },
+  `activities WHERE owner_id IN (SELECT followee_id FROM follows WHERE follower_id = ?) AND id < ?
+  ORDER BY id DESC LIMIT ?`,
+);
 
 /** Newest first. */
 export function listFollowedActivities(
@@ -81,26 +68,20 @@ export function listFollowedActivities(
   beforeId: string,
   limit: number,
 ): FeedActivityRow[] {
-  return selectFollowedActivities(db)
-    .all({ followerId, beforeId, limit })
-    .map(row => row.activity);
+  return selectFollowedActivities(db, followerId, beforeId, limit);
 }
 
-const selectPreviewPairs = memoisePerDatabase(db =>
-  db
-    .select({ item: packedClosetItem })
-    .from(activityItems)
-    .innerJoin(closetItems, eq(closetItems.id, activityItems.itemId))
-    .where(eq(activityItems.activityId, sql.placeholder('activityId')))
-    .orderBy(activityItems.itemId)
-    .limit(ACTIVITY_PREVIEW_PAIR_COUNT)
-    .prepare(),
+// The scan starts at the entry's time in its owner's Closet, so the first rows are usually its pairs.
+const selectPreviewPairs = createPackedQuery(
+  getTableColumns(closetItems),
+  `closet_items WHERE owner_id = ? AND created_at <= ? AND archived_at IS NULL AND activity_id = ?
+  ORDER BY created_at DESC, id DESC LIMIT ?`,
 );
 
-export function listPreviewPairs(db: Database, activityId: string): ClosetItemRow[] {
-  return selectPreviewPairs(db)
-    .all({ activityId })
-    .map(row => row.item);
+/** The entry's newest pairs. */
+export function listPreviewPairs(db: Database, activity: FeedActivityRow): ClosetItemRow[] {
+  const limit = Math.min(activity.pairCount, ACTIVITY_PREVIEW_PAIR_COUNT);
+  return selectPreviewPairs(db, activity.ownerId, activity.createdAt, activity.id, limit);
 }
 
 export function deleteUserActivities(db: Database, ownerId: string): void {

@@ -5,10 +5,9 @@ import type { ActivityRow } from '../../db/schema/feed.js';
 import { findShoeById } from '../catalogue/catalogue.repository.js';
 import {
   findImportActivityId,
-  hasActivityItem,
   hasWishlistActivity,
   insertActivity,
-  insertActivityItem,
+  setItemActivity,
 } from './activity.repository.js';
 
 type ActivitySource = Partial<Pick<ActivityRow, 'wishlistShoeId' | 'importJobId'>>;
@@ -31,8 +30,8 @@ function createActivity(
 }
 
 /**
- * Adds one Following entry for the public pairs in `itemRows` that have none. Calls with the same
- * `importJobId` extend one entry.
+ * Adds one Following entry for the public pairs in `itemRows`. Calls with the same `importJobId`
+ * extend one entry.
  */
 export function recordClosetActivity(
   context: AppContext,
@@ -40,8 +39,8 @@ export function recordClosetActivity(
   itemRows: Pick<ClosetItemRow, 'id' | 'isPublic' | 'importJobId'>[],
 ): void {
   const { db } = context;
-  const newRows = itemRows.filter(row => row.isPublic && !hasActivityItem(db, row.id));
-  const [firstRow] = newRows;
+  const publicRows = itemRows.filter(row => row.isPublic);
+  const [firstRow] = publicRows;
   if (!firstRow) {
     return;
   }
@@ -49,8 +48,8 @@ export function recordClosetActivity(
   const existingId =
     importJobId === null ? undefined : findImportActivityId(db, ownerId, importJobId);
   const activityId = existingId ?? createActivity(context, ownerId, { importJobId });
-  for (const row of newRows) {
-    insertActivityItem(db, { activityId, itemId: row.id });
+  for (const row of publicRows) {
+    setItemActivity(db, row.id, activityId);
   }
 }
 

@@ -1,36 +1,14 @@
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import type { ShoeSize } from '../wishlist/sizeKeys.js';
+import type { ShoeSize } from '../matching/sizeKeys.js';
 import { SCAN_LIMITS, type CandidatePair } from './feed.rules.js';
 
 // Every scan here has a LIMIT, and CROSS JOIN keeps the limited scan as the outer loop.
 
 type OwnedShoe = Pick<CandidatePair, 'ownerId' | 'shoeId'>;
 
-type SizeTuple = [shoeId: string, sizeUS: number];
-
-function toShoeSize([shoeId, sizeUS]: SizeTuple): ShoeSize {
-  return { shoeId, sizeUS };
-}
-
-const selectWishlistSizes = memoisePerDatabase(db =>
-  db.$client
-    .prepare<[string, number], SizeTuple>(
-      `SELECT size.shoe_id, size.size_us
-      FROM wishlist_items AS item
-      CROSS JOIN wishlist_sizes AS size USING (owner_id, shoe_id)
-      WHERE item.owner_id = ?
-      ORDER BY item.id DESC LIMIT ?`,
-    )
-    .raw(),
-);
-
-export function listNewestWishlistSizes(db: Database, ownerId: string, limit: number): ShoeSize[] {
-  return selectWishlistSizes(db).all(ownerId, limit).map(toShoeSize);
-}
-
 const selectClosetSizes = memoisePerDatabase(db =>
   db.$client
-    .prepare<[string, number], SizeTuple>(
+    .prepare<[string, number], [string, number]>(
       `SELECT shoe_id, size_us FROM closet_items
       WHERE owner_id = ? AND archived_at IS NULL
       ORDER BY created_at DESC LIMIT ?`,
@@ -39,45 +17,9 @@ const selectClosetSizes = memoisePerDatabase(db =>
 );
 
 export function listNewestClosetSizes(db: Database, ownerId: string, limit: number): ShoeSize[] {
-  return selectClosetSizes(db).all(ownerId, limit).map(toShoeSize);
-}
-
-const selectRequestablePairs = memoisePerDatabase(db =>
-  db.$client
-    .prepare<[string, number, number], [string, number, string]>(
-      `SELECT id, rowid, owner_id FROM closet_items
-      WHERE shoe_id = ? AND size_us = ? AND is_requestable = 1
-      ORDER BY id DESC LIMIT ?`,
-    )
-    .raw(),
-);
-
-export function listNewestRequestablePairs(
-  db: Database,
-  { shoeId, sizeUS }: ShoeSize,
-  limit: number,
-): CandidatePair[] {
-  return selectRequestablePairs(db)
-    .all(shoeId, sizeUS, limit)
-    .map(([id, rowId, ownerId]) => ({ id, rowId, ownerId, shoeId, sizeUS }));
-}
-
-const selectWishlistOwners = memoisePerDatabase(db =>
-  db.$client
-    .prepare<[string, number, number], string>(
-      `
-      SELECT owner_id FROM wishlist_sizes WHERE shoe_id = ? AND size_us = ?
-      ORDER BY owner_id DESC LIMIT ?`,
-    )
-    .pluck(),
-);
-
-export function listWishlistOwnerIds(
-  db: Database,
-  { shoeId, sizeUS }: ShoeSize,
-  limit: number,
-): string[] {
-  return selectWishlistOwners(db).all(shoeId, sizeUS, limit);
+  return selectClosetSizes(db)
+    .all(ownerId, limit)
+    .map(([shoeId, sizeUS]) => ({ shoeId, sizeUS }));
 }
 
 const selectAvailableShoeIds = memoisePerDatabase(db =>

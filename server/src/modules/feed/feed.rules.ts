@@ -7,13 +7,16 @@ export const TRENDING_WINDOW_DAYS = 30;
 /** The number of catalogue shoes that follow the matches in For you. */
 export const BRAND_SHOE_COUNT = 6;
 
-/** The most rows that each step of For you reads, whatever the size of a Closet or of the database. */
+/** The most candidates that each step of For you takes, whatever the size of a Closet or of the database. */
 export const SCAN_LIMITS = {
   /** Shoe sizes from the viewer's Wishlist, and as many from their Closet. */
   viewerSizes: 60,
   /** Shared among the viewer's Wishlist sizes, each of which gets at least `pairsPerSize`. */
   wishlistPairs: 60,
   pairsPerSize: 4,
+  /** Mutual matches in each Wishlist size. Every listing is checked until this many are found. */
+  mutualPairsPerSize: 10,
+  mutualPairs: 200,
   /** Shared among the viewer's Closet sizes. */
   interestedMembers: 40,
   pairsPerMember: 30,
@@ -35,7 +38,7 @@ export const MATCH_REASONS = [
 export type MatchReason = (typeof MATCH_REASONS)[number];
 
 /** Another member's requestable pair. */
-export type CandidatePair = PairReference;
+export type CandidatePair = Omit<PairReference, 'id'>;
 
 export interface Match extends CandidatePair {
   reason: MatchReason;

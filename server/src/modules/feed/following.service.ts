@@ -32,7 +32,7 @@ function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string)
     type: 'closet',
     ...sharedFields,
     pairCount: row.pairCount,
-    pairs: listPreviewPairs(context.db, row.id).map(pair => toClosetItem(context, pair, viewerId)),
+    pairs: listPreviewPairs(context.db, row).map(pair => toClosetItem(context, pair, viewerId)),
   };
 }
 

@@ -4,22 +4,25 @@ import type { UserRow } from '../../db/schema/users.js';
 import type { Shoe } from '../catalogue/catalogue.schemas.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
 import { convertProfileSize, getWomenSizeOffset } from '../catalogue/sizes.rules.js';
+import { getOldestRequestablePair } from '../closet/closet.repository.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
-import { listBlockedUserIds } from '../social/blocks.repository.js';
 import {
-  createClosetMatcher,
-  createWishlistMatcher,
-  getRequestablePair,
-  listRequestableKeys,
-} from '../wishlist/matching.repository.js';
-import { decodeSizeKey, type ShoeSize, type SizeKey } from '../wishlist/sizeKeys.js';
+  decodeMemberKey,
+  getOwnerKey,
+  getRowId,
+  type ListingKey,
+} from '../matching/listingKeys.js';
+import type { ListingMatcher } from '../matching/ListingMatcher.js';
+import {
+  listInterestedMembers,
+  getRequestableKeys,
+  listWishlistKeys,
+} from '../matching/matching.repository.js';
+import { decodeSizeKey, encodeSizeKey, type ShoeSize, type SizeKey } from '../matching/sizeKeys.js';
 import {
   listAvailableShoeIds,
   listNewestClosetSizes,
-  listNewestRequestablePairs,
-  listNewestWishlistSizes,
   listPairsInNegotiation,
-  listWishlistOwnerIds,
 } from './candidates.repository.js';
 import {
   interleaveLists,
@@ -29,9 +32,6 @@ import {
   type Match,
   type MatchReason,
 } from './feed.rules.js';
-
-/** Members whose Wishlist holds one of the viewer's pairs, each with that pair's shoe and size. */
-type InterestedMembers = Map<string, ShoeSize>;
 
 type SizedShoe = ShoeSize & { shoe: Shoe };
 
@@ -43,91 +43,86 @@ function isViewerSize(viewer: UserRow, { shoe, sizeUS }: SizedShoe): boolean {
   return convertProfileSize(viewer.sizeUS, shoe) === sizeUS;
 }
 
+function toCandidatePairs(sizeKey: SizeKey, listings: ListingKey[]): CandidatePair[] {
+  const { shoeId, sizeUS } = decodeSizeKey(sizeKey);
+  return listings.map(listing => ({
+    rowId: getRowId(listing),
+    ownerId: decodeMemberKey(getOwnerKey(listing)),
+    shoeId,
+    sizeUS,
+  }));
+}
+
+/** Orders `theirPairs` by how close each one's estimate is to that of any of `myKeys`. */
+function sortByValueGap(
+  context: AppContext,
+  theirPairs: CandidatePair[],
+  myKeys: SizeKey[],
+): CandidatePair[] {
+  const getValueCents = ({ shoeId, sizeUS }: ShoeSize): number =>
+    getEstimatedValueCents(context, shoeId, sizeUS);
+  const mySizes = myKeys.slice(0, SCAN_LIMITS.pairsPerMember).map(decodeSizeKey);
+  const getGapCents = (pair: CandidatePair): number =>
+    Math.min(...mySizes.map(size => Math.abs(getValueCents(size) - getValueCents(pair))));
+  return theirPairs.toSorted((first, second) => getGapCents(first) - getGapCents(second));
+}
+
+/** Each owner's first pair comes before the second of any, so that owners alternate. */
+function listMutualPairs(context: AppContext, matcher: ListingMatcher): CandidatePair[] {
+  const pairsBySize = listWishlistKeys(context.db, matcher.viewerId).map(sizeKey => {
+    const isMutual = matcher.createMutualPredicate(sizeKey);
+    const listings = matcher.findListings(sizeKey, SCAN_LIMITS.mutualPairsPerSize, isMutual);
+    return toCandidatePairs(sizeKey, listings);
+  });
+  const pairsByOwner = new Map<string, CandidatePair[]>();
+  for (const pair of interleaveLists(pairsBySize).slice(0, SCAN_LIMITS.mutualPairs)) {
+    pairsByOwner.set(pair.ownerId, [...(pairsByOwner.get(pair.ownerId) ?? []), pair]);
+  }
+  return interleaveLists(
+    [...pairsByOwner].map(([ownerId, pairs]) =>
+      sortByValueGap(context, pairs, matcher.listMatchingKeys(ownerId)),
+    ),
+  );
+}
+
 /** The newest pair of each size comes before the second newest of any, so that shoes alternate. */
-function listWishlistPairs(db: Database, viewerId: string): CandidatePair[] {
-  const sizes = listNewestWishlistSizes(db, viewerId, SCAN_LIMITS.viewerSizes);
+function listWishlistPairs(db: Database, matcher: ListingMatcher): CandidatePair[] {
+  const sizeKeys = listWishlistKeys(db, matcher.viewerId).slice(0, SCAN_LIMITS.viewerSizes);
   const limitPerSize = Math.max(
     SCAN_LIMITS.pairsPerSize,
-    Math.floor(SCAN_LIMITS.wishlistPairs / sizes.length),
+    Math.floor(SCAN_LIMITS.wishlistPairs / sizeKeys.length),
   );
-  const pairsBySize = sizes.map(size => listNewestRequestablePairs(db, size, limitPerSize));
-  return interleaveLists(pairsBySize);
+  return interleaveLists(
+    sizeKeys.map(sizeKey => toCandidatePairs(sizeKey, matcher.findListings(sizeKey, limitPerSize))),
+  );
 }
 
-function findInterestedMembers(db: Database, viewerId: string): InterestedMembers {
-  const sizes = listRequestableKeys(db, viewerId)
-    .slice(0, SCAN_LIMITS.viewerSizes)
-    .map(decodeSizeKey);
-  const limitPerSize = Math.ceil(SCAN_LIMITS.interestedMembers / sizes.length);
-  const interestedMembers: InterestedMembers = new Map();
-  for (const size of sizes) {
-    for (const memberId of listWishlistOwnerIds(db, size, limitPerSize)) {
-      interestedMembers.set(memberId, size);
+/** Maps some of the members whose Wishlist holds a pair of the viewer's to that pair's size. */
+function sampleInterestedMembers(db: Database, matcher: ListingMatcher): Map<string, ShoeSize> {
+  const sizeKeys = [...matcher.offeredKeys].slice(0, SCAN_LIMITS.viewerSizes);
+  const limitPerSize = Math.ceil(SCAN_LIMITS.interestedMembers / sizeKeys.length);
+  const sizesByMemberId = new Map<string, ShoeSize>();
+  for (const sizeKey of sizeKeys) {
+    for (const memberKey of listInterestedMembers(db, sizeKey).slice(0, limitPerSize)) {
+      if (!matcher.isHidden(memberKey)) {
+        sizesByMemberId.set(decodeMemberKey(memberKey), decodeSizeKey(sizeKey));
+      }
     }
   }
-  return interestedMembers;
-}
-
-/** Orders `theirKeys` by how close each one's estimate is to that of any of `myKeys`. */
-function sortByValueGap(context: AppContext, theirKeys: SizeKey[], myKeys: SizeKey[]): SizeKey[] {
-  const getValueCents = (key: SizeKey): number => {
-    const { shoeId, sizeUS } = decodeSizeKey(key);
-    return getEstimatedValueCents(context, shoeId, sizeUS);
-  };
-  const myValuesCents = myKeys.slice(0, SCAN_LIMITS.pairsPerMember).map(getValueCents);
-  return theirKeys
-    .map(key => {
-      const valueCents = getValueCents(key);
-      return {
-        key,
-        gapCents: Math.min(...myValuesCents.map(cents => Math.abs(cents - valueCents))),
-      };
-    })
-    .sort((first, second) => first.gapCents - second.gapCents)
-    .map(({ key }) => key);
-}
-
-/** Searches from both sides, so a rare pair finds its match even when the other shoe is common. */
-function* findMutualPairs(
-  context: AppContext,
-  viewerId: string,
-  wishlistPairs: CandidatePair[],
-  interestedMembers: InterestedMembers,
-): Generator<CandidatePair> {
-  const { db } = context;
-  const memberIds = new Set([
-    ...wishlistPairs.map(pair => pair.ownerId),
-    ...interestedMembers.keys(),
-  ]);
-  const matchViewerCloset = createClosetMatcher(db, viewerId);
-  const matchViewerWishlist = createWishlistMatcher(db, viewerId);
-  // Each owner's first pair comes before the second of any, so that owners alternate.
-  const remainingPairs: CandidatePair[] = [];
-  for (const memberId of memberIds) {
-    const isInterested = interestedMembers.has(memberId) || matchViewerCloset(memberId).length > 0;
-    const keys = isInterested ? matchViewerWishlist(memberId) : [];
-    if (keys.length > 0) {
-      const pairs = sortByValueGap(context, keys, matchViewerCloset(memberId)).map(key =>
-        getRequestablePair(db, memberId, decodeSizeKey(key)),
-      );
-      yield* pairs.slice(0, 1);
-      remainingPairs.push(...pairs.slice(1));
-    }
-  }
-  yield* remainingPairs;
+  return sizesByMemberId;
 }
 
 /** Each member's best pair in the viewer's size: a favourite brand first, then the closest value. */
 function* findInterestedMemberPairs(
   context: AppContext,
   viewer: UserRow,
-  interestedMembers: InterestedMembers,
+  matcher: ListingMatcher,
 ): Generator<CandidatePair> {
-  for (const [memberId, { shoeId, sizeUS }] of interestedMembers) {
+  for (const [memberId, { shoeId, sizeUS }] of sampleInterestedMembers(context.db, matcher)) {
     const giveCents = getEstimatedValueCents(context, shoeId, sizeUS);
     const getValueDifference = ({ shoe }: SizedShoe): number =>
       Math.abs(shoe.estimatedValueCents - giveCents);
-    const sizes = listRequestableKeys(context.db, memberId)
+    const sizes = [...getRequestableKeys(context.db, memberId)]
       .slice(0, SCAN_LIMITS.pairsPerMember)
       .map(key => toSizedShoe(context, decodeSizeKey(key)))
       .filter(size => size.shoeId !== shoeId && isViewerSize(viewer, size))
@@ -135,7 +130,7 @@ function* findInterestedMemberPairs(
     const bestSize =
       sizes.find(({ shoe }) => viewer.favouriteBrands.includes(shoe.brand)) ?? sizes[0];
     if (bestSize) {
-      yield getRequestablePair(context.db, memberId, bestSize);
+      yield getOldestRequestablePair(context.db, memberId, bestSize);
     }
   }
 }
@@ -163,6 +158,7 @@ function* scanAvailableSizes(
 function* findPairsByBrand(
   context: AppContext,
   viewer: UserRow,
+  matcher: ListingMatcher,
   isBrandIncluded: (brand: string) => boolean,
 ): Generator<CandidatePair> {
   const { db } = context;
@@ -171,41 +167,34 @@ function* findPairsByBrand(
     ownedSizes.some(owned => owned.shoeId === shoeId && owned.sizeUS === sizeUS);
   for (const size of scanAvailableSizes(context, viewer)) {
     if (isBrandIncluded(size.shoe.brand) && isViewerSize(viewer, size) && !isOwned(size)) {
-      yield* listNewestRequestablePairs(db, size, SCAN_LIMITS.pairsPerSize);
+      const sizeKey = encodeSizeKey(size.shoeId, size.sizeUS);
+      yield* toCandidatePairs(sizeKey, matcher.findListings(sizeKey, SCAN_LIMITS.pairsPerSize));
     }
   }
 }
 
-function createEligibilityFilter(
-  { db, clock }: AppContext,
-  viewerId: string,
-): (pair: CandidatePair) => boolean {
-  const excludedOwnerIds = new Set([viewerId, ...listBlockedUserIds(db, viewerId)]);
-  const negotiatedPairs = listPairsInNegotiation(db, viewerId, clock.getTime());
-  return ({ ownerId, shoeId }) =>
-    !excludedOwnerIds.has(ownerId) &&
-    !negotiatedPairs.some(pair => pair.ownerId === ownerId && pair.shoeId === shoeId);
-}
-
 /** Yields the pairs that `viewer` could ask for, best first. A tier is queried only when reached. */
-export function* rankMatches(context: AppContext, viewer: UserRow): Generator<Match> {
-  const { db } = context;
-  const isEligible = createEligibilityFilter(context, viewer.id);
-  const wishlistPairs = listWishlistPairs(db, viewer.id);
-  const interestedMembers = findInterestedMembers(db, viewer.id);
-  const pairsByReason: Record<MatchReason, Iterable<CandidatePair>> = {
-    mutual: findMutualPairs(context, viewer.id, wishlistPairs, interestedMembers),
-    on_my_wishlist: wishlistPairs,
-    on_their_wishlist: findInterestedMemberPairs(context, viewer, interestedMembers),
-    favourite_brand: findPairsByBrand(context, viewer, brand =>
-      viewer.favouriteBrands.includes(brand),
-    ),
-    my_size: findPairsByBrand(context, viewer, brand => !viewer.favouriteBrands.includes(brand)),
+export function* rankMatches(
+  context: AppContext,
+  viewer: UserRow,
+  matcher: ListingMatcher,
+): Generator<Match> {
+  const { db, clock } = context;
+  const negotiatedPairs = listPairsInNegotiation(db, viewer.id, clock.getTime());
+  const isInNegotiation = ({ ownerId, shoeId }: CandidatePair): boolean =>
+    negotiatedPairs.some(pair => pair.ownerId === ownerId && pair.shoeId === shoeId);
+  const isFavourite = (brand: string): boolean => viewer.favouriteBrands.includes(brand);
+  const findersByReason: Record<MatchReason, () => Iterable<CandidatePair>> = {
+    mutual: () => listMutualPairs(context, matcher),
+    on_my_wishlist: () => listWishlistPairs(db, matcher),
+    on_their_wishlist: () => findInterestedMemberPairs(context, viewer, matcher),
+    favourite_brand: () => findPairsByBrand(context, viewer, matcher, isFavourite),
+    my_size: () => findPairsByBrand(context, viewer, matcher, brand => !isFavourite(brand)),
   };
 
   for (const reason of MATCH_REASONS) {
-    for (const pair of pairsByReason[reason]) {
-      if (isEligible(pair)) {
+    for (const pair of findersByReason[reason]()) {
+      if (!isInNegotiation(pair)) {
         yield { reason, ...pair };
       }
     }

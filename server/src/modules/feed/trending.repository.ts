@@ -1,6 +1,6 @@
 import { and, desc, eq, gt, lt, or } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
-import { createCachedTableQuery } from '../../db/readSnapshot.js';
+import { createCachedTableQuery } from '../../db/queryCache.js';
 import { shoes } from '../../db/schema/catalogue.js';
 import { trendingShoes, trendingTrades } from '../../db/schema/feed.js';
 import { shoeStats } from '../../db/schema/market.js';

@@ -51,6 +51,7 @@ export const shoeDetailSchema = shoeSchema
     mySizeUS: z.number().nullable(),
     myWishlistSizes: z.array(z.number()).meta({ description: 'Empty when not on my Wishlist.' }),
     selectedSize: sizeMarketSchema,
+    ownerCount: z.int().meta({ description: 'Collectors whom I can ask for the selected size.' }),
     valuePoints: z
       .array(valuePointSchema)
       .meta({ description: 'The selected size’s latest trades, oldest first.' }),

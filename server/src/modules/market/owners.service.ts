@@ -1,40 +1,24 @@
 import { z } from 'zod';
 import type { AppContext } from '../../context.js';
-import { MAX_ID } from '../../db/ids.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
 import { getVisibleShoe } from '../catalogue/catalogue.service.js';
 import { SIZES_BY_CATEGORY } from '../catalogue/sizes.rules.js';
-import { getReferencedItem, type PairReference } from '../closet/closet.repository.js';
+import { getClosetItemByRowId } from '../closet/closet.repository.js';
 import { isOfferable } from '../closet/closet.rules.js';
 import { getOwnedItem, toClosetItem } from '../closet/closetItems.service.js';
+import { compareNewestFirst, getRowId } from '../matching/listingKeys.js';
+import { ListingMatcher } from '../matching/ListingMatcher.js';
+import { encodeSizeKey, type SizeKey } from '../matching/sizeKeys.js';
 import { getMemberSummary } from '../members/members.service.js';
-import { listBlockedUserIds } from '../social/blocks.repository.js';
 import type { OwnerListing, OwnersQuery } from './market.schemas.js';
-import {
-  createMutualMatchPredicate,
-  createSwapMatchPredicate,
-  type MutualMatchPredicate,
-} from './mutualOwners.service.js';
-import { listPairs, type PairFilter } from './owners.repository.js';
-import {
-  createOfferSuggester,
-  createSwapSuggester,
-  type OfferSuggester,
-} from './suggestedOffer.service.js';
+import { createOfferSuggester, createSwapSuggester } from './suggestedOffer.service.js';
 
-/** Mutual matches among this many of the newest pairs come first. Older ones stay in date order. */
-export const OWNERS_SCAN_LIMIT = 200;
+const sortKeySchema = z.object({ isMutual: z.boolean(), rowId: z.int() });
 
-/** `scanFloorId` is fixed by the first page, so that new listings cause no repeat or gap. */
-const sortKeySchema = z.object({ scanFloorId: z.string(), isMutual: z.boolean(), id: z.string() });
-
-interface RankedPair {
-  pair: PairReference;
-  sortKey: z.infer<typeof sortKeySchema>;
-}
+type SortKey = z.infer<typeof sortKeySchema>;
 
 function getSwapRow(context: AppContext, viewerId: string, itemId: string): ClosetItemRow {
   const row = getOwnedItem(context, viewerId, itemId);
@@ -49,52 +33,42 @@ function getSwapRow(context: AppContext, viewerId: string, itemId: string): Clos
   return row;
 }
 
-/** The remaining mutual matches, then the other pairs: more than `query.limit` if that many remain. */
-function rankPairs(
-  { db }: AppContext,
-  filter: PairFilter,
-  query: OwnersQuery,
-  isMutualMatch: MutualMatchPredicate,
-): RankedPair[] {
-  const readBatch = (beforeId: string): PairReference[] =>
-    listPairs(db, filter, beforeId, OWNERS_SCAN_LIMIT);
-  const newestPairs = readBatch(MAX_ID);
-  const cursor = decodeCursor(query.cursor, sortKeySchema) ?? {
-    scanFloorId: newestPairs[OWNERS_SCAN_LIMIT - 1]?.id ?? '',
-    isMutual: true,
-    id: MAX_ID,
-  };
-  const { scanFloorId } = cursor;
-  const toRankedPair = (pair: PairReference): RankedPair => {
-    const isMutual =
-      pair.id >= scanFloorId && isMutualMatch(pair.ownerId, pair.shoeId, pair.sizeUS);
-    return { pair, sortKey: { scanFloorId, isMutual, id: pair.id } };
-  };
-  const newestBatch = newestPairs.map(toRankedPair);
-  const rankBatch = (beforeId: string): RankedPair[] =>
-    beforeId === MAX_ID ? newestBatch : readBatch(beforeId).map(toRankedPair);
-
-  const rankedPairs = cursor.isMutual
-    ? rankBatch(cursor.id).filter(({ sortKey }) => sortKey.isMutual)
-    : [];
-  let beforeId: string | undefined = cursor.isMutual ? MAX_ID : cursor.id;
-  while (beforeId !== undefined && rankedPairs.length <= query.limit) {
-    const batch = rankBatch(beforeId);
-    rankedPairs.push(...batch.filter(({ sortKey }) => !sortKey.isMutual));
-    beforeId = batch[OWNERS_SCAN_LIMIT - 1]?.pair.id;
-  }
-  return rankedPairs;
+/** The newest `limit` listings that have the same `isMutual` as `previous`, and are older. */
+function listNextListings(
+  matcher: ListingMatcher,
+  sizeKeys: SizeKey[],
+  previous: SortKey,
+  limit: number,
+): SortKey[] {
+  const { isMutual, rowId } = previous;
+  return sizeKeys
+    .flatMap(sizeKey => {
+      const testMutual = matcher.createMutualPredicate(sizeKey);
+      return matcher.findListings(
+        sizeKey,
+        limit,
+        listing => getRowId(listing) < rowId && testMutual(listing) === isMutual,
+      );
+    })
+    .sort(compareNewestFirst)
+    .slice(0, limit)
+    .map(listing => ({ isMutual, rowId: getRowId(listing) }));
 }
 
-function getListing(
-  context: AppContext,
-  viewerId: string,
-  reference: PairReference,
-  suggestOffer: OfferSuggester,
-): OwnerListing {
-  const row = getReferencedItem(context.db, reference);
-  const pair = toClosetItem(context, row, viewerId);
-  return { owner: getMemberSummary(context, row.ownerId), pair, ...suggestOffer(pair) };
+/** Up to `limit + 1` listings: the remaining mutual matches, then the others. */
+function rankListings(
+  matcher: ListingMatcher,
+  sizeKeys: SizeKey[],
+  { cursor, limit }: PageQuery,
+): SortKey[] {
+  const previous = decodeCursor(cursor, sortKeySchema) ?? { isMutual: true, rowId: Infinity };
+  const listings = listNextListings(matcher, sizeKeys, previous, limit + 1);
+  const missingCount = limit + 1 - listings.length;
+  if (previous.isMutual && missingCount > 0) {
+    const start = { isMutual: false, rowId: Infinity };
+    listings.push(...listNextListings(matcher, sizeKeys, start, missingCount));
+  }
+  return listings;
 }
 
 export function listOwners(
@@ -103,28 +77,25 @@ export function listOwners(
   shoeId: string,
   query: OwnersQuery,
 ): Page<OwnerListing> {
+  const { db } = context;
   const shoe = getVisibleShoe(context, viewer, shoeId);
   const swapRow = query.swapItemId ? getSwapRow(context, viewer.id, query.swapItemId) : undefined;
-  const swappedSize = swapRow?.shoeId === shoeId ? swapRow.sizeUS : undefined;
-  const filter = {
-    viewerId: viewer.id,
-    shoeId,
-    sizes: [...new Set(query.sizes ?? SIZES_BY_CATEGORY[shoe.sizeCategory])].filter(
-      size => size !== swappedSize,
-    ),
-    blockedUserIds: listBlockedUserIds(context.db, viewer.id),
-  };
-  const isMutualMatch = swapRow
-    ? createSwapMatchPredicate(context.db, swapRow)
-    : createMutualMatchPredicate(context.db, viewer.id);
+  const swapKey = swapRow && encodeSizeKey(swapRow.shoeId, swapRow.sizeUS);
+  const sizeKeys = [...new Set(query.sizes ?? SIZES_BY_CATEGORY[shoe.sizeCategory])]
+    .map(sizeUS => encodeSizeKey(shoe.id, sizeUS))
+    .filter(sizeKey => sizeKey !== swapKey);
+  const matcher = new ListingMatcher(db, viewer.id, swapKey);
   const suggestOffer = swapRow
-    ? createSwapSuggester(context, swapRow)
-    : createOfferSuggester(context, viewer.id);
+    ? createSwapSuggester(context, matcher, swapRow)
+    : createOfferSuggester(context, matcher);
 
   return createPage(
-    rankPairs(context, filter, query, isMutualMatch),
+    rankListings(matcher, sizeKeys, query),
     query.limit,
-    ({ sortKey }) => sortKey,
-    ({ pair }) => getListing(context, viewer.id, pair, suggestOffer),
+    sortKey => sortKey,
+    ({ rowId }) => {
+      const pair = toClosetItem(context, getClosetItemByRowId(db, rowId), viewer.id);
+      return { owner: getMemberSummary(context, pair.ownerId), pair, ...suggestOffer(pair) };
+    },
   );
 }

@@ -4,6 +4,9 @@ import { formatTimestamp } from '../../time.js';
 import type { Shoe } from '../catalogue/catalogue.schemas.js';
 import { assertSizeExists, getVisibleShoe } from '../catalogue/catalogue.service.js';
 import { convertProfileSize } from '../catalogue/sizes.rules.js';
+import { countOwners } from '../matching/listingKeys.js';
+import { ListingMatcher } from '../matching/ListingMatcher.js';
+import { encodeSizeKey } from '../matching/sizeKeys.js';
 import { listBlockedUserIds } from '../social/blocks.repository.js';
 import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
 import type { ShoeDetail, SizeMarket } from './market.schemas.js';
@@ -44,16 +47,18 @@ export function getShoeDetail(
   const sizeUS = requestedSizeUS ?? mySizeUS ?? FALLBACK_SIZES[shoe.sizeCategory];
   assertSizeExists(shoe, sizeUS);
   const sizes = listSizeStats(db, shoeId).map(stats => toSizeMarket(shoe, stats));
+  const listings = new ListingMatcher(db, viewer.id).findListings(encodeSizeKey(shoe.id, sizeUS));
 
   return {
     ...shoe,
     ...getShoeStats(db, shoeId),
     tradeCount: sizes.reduce((sum, size) => sum + size.tradeCount, 0),
     mySizeUS,
-    myWishlistSizes: listWishlistSizes(db, viewer.id, shoeId),
+    myWishlistSizes: listWishlistSizes(db, viewer.id, shoe.id),
     selectedSize:
       sizes.find(size => size.sizeUS === sizeUS) ??
       toSizeMarket(shoe, { sizeUS, ...EMPTY_SIZE_STATS }),
+    ownerCount: countOwners(listings),
     valuePoints: listLatestValues(db, shoeId, sizeUS, VALUE_POINT_COUNT)
       .reverse()
       .map(({ at, valueCents }) => ({ at: formatTimestamp(at), valueCents })),

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { MAX_CACHED_SHOES } from '../../db/cacheLimits.js';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { packColumns } from '../../db/packedColumns.js';
-import { createCachedQuery } from '../../db/readSnapshot.js';
+import { createCachedQuery } from '../../db/queryCache.js';
 import {
   shoeSizeStats,
   shoeStats,
@@ -38,11 +38,11 @@ const getStatements = memoisePerDatabase(db => {
   };
 });
 
-export const getShoeStats = createCachedQuery<ShoeStats>({
+export const getShoeStats = createCachedQuery<string, ShoeStats>({
   table: 'shoe_stats',
-  keyColumn: 'shoe_id',
+  keyColumns: ['shoe_id'],
   maxEntryCount: MAX_CACHED_SHOES,
-  load: (db, shoeId) =>
+  load: (db, shoeId: string) =>
     getStatements(db).selectShoeStats.get({ shoeId }) ?? { supply: 0, demand: 0 },
 });
 
@@ -55,9 +55,9 @@ export function listSizeStats(db: Database, shoeId: string): SizeStats[] {
 
 const listMedians = createCachedQuery({
   table: 'shoe_size_stats',
-  keyColumn: 'shoe_id',
+  keyColumns: ['shoe_id'],
   maxEntryCount: MAX_CACHED_SHOES,
-  load: (db, shoeId) =>
+  load: (db, shoeId: string) =>
     getStatements(db)
       .selectMedians.all(shoeId)
       .map(([sizeUS, valueCents]) => ({ sizeUS, valueCents })),

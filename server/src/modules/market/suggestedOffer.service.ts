@@ -1,18 +1,13 @@
 import type { AppContext } from '../../context.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
-import { getReferencedItem } from '../closet/closet.repository.js';
+import { getClosetItemByRowId, getOldestRequestablePair } from '../closet/closet.repository.js';
 import type { ClosetItem } from '../closet/closet.schemas.js';
 import { toClosetItem } from '../closet/closetItems.service.js';
+import type { ListingMatcher } from '../matching/ListingMatcher.js';
+import { decodeSizeKey, type ShoeSize, type SizeKey } from '../matching/sizeKeys.js';
 import { calculateBalancingCash } from '../offers/offers.rules.js';
-import {
-  createClosetMatcher,
-  getRequestablePair,
-  listRequestableKeys,
-} from '../wishlist/matching.repository.js';
-import { decodeSizeKey, type ShoeSize, type SizeKey } from '../wishlist/sizeKeys.js';
 import { getEstimatedValueCents } from './estimates.service.js';
 import type { OwnerListing } from './market.schemas.js';
-import { createSwapMatchPredicate } from './mutualOwners.service.js';
 
 export type OfferSuggestion = Pick<OwnerListing, 'isMutual' | 'myPair' | 'offer'>;
 export type OfferSuggester = (theirPair: ClosetItem) => OfferSuggestion;
@@ -63,12 +58,10 @@ function findClosestInValue(candidates: PairValue[], theirPair: ClosetItem): Pai
  * Suggests a pair of the viewer's from the owner's Wishlist, or else the closest in value, with
  * balancing cash. It never suggests an Untouchable pair. It caches, so create one per request.
  */
-export function createOfferSuggester(context: AppContext, viewerId: string): OfferSuggester {
+export function createOfferSuggester(context: AppContext, matcher: ListingMatcher): OfferSuggester {
   const { db } = context;
-  const listMatchingKeys = createClosetMatcher(db, viewerId);
-  const fallbackPairs = listRequestableKeys(db, viewerId)
-    .slice(0, MAX_FALLBACK_PAIR_COUNT)
-    .map(toPairValue);
+  const { viewerId } = matcher;
+  const fallbackPairs = [...matcher.offeredKeys].slice(0, MAX_FALLBACK_PAIR_COUNT).map(toPairValue);
   const myPairsByKey = new Map<SizeKey, ClosetItem>();
 
   function toPairValue(key: SizeKey): PairValue {
@@ -79,7 +72,7 @@ export function createOfferSuggester(context: AppContext, viewerId: string): Off
   function getMyPair(pair: PairValue): ClosetItem {
     let myPair = myPairsByKey.get(pair.key);
     if (!myPair) {
-      const row = getReferencedItem(db, getRequestablePair(db, viewerId, pair));
+      const row = getClosetItemByRowId(db, getOldestRequestablePair(db, viewerId, pair).rowId);
       myPair = toClosetItem(context, row, viewerId);
       myPairsByKey.set(pair.key, myPair);
     }
@@ -87,7 +80,7 @@ export function createOfferSuggester(context: AppContext, viewerId: string): Off
   }
 
   return theirPair => {
-    const matchingPairs = listMatchingKeys(theirPair.ownerId).map(toPairValue);
+    const matchingPairs = matcher.listMatchingKeys(theirPair.ownerId).map(toPairValue);
     const mutualPair = findClosestInValue(matchingPairs, theirPair);
     const chosenPair = mutualPair ?? findClosestInValue(fallbackPairs, theirPair);
     const myPair = chosenPair ? getMyPair(chosenPair) : null;
@@ -95,9 +88,13 @@ export function createOfferSuggester(context: AppContext, viewerId: string): Off
   };
 }
 
-/** Suggests `swapRow`, a pair of the viewer's, in every offer. */
-export function createSwapSuggester(context: AppContext, swapRow: ClosetItemRow): OfferSuggester {
+/** Suggests `swapRow` in every offer. `matcher` must offer only the size of that pair. */
+export function createSwapSuggester(
+  context: AppContext,
+  matcher: ListingMatcher,
+  swapRow: ClosetItemRow,
+): OfferSuggester {
   const myPair = toClosetItem(context, swapRow, swapRow.ownerId);
-  const isMutualMatch = createSwapMatchPredicate(context.db, swapRow);
-  return theirPair => createSuggestion(theirPair, myPair, isMutualMatch(theirPair.ownerId));
+  return theirPair =>
+    createSuggestion(theirPair, myPair, matcher.listMatchingKeys(theirPair.ownerId).length > 0);
 }

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { MAX_CACHED_MEMBERS } from '../../db/cacheLimits.js';
-import { createCachedQuery } from '../../db/readSnapshot.js';
+import { createCachedQuery } from '../../db/queryCache.js';
 import type { MemberSummaryRow, UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { findUserById } from './members.repository.js';
@@ -29,9 +29,9 @@ export function getUser(context: Pick<AppContext, 'db'>, userId: string): UserRo
 
 const getCachedSummary = createCachedQuery({
   table: 'users',
-  keyColumn: 'id',
+  keyColumns: ['id'],
   maxEntryCount: MAX_CACHED_MEMBERS,
-  load: (db, userId) => toMemberSummary(getUser({ db }, userId)),
+  load: (db, userId: string) => toMemberSummary(getUser({ db }, userId)),
 });
 
 export function getMemberSummary(context: AppContext, userId: string): MemberSummary {

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { formatTimestamp } from '../../time.js';
+import { listMatchingPairs } from '../matching/matching.service.js';
 import { getActiveTrader } from '../members/members.service.js';
-import { listMatchingPairs } from '../wishlist/matching.repository.js';
 import { hasBlocked, isBlockedBetween } from './blocks.repository.js';
 import { toCollector } from './collectors.service.js';
 import type { MemberProfile } from './social.schemas.js';

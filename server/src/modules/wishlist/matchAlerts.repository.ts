@@ -5,7 +5,7 @@ import {
   sentMatchAlerts,
   type SentMatchAlertRow,
 } from '../../db/schema/wishlist.js';
-import type { ShoeSize } from './sizeKeys.js';
+import type { ShoeSize } from '../matching/sizeKeys.js';
 
 type Listing = Pick<SentMatchAlertRow, 'ownerId' | 'shoeId' | 'sizeUS'>;
 type MatchingPair = ShoeSize & { id: string };

@@ -2,8 +2,8 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import { wishlistItems, wishlistSizes, type WishlistItemRow } from '../../db/schema/wishlist.js';
-import { listWishlistKeys } from './matching.repository.js';
-import { filterSizesOfShoe } from './sizeKeys.js';
+import { listWishlistKeys } from '../matching/matching.repository.js';
+import { filterSizesOfShoe } from '../matching/sizeKeys.js';
 
 const belongsToOwner = eq(wishlistItems.ownerId, sql.placeholder('ownerId'));
 const isItem = and(belongsToOwner, eq(wishlistItems.shoeId, sql.placeholder('shoeId')));

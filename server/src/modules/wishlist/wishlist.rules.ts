@@ -2,5 +2,5 @@
 export const MAX_WISHLIST_ITEMS = 500;
 export const MAX_WISHLIST_SIZES = 10;
 
-/** A Wishlist row checks the owners of this many pairs for a mutual match. */
-export const WISHLIST_SCAN_LIMIT = 40;
+/** A Wishlist row checks the owners of this many pairs in each size for a mutual match. */
+export const WISHLIST_SCAN_LIMIT = 1000;

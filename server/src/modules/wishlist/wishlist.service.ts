@@ -11,11 +11,12 @@ import { extractKeywords } from '../catalogue/searchTerms.rules.js';
 import { convertProfileSize } from '../catalogue/sizes.rules.js';
 import { recordWishlistActivity } from '../feed/activity.service.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
-import { createMutualMatchPredicate, scanOwners } from '../market/mutualOwners.service.js';
-import { countPairs } from '../market/owners.repository.js';
+import { countOwners } from '../matching/listingKeys.js';
+import { ListingMatcher } from '../matching/ListingMatcher.js';
+import { listMatchingPairs } from '../matching/matching.service.js';
+import { encodeSizeKey } from '../matching/sizeKeys.js';
 import { getActiveTrader } from '../members/members.service.js';
-import { isBlockedBetween, listBlockedUserIds } from '../social/blocks.repository.js';
-import { listMatchingPairs, listRequestableKeys } from './matching.repository.js';
+import { isBlockedBetween } from '../social/blocks.repository.js';
 import {
   countWishlistItems,
   deleteWishlistItem,
@@ -55,26 +56,22 @@ function createItemMapper(
   context: AppContext,
   owner: UserRow,
 ): (row: WishlistItemRow) => WishlistItem {
-  const { db } = context;
-  const blockedUserIds = listBlockedUserIds(db, owner.id);
-  const canMatch = listRequestableKeys(db, owner.id).length > 0;
-  const isMutualMatch = createMutualMatchPredicate(db, owner.id);
+  const matcher = new ListingMatcher(context.db, owner.id);
   return row => {
     const entry = toWishlistEntry(context, owner, row);
-    const filter = { viewerId: owner.id, shoeId: row.shoeId, sizes: entry.sizes, blockedUserIds };
-    const { scannedPairCount, mutualOwnerCount } = scanOwners(
-      db,
-      filter,
-      isMutualMatch,
-      WISHLIST_SCAN_LIMIT,
+    const sizes = entry.sizes.map(sizeUS => {
+      const sizeKey = encodeSizeKey(entry.shoeId, sizeUS);
+      return { sizeKey, listings: matcher.findListings(sizeKey) };
+    });
+    const mutualListings = sizes.flatMap(({ sizeKey, listings }) =>
+      listings.slice(0, WISHLIST_SCAN_LIMIT).filter(matcher.createMutualPredicate(sizeKey)),
     );
-    const availableCount =
-      scannedPairCount < WISHLIST_SCAN_LIMIT ? scannedPairCount : countPairs(db, filter);
+    const hasUncheckedListings = sizes.some(size => size.listings.length > WISHLIST_SCAN_LIMIT);
     return {
       ...entry,
-      availableCount,
-      mutualOwnerCount,
-      isMutualOwnerCountCapped: canMatch && availableCount > WISHLIST_SCAN_LIMIT,
+      availableCount: sizes.reduce((total, size) => total + size.listings.length, 0),
+      mutualOwnerCount: countOwners(mutualListings),
+      isMutualOwnerCountCapped: hasUncheckedListings && matcher.offeredKeys.size > 0,
     };
   };
 }

@@ -3,9 +3,9 @@ import { createTrader } from '../../../../test/members.js';
 import { createPair } from '../../../../test/pairs.js';
 import { createShoe } from '../../../../test/shoes.js';
 import { createTestServer } from '../../../../test/testServer.js';
+import { updateClosetItemRow } from '../../closet/closet.repository.js';
 import { blockMember } from '../../social/blocks.service.js';
 import { saveWishlistEntry } from '../../wishlist/wishlistEntries.service.js';
-import { OWNERS_SCAN_LIMIT } from '../owners.service.js';
 
 let server, trader, shoe;
 
@@ -60,10 +60,40 @@ it('puts mutual matches first', async () => {
   ]);
 });
 
-it('pages past the scan limit without a repeat or gap while pairs are added', async () => {
+it('puts a mutual match before hundreds of newer listings', async () => {
+  const mutualPair = createListing({}, createMyPair(31_000));
+  Array.from({ length: 300 }, () => createListing());
+  expect((await listOwners())[0]).toMatchObject({ pair: { id: mutualPair.id }, isMutual: true });
+});
+
+it('moves a listing to its new size after both sizes have been read', async () => {
+  const pair = createListing({ sizeUS: 9 });
+  await listOwners({ sizes: '9,11' });
+  updateClosetItemRow(server.context.db, pair.id, { sizeUS: 11 });
+  expect(await listOwners({ sizes: '9' })).toEqual([]);
+  expect(getPairIds(await listOwners({ sizes: '11' }))).toEqual([pair.id]);
+});
+
+it('marks an owner as mutual once they add my pair to their Wishlist', async () => {
+  const myPair = createMyPair(31_000);
+  const { ownerId } = createListing();
+  await listOwners();
+  saveWishlistEntry(server.context, ownerId, myPair.shoeId, [myPair.sizeUS]);
+  expect(await listOwners()).toMatchObject([{ isMutual: true }]);
+});
+
+it('counts each other, unblocked owner once in the shoe’s detail', async () => {
+  createPair(server, { id: createListing().ownerId }, { shoeId: shoe.id });
+  createPair(server, trader, { shoeId: shoe.id });
+  blockMember(server.context, createListing().ownerId, trader.id);
+  const { body } = await trader.api.get(`/shoes/${shoe.id}?sizeUS=10.5`);
+  expect(body.ownerCount).toBe(1);
+});
+
+it('pages without a repeat or gap while pairs are added', async () => {
   const myPair = createMyPair(31_000);
   const pairIds = Array.from(
-    { length: OWNERS_SCAN_LIMIT + 10 },
+    { length: 210 },
     (_, index) => createListing({ sizeUS: 9 + (index % 3) }, index % 2 ? myPair : undefined).id,
   );
   const listedIds = [];

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
-import { createCachedQuery, runInReadSnapshot } from '../readSnapshot.js';
+import { createCachedQuery } from '../queryCache.js';
+import { runInReadSnapshot } from '../readSnapshot.js';
 import { openTwoConnections, readExpiry, writeExpiry } from './connections.js';
 
 const getChallenge = createCachedQuery({
   table: 'auth_challenges',
-  keyColumn: 'challenge',
+  keyColumns: ['challenge'],
   maxEntryCount: 2,
   load: (db, challenge) => ({ expiresAt: readExpiry(db.$client, challenge) }),
 });
@@ -54,6 +55,24 @@ test('a value that a rolled-back transaction read is not cached', () => {
     'Read 2',
   );
   expect(readCached(db, 'a').expiresAt).toBe(1);
+});
+
+test('a transaction reads a cached value', () => {
+  const { db, transactions, cachedValue } = setUpCachedRow();
+  expect(transactions.runAtomically(() => getChallenge(db, 'a'))).toBe(cachedValue);
+});
+
+test('a transaction sees another connection’s commit', () => {
+  const { db, otherClient, transactions } = setUpCachedRow();
+  writeExpiry(otherClient, 'a', 2);
+  expect(transactions.runAtomically(() => getChallenge(db, 'a')).expiresAt).toBe(2);
+});
+
+test('a read after a transaction sees another connection’s commit', () => {
+  const { db, otherClient, transactions } = setUpCachedRow();
+  transactions.runAtomically(() => getChallenge(db, 'a'));
+  writeExpiry(otherClient, 'a', 2);
+  expect(getChallenge(db, 'a').expiresAt).toBe(2);
 });
 
 test('a cache holds no more than its limit', () => {

@@ -1,0 +1,113 @@
+import { memoisePerDatabase, type Database } from './database.js';
+
+interface QueryDefinition<Key, Value> {
+  /** The only table that `load` reads. */
+  table: string;
+  /** `load` reads only the rows whose values in these columns give its `key`. */
+  keyColumns: string[];
+  /** Builds the key from the values of `keyColumns`. Defaults to the first value. */
+  createKey?(...columnValues: unknown[]): Key;
+  maxEntryCount: number;
+  load(db: Database, key: Key): Value;
+}
+
+/**
+ * - `off`: no transaction is open, so another connection's commit could have made a value stale.
+ * - `read`: the connection may see uncommitted rows, so a loaded value is not stored.
+ * - `fill`: every row that the connection sees is committed.
+ */
+type CacheMode = 'off' | 'read' | 'fill';
+
+const CHANGED_ROWS = { INSERT: ['NEW'], UPDATE: ['OLD', 'NEW'], DELETE: ['OLD'] };
+
+const definitions: QueryDefinition<unknown, unknown>[] = [];
+
+const getState = memoisePerDatabase(({ $client: client }) => {
+  const state = {
+    /** One for each of `definitions`. */
+    caches: [] as Map<unknown, unknown>[],
+    mode: 'off' as CacheMode,
+    dataVersion: undefined as unknown,
+    selectDataVersion: client.prepare('PRAGMA data_version').pluck(),
+  };
+  function evictEntry(cacheIndex: number, ...columnValues: unknown[]): void {
+    const key = definitions[cacheIndex]?.createKey?.(...columnValues) ?? columnValues[0];
+    state.caches[cacheIndex]?.delete(key);
+    if (state.mode === 'fill') {
+      state.mode = 'read';
+    }
+  }
+  client.function('evict_cache_entry', { varargs: true }, evictEntry);
+  return state;
+});
+
+/** Call outside a transaction, since a rollback would drop the eviction triggers. */
+export function createMissingCaches(db: Database): void {
+  const { caches } = getState(db);
+  for (const { table, keyColumns } of definitions.slice(caches.length)) {
+    for (const [event, rows] of Object.entries(CHANGED_ROWS)) {
+      const evictions = rows.map(row => {
+        const columnValues = keyColumns.map(column => `${row}.${column}`);
+        return `evict_cache_entry(${[caches.length, ...columnValues].join(', ')})`;
+      });
+      db.$client.exec(`
+        CREATE TEMP TRIGGER evict_${caches.length}_${event} AFTER ${event} ON main.${table}
+        BEGIN SELECT ${evictions.join(', ')}; END`);
+    }
+    caches.push(new Map());
+  }
+}
+
+/** Call at the start of a transaction, and call `disableCaches` at its end. */
+export function enableCaches(db: Database, mode: Exclude<CacheMode, 'off'>): void {
+  const state = getState(db);
+  // The version changes when another connection commits, which fires no trigger on this one.
+  const dataVersion = state.selectDataVersion.get();
+  if (dataVersion !== state.dataVersion) {
+    state.dataVersion = dataVersion;
+    state.caches.forEach(cache => cache.clear());
+  }
+  state.mode = mode;
+}
+
+export function disableCaches(db: Database): void {
+  getState(db).mode = 'off';
+}
+
+/**
+ * Caches a query by key. A trigger evicts the key of every row that changes, so a value is never
+ * stale. Only a read snapshot stores values. Callers share a value and must not change it.
+ */
+export function createCachedQuery<Key, Value>(
+  definition: QueryDefinition<Key, Value>,
+): (db: Database, key: Key) => Readonly<Value> {
+  const cacheIndex = definitions.push(definition) - 1;
+  return (db, key) => {
+    const { caches, mode } = getState(db);
+    const cache = caches[cacheIndex] as Map<Key, Value> | undefined;
+    if (!cache || mode === 'off') {
+      return definition.load(db, key);
+    }
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) {
+      return cachedValue;
+    }
+    const value = definition.load(db, key);
+    if (mode === 'fill') {
+      if (cache.size >= definition.maxEntryCount) {
+        cache.clear();
+      }
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
+
+/** As `createCachedQuery`, for one value that any change to `table` evicts. */
+export function createCachedTableQuery<Value>(
+  table: string,
+  load: (db: Database) => Value,
+): (db: Database) => Readonly<Value> {
+  const getValue = createCachedQuery({ table, keyColumns: [], maxEntryCount: 1, load });
+  return db => getValue(db, undefined);
+}
