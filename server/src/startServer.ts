@@ -11,7 +11,7 @@ import { MINUTE_MS } from './time.js';
 /** Longer than a proxy's or client's idle timeout, so neither reuses a socket that we have closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 3 * MINUTE_MS;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes requests and jobs in progress, then closes the database. */
   stopServer(): Promise<void>;

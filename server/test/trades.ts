@@ -22,7 +22,7 @@ export async function createTradeParty(
 }
 
 /** Drives one trade over HTTP. A method named `post…` returns the request without checking it. */
-export class TradeDriver {
+class TradeDriver {
   constructor(server, id, sender, accepter) {
     Object.assign(this, { server, id, sender, accepter });
     this.traders = [sender, accepter];

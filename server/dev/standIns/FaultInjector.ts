@@ -23,7 +23,7 @@ export const PROVIDER_OPERATIONS = [
  */
 export const FAULTS = ['fail_before', 'timeout_after', 'pending', 'failed', 'unclaimed'] as const;
 
-export type ProviderOperation = (typeof PROVIDER_OPERATIONS)[number];
+type ProviderOperation = (typeof PROVIDER_OPERATIONS)[number];
 export type Fault = (typeof FAULTS)[number];
 
 export class FaultInjector {

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mailbox } from './mailbox.js';
 
-export interface SmtpListener {
+interface SmtpListener {
   url: string;
   stopListening(): Promise<void>;
 }

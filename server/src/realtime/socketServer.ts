@@ -18,7 +18,7 @@ interface Connection {
   hasAnsweredPing: boolean;
 }
 
-export interface SocketServer {
+interface SocketServer {
   closeSockets(): void;
 }
 

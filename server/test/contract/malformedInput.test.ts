@@ -45,7 +45,7 @@ test.for(operations)(
         failures.push(`${response.status}: ${inspect(mutation, { maxStringLength: 80 })}`);
       }
       // A successful write consumes its example, and a refused sign-in consumes its challenge.
-      if (example.body && (response.status < 300 || response.status === 401)) {
+      if ((example.body || example.payload) && (response.status < 300 || response.status === 401)) {
         example = await createExample(fixture, operation);
       }
     }

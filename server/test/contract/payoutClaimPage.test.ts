@@ -36,14 +36,17 @@ test('refuses a second link after a permitted one', async () => {
   expect((await api.get('/payout-claim').query({ link })).status).toBe(422);
 });
 
-test('confines its frame to the provider’s origin, and cannot be framed by another site', async () => {
-  const { headers } = await api
-    .get('/payout-claim')
-    .query({ link: `${HYPERSWITCH_URL}/payout_link/1` })
-    .expect(200);
+async function readPageHeaders() {
+  const link = `${HYPERSWITCH_URL}/payout_link/1`;
+  return (await api.get('/payout-claim').query({ link }).expect(200)).headers;
+}
 
-  expect(headers['content-security-policy'].split('; ')).toEqual(
+test('confines its frame to the provider’s origin', async () => {
+  expect((await readPageHeaders())['content-security-policy'].split('; ')).toEqual(
     expect.arrayContaining(["default-src 'none'", `frame-src ${HYPERSWITCH_URL}`]),
   );
-  expect(headers['x-frame-options']).toBe('SAMEORIGIN');
+});
+
+test('cannot be framed by another site', async () => {
+  expect((await readPageHeaders())['x-frame-options']).toBe('SAMEORIGIN');
 });

@@ -1,4 +1,4 @@
-export interface DemoCollector {
+interface DemoCollector {
   fullName: string;
   sizeUS: number;
   brands: string[];

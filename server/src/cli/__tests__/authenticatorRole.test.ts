@@ -22,10 +22,15 @@ it('refuses to grant the role to a trader', () => {
   );
 });
 
-it('revokes the role and ends its sessions', async () => {
-  const { email, api } = createAuthenticator(server);
+it('revokes the role', () => {
+  const { email } = createAuthenticator(server);
   revokeAuthenticatorRole(context, email);
   expect(findUserByEmail(context.db, email).role).toBe('trader');
+});
+
+it('ends the sessions of a revoked authenticator', async () => {
+  const { email, api } = createAuthenticator(server);
+  revokeAuthenticatorRole(context, email);
   expect((await api.get('/account')).status).toBe(401);
 });
 

@@ -2,8 +2,9 @@ import type { AppContext } from '../../context.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
 import { deleteUserIdempotencyRecords } from '../../http/idempotency.repository.js';
+import { deleteAppleIdentities } from '../auth/apple.repository.js';
 import { enqueueAppleRevocation } from '../auth/appleTokens.service.js';
-import { deleteUserCredentials } from '../auth/credentials.repository.js';
+import { deleteUserPasskeys } from '../auth/passkeys.repository.js';
 import { revokeAllSessions } from '../auth/sessions.service.js';
 import { withdrawMemberShoes } from '../catalogue/shoeWithdrawal.service.js';
 import { deleteMemberCloset } from '../closet/closetRemoval.service.js';
@@ -52,7 +53,8 @@ export function deleteAccount(context: AppContext, user: UserRow): void {
   deleteSocialData(context, user.id);
   deleteSupportData(context, user.id);
   deleteAddress(db, user.id);
-  deleteUserCredentials(db, user.id);
+  deleteUserPasskeys(db, user.id);
+  deleteAppleIdentities(db, user.id);
   enqueueAppleRevocation(context, user.id);
   updateUser(db, user.id, {
     email: null,

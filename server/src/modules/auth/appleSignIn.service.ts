@@ -7,11 +7,10 @@ import { APPLE_ORIGIN } from '../../providers/apple/appleKeys.js';
 import { findOrCreateUser } from '../account/account.service.js';
 import { APPLICATION_ID } from '../links/links.rules.js';
 import { getUser } from '../members/members.service.js';
-import { upsertRefreshToken } from './appleTokens.repository.js';
+import { findAppleUserId, insertAppleIdentity, upsertRefreshToken } from './apple.repository.js';
 import { requestRefreshToken } from './appleTokens.service.js';
 import type { AppleSignIn, Session } from './auth.schemas.js';
 import { consumeChallenge } from './challenges.service.js';
-import { findAppleUserId, insertAppleIdentity } from './credentials.repository.js';
 import { createSession } from './sessions.service.js';
 
 interface AppleClaims {

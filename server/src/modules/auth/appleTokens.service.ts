@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { OutboxTaskRow } from '../../db/schema/infrastructure.js';
-import { deleteRefreshTokens, listRefreshTokens } from './appleTokens.repository.js';
+import { deleteRefreshTokens, listRefreshTokens } from './apple.repository.js';
 
 export const APPLE_REVOCATION_TASK = 'apple.revoke';
 

@@ -19,7 +19,7 @@ import {
   insertPasskey,
   listPasskeyRows,
   updatePasskey,
-} from './credentials.repository.js';
+} from './passkeys.repository.js';
 import { getRelyingPartyId, listAllowedOrigins, MAX_PASSKEY_COUNT } from './passkeys.rules.js';
 import type {
   Passkey,

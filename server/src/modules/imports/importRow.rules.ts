@@ -41,7 +41,7 @@ export interface ShoeMatch {
   groupKey?: string;
 }
 
-export interface RowInput {
+interface RowInput {
   row: number;
   fields: RowFields;
   titles: RowFields;

@@ -3,7 +3,7 @@ import { deriveSizeCategory } from '../catalogue/shoeName.rules.js';
 import { getWomenSizeOffset, SIZES_BY_CATEGORY, SIZES_US } from '../catalogue/sizes.rules.js';
 import { quoteCell } from './cells.rules.js';
 
-export type SizeScale = SizeCategory | 'child' | 'eu' | 'uk' | 'cm';
+type SizeScale = SizeCategory | 'child' | 'eu' | 'uk' | 'cm';
 
 interface SizeValue {
   value: number;

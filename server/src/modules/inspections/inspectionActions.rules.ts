@@ -9,7 +9,7 @@ import { canDecideReview, findVerdict, listFails } from './verdicts.rules.js';
 
 export const INSPECTION_ACTIONS = ['receive', 'pass', 'fail', 'dispatch', 'decide_review'] as const;
 
-export type InspectionAction = (typeof INSPECTION_ACTIONS)[number];
+type InspectionAction = (typeof INSPECTION_ACTIONS)[number];
 
 /** No label exists while a trade awaits its primary payment. */
 export function canReceive({ trade }: TradeState, side: SideState): boolean {

@@ -7,7 +7,7 @@ export const MAX_INSPECTION_NOTE_LENGTH = 1000;
 export const MAX_EVIDENCE_PHOTO_COUNT = 6;
 export const REVIEW_WINDOW_DAYS = 14;
 
-export type AuthResult = (typeof AUTH_RESULTS)[number];
+type AuthResult = (typeof AUTH_RESULTS)[number];
 
 /** `label` is for the console. `description` is for the sender, and accuses nobody. */
 export const FAIL_REASON_TEXT: Record<FailReason, { label: string; description: string }> = {

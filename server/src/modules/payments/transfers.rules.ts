@@ -60,7 +60,7 @@ export function calculateCashPayoutDue({ trade }: TradeState, side: SideState): 
 }
 
 /** The pairs' value at acceptance. A pair with a standing `not_authentic` verdict has none. */
-export function calculateParcelValueCents(sender: SideState): number {
+function calculateParcelValueCents(sender: SideState): number {
   return sumCents(sender.pairs, ({ itemId, snapshot }) =>
     findVerdict(sender, itemId)?.reason === 'not_authentic' && !isOverturned(sender)
       ? 0
@@ -68,7 +68,7 @@ export function calculateParcelValueCents(sender: SideState): number {
   );
 }
 
-export function getCompensationCents(side: SideState): number {
+function getCompensationCents(side: SideState): number {
   return sumCents(side.payouts, payout =>
     payout.kind === 'compensation' ? payout.amountCents : 0,
   );

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { createId } from '../../db/ids.js';
 import type { SupportConversationRow, SupportMessageRow } from '../../db/schema/support.js';
+import { formatUsername } from '../../text.js';
 import { getUser } from '../members/members.service.js';
 import {
   findConversationBySubject,
@@ -43,7 +44,7 @@ export function sendMemberReport(
   reason: string,
   note?: string | null,
 ): void {
-  const summary = `Report about @${getUser(context, reportedUserId).username}: ${reason}`;
+  const summary = `Report about ${formatUsername(getUser(context, reportedUserId).username)}: ${reason}`;
   addMemberMessage(
     context,
     {

@@ -1,7 +1,7 @@
 const MIN_ESTIMATE_RATIO = 0.5;
 const MAX_ESTIMATE_RATIO = 2;
 
-export interface SideValuation {
+interface SideValuation {
   /** The sum of the estimates of the side that sends the pair. */
   sideEstimateCents: number;
   otherEstimateCents: number;

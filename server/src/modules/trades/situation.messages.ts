@@ -11,12 +11,12 @@ import { PAYMENT_WINDOW_HOURS, SHIPPING_WINDOW_DAYS } from './tradeStatus.rules.
 import type { StatusPill } from './tradeSummary.schemas.js';
 import { getPairWords, joinSentences, type PairWords } from './wording.js';
 
-export const TRUSTED_WAITING_MESSAGE = 'Your pair is verified; waiting on the other pair';
+const TRUSTED_WAITING_MESSAGE = 'Your pair is verified; waiting on the other pair';
 
 /** These need the member’s attention more than the reason why the trade ended does. */
 const PARCEL_PROBLEMS: Situation[] = ['address_needed', 'undeliverable', 'lost'];
 
-export interface SituationMessage {
+interface SituationMessage {
   situation: Situation;
   statusPill: StatusPill;
   headline: string;

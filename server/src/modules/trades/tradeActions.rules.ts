@@ -23,7 +23,7 @@ export const TRADE_ACTIONS = [
   'change_address',
 ] as const;
 
-export type TradeAction = (typeof TRADE_ACTIONS)[number];
+type TradeAction = (typeof TRADE_ACTIONS)[number];
 
 export function canPay(state: TradeState, side: SideState, now: number): boolean {
   return getSituation(state, side) === 'payment_due' && !isPastDeadline(state, now);

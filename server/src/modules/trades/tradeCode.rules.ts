@@ -5,7 +5,7 @@ const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 8;
 const QR_PAYLOAD_PATTERN = /^CROSSLACE:(?<code>\w+):(?<sideIndex>[01])$/i;
 
-export interface ScannedCode {
+interface ScannedCode {
   code: string;
   /** Only a QR payload identifies a side. */
   sideIndex?: number;

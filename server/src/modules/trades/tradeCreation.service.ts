@@ -18,13 +18,13 @@ import {
 import { getPaymentDeadline } from './tradeStatus.rules.js';
 import type { PairsPreview } from './tradeSummary.schemas.js';
 
-export interface NewTradeSide {
+interface NewTradeSide {
   userId: string;
   /** With their estimates at acceptance. */
   pairs: PairSnapshot[];
 }
 
-export interface NewTrade {
+interface NewTrade {
   offerId: string;
   accepterId: string;
   cashCents: number;

@@ -5,7 +5,7 @@ import { timestampSchema } from '../../http/schemas.js';
 import { shoeSchema } from '../catalogue/catalogue.schemas.js';
 import { memberSummarySchema } from '../members/members.schemas.js';
 
-export const tradeStatusSchema = z.enum(TRADE_STATUSES).meta({ id: 'TradeStatus' });
+const tradeStatusSchema = z.enum(TRADE_STATUSES).meta({ id: 'TradeStatus' });
 
 export const statusPillSchema = z
   .object({ label: z.string(), tone: z.enum(['neutral', 'accent', 'success', 'danger']) })

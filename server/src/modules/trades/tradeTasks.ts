@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 
-export type TradeTaskKind = 'reconcilePayment' | 'sendRefund' | 'sendPayout' | 'syncShipment';
+type TradeTaskKind = 'reconcilePayment' | 'sendRefund' | 'sendPayout' | 'syncShipment';
 
 /** A trade's provider calls share one outbox group, so they run one at a time. */
 export function enqueueTradeTask(

@@ -42,7 +42,10 @@ export const accountExamples = {
   revokeAllSessions: ({ server }) => ({ caller: createTrader(server) }),
   createAppleNonce: () => ({}),
   signInWithApple: async ({ server }) => ({
-    body: await createAppleSignInBody(server, { sub: randomUUID(), email: createEmail() }),
+    body: {
+      ...(await createAppleSignInBody(server, { sub: randomUUID(), email: createEmail() })),
+      authorizationCode: randomUUID(),
+    },
   }),
 
   createPasskeySignInOptions: () => ({}),

@@ -63,11 +63,13 @@ export const collectionExamples = {
   listShoeTrades: fixture => createShoeRead(fixture, { sizeUS: 10.5 }),
   listShoeOwners: fixture => createShoeRead(fixture, { sizes: '10,10.5' }),
 
-  async uploadPhoto() {
+  async uploadPhoto({ server }) {
     const form = new FormData();
     form.set('file', new Blob([await createImage().jpeg().toBuffer()]), 'photo.jpg');
     const encodedForm = new Response(form);
     return {
+      // A long run of uploads would use up the shared owner's quota.
+      caller: createTrader(server),
       headers: { 'Content-Type': encodedForm.headers.get('Content-Type') },
       payload: Buffer.from(await encodedForm.arrayBuffer()),
     };

@@ -78,7 +78,10 @@ export const tradingExamples = {
     createTradeRequest(await startFailedTrade(fixture), { message: 'Please look at them again.' }),
   listSupportMessages: ({ failedTrade }) => createTradeRequest(failedTrade),
   sendSupportMessage: ({ failedTrade }) =>
-    createTradeRequest(failedTrade, { text: 'Is there any news of my parcel?' }),
+    createTradeRequest(failedTrade, {
+      text: 'Is there any news of my parcel?',
+      clientId: 'draft-1',
+    }),
 
   getQueueCounts: () => ({}),
   listQueue: () => ({ params: { queue: 'toReturn' } }),

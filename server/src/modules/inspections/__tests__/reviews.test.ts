@@ -27,14 +27,25 @@ const postDecision = (trade, outcome, authenticator = createAuthenticator(trade.
     authenticator,
   );
 
-test('only the side that failed can request a review, and only once', async () => {
+test('a request is listed for the console', async () => {
+  const trade = await startFailedTrade();
+
+  await postReview(trade).expect(200);
+
+  expect(await trade.listQueueKinds('reviews')).toEqual(['review']);
+});
+
+test('the side that did not fail cannot request a review', async () => {
   const trade = await startFailedTrade();
 
   await postReview(trade, trade.accepter).expect(409);
-  await postReview(trade).expect(200);
-  await postReview(trade).expect(409);
+});
 
-  expect(await trade.listQueueKinds('reviews')).toEqual(['review']);
+test('a second request is refused', async () => {
+  const trade = await startFailedTrade();
+  await postReview(trade).expect(200);
+
+  await postReview(trade).expect(409);
 });
 
 test.each([

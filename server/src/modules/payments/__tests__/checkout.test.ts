@@ -118,7 +118,7 @@ describe('checkout', () => {
 });
 
 describe('pay', () => {
-  test('gives 402 for a declined card, and another card then works', async () => {
+  test('gives 402 for a declined card', async () => {
     const trade = await startTrade(createTestServer());
     const paymentId = await trade.authorisePayment(trade.accepter, DECLINED_CARD_NUMBER);
 
@@ -126,6 +126,13 @@ describe('pay', () => {
 
     expect(response.body.code).toBe('card_declined');
     expect(await trade.readStatus()).toBe('awaiting_payment');
+  });
+
+  test('accepts another card after a decline', async () => {
+    const trade = await startTrade(createTestServer());
+    const paymentId = await trade.authorisePayment(trade.accepter, DECLINED_CARD_NUMBER);
+    await trade.postPayment(trade.accepter, paymentId);
+
     expect((await trade.payCharge(trade.accepter)).charge).toMatchObject({
       status: 'paid',
       card: { brand: 'Visa', last4: '4242' },

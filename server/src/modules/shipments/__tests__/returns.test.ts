@@ -116,11 +116,17 @@ describe('dispatch', () => {
     expect(response.body.code).toBe('tracking_number_in_use');
   });
 
-  test('changes nothing when replayed, and refuses a second number', async () => {
+  test('changes nothing when replayed', async () => {
     const { trade } = await startFailedTrade();
     const inspection = await trade.dispatchParcelTo(trade.sender);
 
     expect(await trade.dispatchParcelTo(trade.sender)).toEqual(inspection);
+  });
+
+  test('refuses a second number', async () => {
+    const { trade } = await startFailedTrade();
+    await trade.dispatchParcelTo(trade.sender);
+
     await trade
       .postSideAction(trade.sender, 'dispatch', { trackingNumber: 'OTHER123' })
       .expect(409);

@@ -1,7 +1,10 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestServer } from '../../../../test/testServer.js';
 import { startTrade } from '../../../../test/trades.js';
 import { DAY_MS, formatTimestamp, HOUR_MS } from '../../../time.js';
+
+const listLockTradeIds = trade =>
+  trade.traders.map(trader => trade.readPairRow(trader).lockTradeId);
 
 test('both traders see the payment deadline', async () => {
   const server = createTestServer();
@@ -20,25 +23,46 @@ test('both traders see the payment deadline', async () => {
   });
 });
 
-test('an unpaid trade is cancelled after 24 hours, and the side that paid is refunded', async () => {
-  const server = createTestServer();
-  const trade = await startTrade(server);
-  await trade.payCharge(trade.sender);
-  await server.advanceClock(DAY_MS - 1);
-  expect(await trade.readStatus()).toBe('awaiting_payment');
+test.each([
+  [DAY_MS - 1, 'awaiting_payment'],
+  [DAY_MS, 'cancelled'],
+])('after %i ms an unpaid trade is %s', async (elapsedMs, expectedStatus) => {
+  const trade = await startTrade(createTestServer());
 
-  await server.advanceClock(1);
+  await trade.server.advanceClock(elapsedMs);
 
-  expect(await trade.readTrade(trade.sender)).toMatchObject({
-    status: 'cancelled',
-    explanation: expect.stringContaining(`@${trade.accepter.username} didn’t pay within 24 hours`),
-    refund: { amountCents: 3500 },
-    deadline: null,
+  expect(await trade.readStatus()).toBe(expectedStatus);
+});
+
+describe('a payment timeout', () => {
+  let trade;
+
+  beforeEach(async () => {
+    trade = await startTrade(createTestServer());
+    await trade.payCharge(trade.sender);
+    await trade.server.advanceClock(DAY_MS);
   });
-  expect((await trade.readTrade(trade.accepter)).explanation).toContain(
-    'your payment didn’t arrive',
-  );
-  expect(trade.traders.map(trader => trade.readPairRow(trader).lockTradeId)).toEqual([null, null]);
+
+  test('refunds the side that paid', async () => {
+    expect((await trade.readTrade(trade.sender)).refund.amountCents).toBe(3500);
+  });
+
+  test('clears the deadline', async () => {
+    expect((await trade.readTrade()).deadline).toBeNull();
+  });
+
+  test('tells each side who did not pay', async () => {
+    expect((await trade.readTrade(trade.sender)).explanation).toContain(
+      `@${trade.accepter.username} didn’t pay within 24 hours`,
+    );
+    expect((await trade.readTrade(trade.accepter)).explanation).toContain(
+      'your payment didn’t arrive',
+    );
+  });
+
+  test('unlocks both pairs', () => {
+    expect(listLockTradeIds(trade)).toEqual([null, null]);
+  });
 });
 
 test('the five days start with the primary payment', async () => {
@@ -54,28 +78,35 @@ test('the five days start with the primary payment', async () => {
   });
 });
 
-test('a late shipment forfeits that side’s fee and returns the punctual side’s parcel', async () => {
-  const server = createTestServer();
-  const trade = await startTrade(server, { status: 'awaiting_shipment', cashCents: 4000 });
-  await trade.receiveParcel(trade.accepter);
+describe('a late shipment', () => {
+  let trade;
 
-  await server.advanceClock(5 * DAY_MS);
+  beforeEach(async () => {
+    trade = await startTrade(createTestServer(), { status: 'awaiting_shipment', cashCents: 4000 });
+    await trade.receiveParcel(trade.accepter);
+    await trade.server.advanceClock(5 * DAY_MS);
+  });
 
-  expect(await trade.readTrade(trade.sender)).toMatchObject({
-    status: 'cancelled',
-    explanation: expect.stringContaining('your parcel wasn’t shipped within 5 days'),
-    refund: { amountCents: 4000 },
-    keptFeeCents: 3500,
+  test('cancels the trade at the cost of the late side’s fee', async () => {
+    expect(await trade.readTrade(trade.sender)).toMatchObject({
+      status: 'cancelled',
+      explanation: expect.stringContaining('your parcel wasn’t shipped within 5 days'),
+      refund: { amountCents: 4000 },
+      keptFeeCents: 3500,
+    });
   });
-  expect(await trade.readTrade(trade.accepter)).toMatchObject({
-    refund: { amountCents: 3500 },
-    explanation: expect.stringContaining('didn’t ship within 5 days'),
-    outboundParcel: { kind: 'return', trackingNumber: expect.any(String) },
+
+  test('gives the punctual side its fee and parcel back', async () => {
+    expect(await trade.readTrade(trade.accepter)).toMatchObject({
+      refund: { amountCents: 3500 },
+      explanation: expect.stringContaining('didn’t ship within 5 days'),
+      outboundParcel: { kind: 'return', trackingNumber: expect.any(String) },
+    });
   });
-  expect(trade.traders.map(trader => trade.readPairRow(trader).lockTradeId)).toEqual([
-    null,
-    trade.id,
-  ]);
+
+  test('unlocks the unshipped pair only', () => {
+    expect(listLockTradeIds(trade)).toEqual([null, trade.id]);
+  });
 });
 
 test('both fees are refunded when both sides are late', async () => {

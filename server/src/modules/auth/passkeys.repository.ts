@@ -1,6 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { appleIdentities, passkeys, type PasskeyRow } from '../../db/schema/auth.js';
+import { passkeys, type PasskeyRow } from '../../db/schema/auth.js';
 
 export function insertPasskey(db: Database, row: typeof passkeys.$inferInsert): PasskeyRow {
   return db.insert(passkeys).values(row).returning().get();
@@ -38,16 +38,6 @@ export function deletePasskey(db: Database, userId: string, id: string): Passkey
     .get();
 }
 
-export function findAppleUserId(db: Database, subject: string): string | undefined {
-  return db.select().from(appleIdentities).where(eq(appleIdentities.subject, subject)).get()
-    ?.userId;
-}
-
-export function insertAppleIdentity(db: Database, subject: string, userId: string): void {
-  db.insert(appleIdentities).values({ subject, userId }).run();
-}
-
-export function deleteUserCredentials(db: Database, userId: string): void {
+export function deleteUserPasskeys(db: Database, userId: string): void {
   db.delete(passkeys).where(eq(passkeys.userId, userId)).run();
-  db.delete(appleIdentities).where(eq(appleIdentities.userId, userId)).run();
 }

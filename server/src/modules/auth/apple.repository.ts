@@ -1,6 +1,19 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { appleRefreshTokens } from '../../db/schema/auth.js';
+import { appleIdentities, appleRefreshTokens } from '../../db/schema/auth.js';
+
+export function findAppleUserId(db: Database, subject: string): string | undefined {
+  return db.select().from(appleIdentities).where(eq(appleIdentities.subject, subject)).get()
+    ?.userId;
+}
+
+export function insertAppleIdentity(db: Database, subject: string, userId: string): void {
+  db.insert(appleIdentities).values({ subject, userId }).run();
+}
+
+export function deleteAppleIdentities(db: Database, userId: string): void {
+  db.delete(appleIdentities).where(eq(appleIdentities.userId, userId)).run();
+}
 
 export function upsertRefreshToken(
   db: Database,
