@@ -3,6 +3,8 @@ import { createId } from '../../db/ids.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
 import { formatTimestamp } from '../../time.js';
+import { listBrands } from '../catalogue/catalogue.service.js';
+import { resolveBrand } from '../catalogue/shoeName.rules.js';
 import {
   findUserByEmail,
   findUserByUsername,
@@ -60,10 +62,11 @@ export function updateProfile(context: AppContext, user: UserRow, changes: Profi
       username === null ? 'username' : 'sizeUS',
     );
   }
+  const knownBrands = listBrands(context);
   const updatedUser = updateUser(context.db, user.id, {
     username,
     sizeUS,
-    favouriteBrands: [...new Set(favouriteBrands)],
+    favouriteBrands: [...new Set(favouriteBrands.map(brand => resolveBrand(knownBrands, brand)))],
   });
   return getAccount(context, updatedUser);
 }

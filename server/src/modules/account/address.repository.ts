@@ -13,7 +13,7 @@ export function findAddress(db: Database, userId: string): Address | undefined {
 }
 
 export function upsertAddress(db: Database, userId: string, address: Address): void {
-  const row = { ...address, userId, line2: address.line2 || null };
+  const row = { ...address, userId };
   db.insert(addresses).values(row).onConflictDoUpdate({ target: addresses.userId, set: row }).run();
 }
 

@@ -26,3 +26,8 @@ export const addressSchema = z
   .meta({ id: 'AddressInput', outputId: 'Address' });
 
 export type Address = z.infer<typeof addressSchema>;
+
+/** Stored addresses are compared field by field, so a missing `line2` is always null. */
+export function normaliseAddress(address: Address): Address {
+  return { ...address, line2: address.line2 || null };
+}

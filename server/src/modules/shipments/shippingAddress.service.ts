@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../../context.js';
 import type { SideKey } from '../../db/schema/trades.js';
 import { ApiError } from '../../http/ApiError.js';
-import type { Address } from '../account/address.schemas.js';
+import { normaliseAddress, type Address } from '../account/address.schemas.js';
 import { updateTrade, updateTradeAndDrain } from '../trades/settlement.service.js';
 import { getSituation } from '../trades/situation.rules.js';
 import { canChangeAddress, isParcelHeld } from '../trades/tradeActions.rules.js';
@@ -34,7 +34,7 @@ export function changeShippingAddress(
   input: Address,
   authenticatorId?: string,
 ): Promise<void> {
-  const address = { ...input, line2: input.line2 || null };
+  const address = normaliseAddress(input);
   return updateTradeAndDrain(context, tradeId, state => {
     const side = getSide(state, userId);
     const isHeld = isParcelHeld(state, side);

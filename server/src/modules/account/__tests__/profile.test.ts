@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ADDRESS, createTrader } from '../../../../test/members.js';
+import { createShoe } from '../../../../test/shoes.js';
 import { createTestServer } from '../../../../test/testServer.js';
 
 const PROFILE = { username: 'KicksByJo', sizeUS: 10.5, favouriteBrands: ['Nike'] };
@@ -14,6 +15,14 @@ describe('profile', () => {
   it('saves the username, size and brands', async () => {
     await newMember.api.patch('/account').send(PROFILE).expect(200);
     expect((await newMember.api.get('/account')).body).toMatchObject(PROFILE);
+  });
+
+  it('stores each brand once, in the catalogue’s spelling', async () => {
+    createShoe(server, { brand: 'Nike' });
+    const { body } = await newMember.api
+      .patch('/account')
+      .send({ ...PROFILE, favouriteBrands: [' nike', 'NIKE'] });
+    expect(body.favouriteBrands).toEqual(['Nike']);
   });
 
   it('keeps the fields that an edit omits', async () => {

@@ -71,12 +71,17 @@ test('its scan leaves alone a pair that now belongs to someone else', async () =
   expect(trade.readPairRow(sender)).toMatchObject({ lockTradeId: null, inspectionHold: null });
 });
 
-test('a parcel with no known address is held until its sender saves one', async () => {
+async function receiveUnaddressedParcel() {
   const server = createTestServer();
   const sender = await createTradeParty(server, { hasAddress: false });
   const trade = await startTrade(server, { sender });
   await server.advanceClock(DAY_MS);
   await trade.receiveParcel(sender);
+  return { server, trade, sender };
+}
+
+test('a parcel with no known address is held until its sender saves one', async () => {
+  const { server, trade, sender } = await receiveUnaddressedParcel();
   expect((await trade.readTrade()).headline).toBe('Tell us where to send your pair');
   expect(await trade.listQueueKinds('exceptions')).toEqual(['missing_address']);
   await trade.postSideAction(sender, 'dispatch', { trackingNumber: 'OWN12345' }).expect(409);
@@ -88,4 +93,15 @@ test('a parcel with no known address is held until its sender saves one', async 
     address: sender.address,
     trackingNumber: expect.any(String),
   });
+});
+
+test('confirming the address that a held parcel was given keeps its label', async () => {
+  const { server, trade, sender } = await receiveUnaddressedParcel();
+  const address = { ...sender.address, line2: undefined };
+  await sender.api.put('/account/address').send(address).expect(200);
+  await server.runDueJobs();
+
+  await sender.api.put(`/trades/${trade.id}/address`).send(address).expect(200);
+
+  expect(server.standIns.shipping.listLabels()).toMatchObject([{ isVoided: false }]);
 });
