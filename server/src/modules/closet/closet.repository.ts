@@ -1,6 +1,7 @@
 import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPackedQuery, packColumns } from '../../db/packedColumns.js';
+import { createPreparedUpdate } from '../../db/preparedUpdate.js';
 import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 import type { ShoeSize } from '../matching/sizeKeys.js';
 
@@ -87,12 +88,15 @@ export function insertClosetItem(
   return insertItem(db).get(item).item;
 }
 
+const updateItem = createPreparedUpdate(closetItems);
+
 export function updateClosetItemRow(
   db: Database,
   id: string,
   changes: Partial<typeof closetItems.$inferInsert>,
 ): ClosetItemRow {
-  return db.update(closetItems).set(changes).where(eq(closetItems.id, id)).returning().get();
+  updateItem(db, id, changes);
+  return findClosetItem(db, id) as ClosetItemRow;
 }
 
 const selectItemCount = memoisePerDatabase(db =>
