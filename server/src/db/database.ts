@@ -26,8 +26,6 @@ export function openDatabase(filePath: string): Database {
   client.pragma('synchronous = FULL');
   const db = drizzle({ client, casing: 'snake_case' });
   applyMigrations(db);
-  // Keeps each write's savepoint journal off the disk. A migration's sorts are too large for this.
-  client.pragma('temp_store = MEMORY');
   return db;
 }
 
