@@ -1,4 +1,5 @@
-// A cache that reaches its limit is emptied, which bounds the server's memory.
+// These bound the memory of the query caches. Past a limit, more reads go to the database.
 export const MAX_CACHED_MEMBERS = 150_000;
 export const MAX_CACHED_SHOES = 30_000;
-export const MAX_CACHED_SHOE_SIZES = 250_000;
+/** For each list cache. A pair or Wishlist size takes one number, and so does each list. */
+export const MAX_CACHED_NUMBERS = 1_600_000;

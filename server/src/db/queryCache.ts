@@ -1,3 +1,4 @@
+import type { CacheStore } from './cacheStores.js';
 import { memoisePerDatabase, type Database } from './database.js';
 
 interface QueryDefinition<Key, Value> {
@@ -7,7 +8,7 @@ interface QueryDefinition<Key, Value> {
   keyColumns: string[];
   /** Builds the key from the values of `keyColumns`. Defaults to the first value. */
   createKey?(...columnValues: unknown[]): Key;
-  maxEntryCount: number;
+  createStore(): CacheStore<NoInfer<Key>, NoInfer<Value>>;
   load(db: Database, key: Key): Value;
 }
 
@@ -25,7 +26,7 @@ const definitions: QueryDefinition<unknown, unknown>[] = [];
 const getState = memoisePerDatabase(({ $client: client }) => {
   const state = {
     /** One for each of `definitions`. */
-    caches: [] as Map<unknown, unknown>[],
+    caches: [] as CacheStore<unknown, unknown>[],
     mode: 'off' as CacheMode,
     dataVersion: undefined as unknown,
     selectDataVersion: client.prepare('PRAGMA data_version').pluck(),
@@ -44,7 +45,7 @@ const getState = memoisePerDatabase(({ $client: client }) => {
 /** Call outside a transaction, since a rollback would drop the eviction triggers. */
 export function createMissingCaches(db: Database): void {
   const { caches } = getState(db);
-  for (const { table, keyColumns } of definitions.slice(caches.length)) {
+  for (const { table, keyColumns, createStore } of definitions.slice(caches.length)) {
     for (const [event, rows] of Object.entries(CHANGED_ROWS)) {
       const evictions = rows.map(row => {
         const columnValues = keyColumns.map(column => `${row}.${column}`);
@@ -54,7 +55,7 @@ export function createMissingCaches(db: Database): void {
         CREATE TEMP TRIGGER evict_${caches.length}_${event} AFTER ${event} ON main.${table}
         BEGIN SELECT ${evictions.join(', ')}; END`);
     }
-    caches.push(new Map());
+    caches.push(createStore());
   }
 }
 
@@ -84,7 +85,7 @@ export function createCachedQuery<Key, Value>(
   const cacheIndex = definitions.push(definition) - 1;
   return (db, key) => {
     const { caches, mode } = getState(db);
-    const cache = caches[cacheIndex] as Map<Key, Value> | undefined;
+    const cache = caches[cacheIndex] as CacheStore<Key, Value> | undefined;
     if (!cache || mode === 'off') {
       return definition.load(db, key);
     }
@@ -94,9 +95,6 @@ export function createCachedQuery<Key, Value>(
     }
     const value = definition.load(db, key);
     if (mode === 'fill') {
-      if (cache.size >= definition.maxEntryCount) {
-        cache.clear();
-      }
       cache.set(key, value);
     }
     return value;
@@ -108,6 +106,6 @@ export function createCachedTableQuery<Value>(
   table: string,
   load: (db: Database) => Value,
 ): (db: Database) => Readonly<Value> {
-  const getValue = createCachedQuery({ table, keyColumns: [], maxEntryCount: 1, load });
+  const getValue = createCachedQuery({ table, keyColumns: [], createStore: () => new Map(), load });
   return db => getValue(db, undefined);
 }

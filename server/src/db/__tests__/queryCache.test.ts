@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { BoundedMap } from '../cacheStores.js';
 import { createCachedQuery } from '../queryCache.js';
 import { runInReadSnapshot } from '../readSnapshot.js';
 import { openTwoConnections, readExpiry, writeExpiry } from './connections.js';
@@ -6,7 +7,7 @@ import { openTwoConnections, readExpiry, writeExpiry } from './connections.js';
 const getChallenge = createCachedQuery({
   table: 'auth_challenges',
   keyColumns: ['challenge'],
-  maxEntryCount: 2,
+  createStore: () => new BoundedMap(2),
   load: (db, challenge) => ({ expiresAt: readExpiry(db.$client, challenge) }),
 });
 

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { MAX_CACHED_SHOES } from '../../db/cacheLimits.js';
+import { BoundedMap } from '../../db/cacheStores.js';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { packColumns } from '../../db/packedColumns.js';
 import { createCachedQuery } from '../../db/queryCache.js';
@@ -41,8 +42,8 @@ const getStatements = memoisePerDatabase(db => {
 export const getShoeStats = createCachedQuery<string, ShoeStats>({
   table: 'shoe_stats',
   keyColumns: ['shoe_id'],
-  maxEntryCount: MAX_CACHED_SHOES,
-  load: (db, shoeId: string) =>
+  createStore: () => new BoundedMap(MAX_CACHED_SHOES),
+  load: (db, shoeId) =>
     getStatements(db).selectShoeStats.get({ shoeId }) ?? { supply: 0, demand: 0 },
 });
 
@@ -53,11 +54,11 @@ export function listSizeStats(db: Database, shoeId: string): SizeStats[] {
     .map(row => row.stats);
 }
 
-const listMedians = createCachedQuery({
+const listMedians = createCachedQuery<string, { sizeUS: number; valueCents: number }[]>({
   table: 'shoe_size_stats',
   keyColumns: ['shoe_id'],
-  maxEntryCount: MAX_CACHED_SHOES,
-  load: (db, shoeId: string) =>
+  createStore: () => new BoundedMap(MAX_CACHED_SHOES),
+  load: (db, shoeId) =>
     getStatements(db)
       .selectMedians.all(shoeId)
       .map(([sizeUS, valueCents]) => ({ sizeUS, valueCents })),

@@ -3,10 +3,7 @@ import { IdRegistry } from './IdRegistry.js';
 /** A member as a small integer. */
 export type MemberKey = number;
 
-/**
- * A requestable pair as one number, which holds its rowid and its owner. A newer pair has a greater
- * key. An array of these takes a sixth of the memory of an array of objects.
- */
+/** A requestable pair's rowid and owner as one number. A newer pair has a greater key. */
 export type ListingKey = number;
 
 /** Leaves 29 of a number's 53 integer bits for the rowid. */

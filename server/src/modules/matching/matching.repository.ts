@@ -1,23 +1,40 @@
 import { desc, sql } from 'drizzle-orm';
-import { MAX_CACHED_MEMBERS, MAX_CACHED_SHOE_SIZES } from '../../db/cacheLimits.js';
+import { MAX_CACHED_MEMBERS, MAX_CACHED_NUMBERS, MAX_CACHED_SHOES } from '../../db/cacheLimits.js';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
+import { NumberListStore } from '../../db/NumberListStore.js';
 import { createCachedQuery } from '../../db/queryCache.js';
 import { closetItems } from '../../db/schema/closet.js';
 import { isInCloset } from '../closet/closet.repository.js';
 import { STATE_PREDICATES } from '../closet/closetList.repository.js';
-import { compareNewestFirst, encodeListingKey, encodeMemberKey } from './listingKeys.js';
-import { encodePairKey, filterByFlag, getSizeKey, PAIR_FLAGS } from './pairKeys.js';
-import { decodeSizeKey, encodeSizeKey, type ShoeSize, type SizeKey } from './sizeKeys.js';
+import {
+  compareNewestFirst,
+  decodeMemberKey,
+  encodeListingKey,
+  encodeMemberKey,
+  type MemberKey,
+} from './listingKeys.js';
+import { encodePairKey, filterByFlag, getSizeKey, PAIR_FLAGS, type PairKey } from './pairKeys.js';
+import {
+  decodeSizeKey,
+  encodeSizeKey,
+  KEYS_PER_SHOE,
+  type ShoeSize,
+  type SizeKey,
+} from './sizeKeys.js';
 
 // Who has and who wants each shoe size, cached by member and by size. A request compares hundreds
 // of members, which would otherwise cost a page read each.
 
-const CACHE_BY_MEMBER = { keyColumns: ['owner_id'], maxEntryCount: MAX_CACHED_MEMBERS };
+const CACHE_BY_MEMBER = {
+  keyColumns: ['owner_id'],
+  createKey: encodeMemberKey,
+  createStore: () => new NumberListStore(MAX_CACHED_MEMBERS, MAX_CACHED_NUMBERS),
+};
 
 const CACHE_BY_SIZE = {
   keyColumns: ['shoe_id', 'size_us'],
   createKey: encodeSizeKey,
-  maxEntryCount: MAX_CACHED_SHOE_SIZES,
+  createStore: () => new NumberListStore(MAX_CACHED_SHOES * KEYS_PER_SHOE, MAX_CACHED_NUMBERS),
 };
 
 const selectWishlistSizes = memoisePerDatabase(db =>
@@ -28,15 +45,19 @@ const selectWishlistSizes = memoisePerDatabase(db =>
     .raw(),
 );
 
-/** The sizes on a member's Wishlist, most recently saved first. */
-export const listWishlistKeys = createCachedQuery({
+const listCachedWishlistKeys = createCachedQuery({
   ...CACHE_BY_MEMBER,
   table: 'wishlist_sizes',
-  load: (db, ownerId: string) =>
+  load: (db, key: MemberKey) =>
     selectWishlistSizes(db)
-      .all(ownerId)
+      .all(decodeMemberKey(key))
       .map(([shoeId, sizeUS]) => encodeSizeKey(shoeId, sizeUS)),
 });
+
+/** The sizes on a member's Wishlist, most recently saved first. */
+export function listWishlistKeys(db: Database, ownerId: string): readonly SizeKey[] {
+  return listCachedWishlistKeys(db, encodeMemberKey(ownerId));
+}
 
 const selectPairs = memoisePerDatabase(db =>
   db
@@ -54,15 +75,19 @@ const selectPairs = memoisePerDatabase(db =>
     .prepare(),
 );
 
-/** Every pair in a member's Closet, newest first. */
-export const listPairKeys = createCachedQuery({
+const listCachedPairKeys = createCachedQuery({
   ...CACHE_BY_MEMBER,
   table: 'closet_items',
-  load: (db, ownerId: string) =>
+  load: (db, key: MemberKey) =>
     selectPairs(db)
-      .all({ ownerId })
+      .all({ ownerId: decodeMemberKey(key) })
       .map(pair => encodePairKey(encodeSizeKey(pair.shoeId, pair.sizeUS), pair.flags)),
 });
+
+/** Every pair in a member's Closet, newest first. */
+export function listPairKeys(db: Database, ownerId: string): readonly PairKey[] {
+  return listCachedPairKeys(db, encodeMemberKey(ownerId));
+}
 
 /** The distinct sizes of a member's requestable pairs, newest first. */
 export function getRequestableKeys(db: Database, ownerId: string): Set<SizeKey> {

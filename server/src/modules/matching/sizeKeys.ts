@@ -9,7 +9,7 @@ export interface ShoeSize {
 export type SizeKey = number;
 
 /** Greater than the largest size in half steps. */
-const KEYS_PER_SHOE = 64;
+export const KEYS_PER_SHOE = 64;
 
 const shoeIds = new IdRegistry();
 

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { MAX_CACHED_MEMBERS } from '../../db/cacheLimits.js';
+import { BoundedMap } from '../../db/cacheStores.js';
 import { createCachedQuery } from '../../db/queryCache.js';
 import type { MemberSummaryRow, UserRow } from '../../db/schema/users.js';
 import { createNotFoundError } from '../../http/ApiError.js';
@@ -27,11 +28,11 @@ export function getUser(context: Pick<AppContext, 'db'>, userId: string): UserRo
   return user;
 }
 
-const getCachedSummary = createCachedQuery({
+const getCachedSummary = createCachedQuery<string, MemberSummary>({
   table: 'users',
   keyColumns: ['id'],
-  maxEntryCount: MAX_CACHED_MEMBERS,
-  load: (db, userId: string) => toMemberSummary(getUser({ db }, userId)),
+  createStore: () => new BoundedMap(MAX_CACHED_MEMBERS),
+  load: (db, userId) => toMemberSummary(getUser({ db }, userId)),
 });
 
 export function getMemberSummary(context: AppContext, userId: string): MemberSummary {
