@@ -23,7 +23,11 @@ const shoeSubmissionSchema = z
 
 export type ShoeSubmission = z.infer<typeof shoeSubmissionSchema>;
 
-export const shoeSubmissionPageSchema = createPageSchema(shoeSubmissionSchema);
+export const shoeSubmissionPageSchema = createPageSchema(shoeSubmissionSchema).extend({
+ totalCount: z.int().meta({ description: 'Shoes in the whole queue.' }),
+});
+
+export type ShoeSubmissionPage = z.infer<typeof shoeSubmissionPageSchema>;
 
 export const shoeApprovalSchema = unlistedShoeSchema
   .partial()

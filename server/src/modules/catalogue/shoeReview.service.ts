@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { ShoeRow } from '../../db/schema/catalogue.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
+import { createPage, decodeCursor,  type PageQuery } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { formatTimestamp } from '../../time.js';
 import { recordClosetActivity } from '../feed/activity.service.js';
@@ -14,12 +14,13 @@ import { findShoeById } from './catalogue.repository.js';
 import type { Shoe } from './catalogue.schemas.js';
 import { findShoeBySku, getShoeRow, listBrands, toShoe } from './catalogue.service.js';
 import { resolveBrand } from './shoeName.rules.js';
-import type { ShoeApproval, ShoeMerge, ShoeSubmission } from './shoeReview.schemas.js';
+import type { ShoeApproval, ShoeMerge, ShoeSubmission, ShoeSubmissionPage } from './shoeReview.schemas.js';
 import { rankShoesByName, suggestShoesForSku } from './shoeSearch.service.js';
 import { saveShoe } from './shoeWriter.service.js';
 import {
   approvePairs,
-  deletePendingShoe,
+ countQueuedShoes,
+ deletePendingShoe,
   deleteShoeCodes,
   listPendingPairs,
   listQueuedShoes,
@@ -53,13 +54,14 @@ function toShoeSubmission(context: AppContext, row: ShoeRow): ShoeSubmission {
 export function listShoeSubmissions(
   context: AppContext,
   { cursor, limit }: PageQuery,
-): Page<ShoeSubmission> {
-  return createPage(
+): ShoeSubmissionPage {
+ const page = createPage(
     listQueuedShoes(context.db, decodeCursor(cursor, idSchema) ?? '', limit + 1),
     limit,
     row => row.id,
     row => toShoeSubmission(context, row),
-  );
+ );
+ return { ...page, totalCount: countQueuedShoes(context.db) };
 }
 
 /** A merge deletes the shoe, so an unknown `shoeId` also counts as reviewed. */

@@ -6,12 +6,12 @@ import { closetItems, type ClosetItemRow } from '../../db/schema/closet.js';
 /** The status is a literal, so that SQLite can use the partial index `shoes_pending`. */
 const isQueued = and(sql`${shoes.status} = 'pending'`, isNull(shoes.declineReason));
 
-export function countQueuedShoes(db: Database, submittedById: string): number {
+/** Without `submittedById`, counts the whole queue. */
+export function countQueuedShoes(db: Database, submittedById?: string): number {
   const row = db
     .select({ shoeCount: count() })
     .from(shoes)
-    .where(and(isQueued, eq(shoes.submittedById, submittedById)))
-    .get();
+    .where(and(isQueued, submittedById ? eq(shoes.submittedById, submittedById) : undefined)).get();
   return row?.shoeCount ?? 0;
 }
 

@@ -80,6 +80,14 @@ describe('an unlisted shoe', () => {
     expect(body.code).toBe('too_many_pending_shoes');
   });
 
+  it('counts in the queue’s total when it is beyond the page', async () => {
+    const { otherMember, staff, shoe } = await setUpSubmission();
+    const { brand, name, colourway } = shoe;
+    await otherMember.api.post('/shoes').send({ brand, name, colourway, sku: 'D1GA-7777' });
+    const { body } = await staff.api.get('/shoe-submissions?limit=1').expect(200);
+    expect(body).toMatchObject({ items: [{ shoe }], totalCount: 2 });
+  });
+
   it('is queued with its submitter, sizes and merge candidates', async () => {
     const { server, owner, staff, shoe } = await setUpSubmission();
     const { id } = createShoe(server, { sku: 'D1GA-2140' });
