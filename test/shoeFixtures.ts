@@ -4,6 +4,9 @@ import { addPair } from './pairFixtures';
 
 export const DECLINE_REASON = 'That SKU belongs to a jacket. Check the size tag inside the shoe.';
 
+export const LONGEST_SHOE_NAME =
+  'Jayson Tatum x Air Jordan 1 Retro Low OG & Jordan Tatum 3 Welcome to the Garden Pack';
+
 export function createUniqueSku() {
   return `QX${randomInt(1000, 10_000)}-${randomInt(100, 1000)}`;
 }

@@ -1,17 +1,16 @@
 import { createAuthenticator, createTrader, createUniqueName } from '../../test/apiFixtures';
 import { addPair } from '../../test/pairFixtures';
-import { addDeclinedPair, createUniqueSku, submitUnlistedShoe } from '../../test/shoeFixtures';
+import {
+  addDeclinedPair,
+  createUniqueSku,
+  LONGEST_SHOE_NAME,
+  submitUnlistedShoe,
+} from '../../test/shoeFixtures';
 import { API_URL } from '../support/addresses';
-import { captureScreen } from '../support/captureScreen';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
 
-const LONGEST_NAME =
-  'Jayson Tatum x Air Jordan 1 Retro Low OG & Jordan Tatum 3 Welcome to the Garden Pack';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `catalogue-${name}`);
-}
+const captureWithText = createTextCapturer('catalogue');
 
 async function openSearch(openApp) {
   const page = await openApp(await createTrader(API_URL));
@@ -42,20 +41,17 @@ test('search results and filters', async ({ openApp }) => {
   await captureWithText(page, 'Nothing with these filters', 'search-filtered-empty');
 
   await pressControl(page, 'Collectors', 'tab');
+  await captureWithText(page, 'No collectors found', 'search-collectors-empty');
+  await pressControl(page, 'Clear search');
+  await captureWithText(page, 'Collectors to follow', 'search-collectors-suggested');
   await page.getByLabel('Search collectors').fill(owner.username);
   await captureWithText(page, `@${owner.username}`, 'search-collectors');
 });
 
 test('search while loading, failing and offline', async ({ openApp }) => {
   const page = await openApp(await createTrader(API_URL));
-  const heldRoutes = [];
-  await page.route(/\/shoes\?/, route => heldRoutes.push(route));
-  await openTab(page, 'Search');
-  await captureWithText(page, 'Popular shoes', 'search-loading');
-
-  await page.route(/\/shoes\?/, route => route.abort());
-  await Promise.all(heldRoutes.map(route => route.abort()));
-  await captureWithText(page, 'That didn’t load', 'search-error');
+  await captureRequestStates(page, /\/shoes\?/, 'catalogue-search', () => openTab(page, 'Search'));
+  await expect(getVisibleText(page, /about\s\$/).first()).toBeVisible();
 
   await page.context().setOffline(true);
   await page.getByLabel('Search shoes').fill('samba');
@@ -74,13 +70,16 @@ test('adding an unlisted shoe', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Brand' }).fill('Karhu');
   await page.getByRole('textbox', { name: 'Colourway' }).fill('Cream/Forest/Yellow');
   await page.getByRole('textbox', { name: 'SKU' }).fill(createUniqueSku());
+  await pressControl(page, 'Back');
+  await captureWithText(page, 'Discard your changes?', 'unlisted-discard');
+  await pressControl(page, 'Keep editing');
   await pressControl(page, 'Add this shoe');
   await captureWithText(page, /^Condition/, 'unlisted-add-pair');
 });
 
 test('reviewing unlisted shoes', async ({ openApp }) => {
   const member = await createTrader(API_URL, { username: createUniqueName('longusername_') });
-  await submitUnlistedShoe(member, { brand: 'Jordan', name: LONGEST_NAME });
+  await submitUnlistedShoe(member, { brand: 'Jordan', name: LONGEST_SHOE_NAME });
   await submitUnlistedShoe(member, {
     brand: 'Nike',
     name: 'dunk unc',
@@ -89,7 +88,7 @@ test('reviewing unlisted shoes', async ({ openApp }) => {
   });
   await addPair(member, 'DD1391-120', { condition: 'used' });
   const page = await openApp(await createAuthenticator(API_URL), '/app/catalogue-review');
-  await captureWithText(page, LONGEST_NAME, 'review-queue');
+  await captureWithText(page, LONGEST_SHOE_NAME, 'review-queue');
 
   await pressControl(page, new RegExp(`^dunk unc.*${member.username}`));
   await captureWithText(page, 'Search the catalogue', 'review-shoe');

@@ -1,10 +1,8 @@
 import { createTrader } from '../../test/apiFixtures';
 import { API_URL } from '../support/addresses';
-import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
+import { pressControl, test } from '../support/fixtures';
 import { chooseSpreadsheet, openImportScreen } from '../support/imports';
-
-const PREVIEW_URL = `${API_URL}/imports/preview`;
 
 const COLLECTION = [
   'Shoe,Style code,Size,Condition,For trade,Qty,Paid',
@@ -17,10 +15,7 @@ const COLLECTION = [
   'Fusion 2.0 Moss,F804138,10,DS,,1,150',
 ];
 
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `imports-${name}`);
-}
+const captureWithText = createTextCapturer('imports');
 
 test('import from file to undo', async ({ openApp }) => {
   const page = await openApp(await createTrader(API_URL));
@@ -50,6 +45,10 @@ test('import from file to undo', async ({ openApp }) => {
   await page.mouse.wheel(0, 2000);
   await captureWithText(page, 'Skipped by you', 'rows');
 
+  await pressControl(page, 'Change file');
+  await captureWithText(page, 'Choose another file?', 'change-file');
+  await pressControl(page, 'Not now');
+
   await pressControl(page, 'Import 4 pairs');
   await captureWithText(page, '4 pairs added', 'result');
   await pressControl(page, 'Import another file');
@@ -72,21 +71,11 @@ test('import states', async ({ openApp }) => {
   await chooseSpreadsheet(page, 'header.csv', COLLECTION.slice(0, 1));
   await captureWithText(page, 'We can’t import that file', 'empty');
 
-  const heldRoute = new Promise(resolve => page.route(PREVIEW_URL, resolve, { times: 1 }));
   const names = ['yeezy zebra,11', 'jordan 4 military blue,10', 'dunk low,9'];
-  await chooseSpreadsheet(
-    page,
-    'Everything in the spare room, final version.csv',
-    names,
-    'Choose another file',
+  const fileName = 'Everything in the spare room, final version.csv';
+  await captureRequestStates(page, `${API_URL}/imports/preview`, 'imports', () =>
+    chooseSpreadsheet(page, fileName, names, 'Choose another file'),
   );
-  const route = await heldRoute;
-  await captureScreen(page, 'imports-loading');
-
-  await page.route(PREVIEW_URL, retry => retry.abort(), { times: 1 });
-  await route.abort();
-  await captureWithText(page, 'That didn’t load', 'error');
-  await pressControl(page, 'Try again');
   await captureWithText(page, 'Confirm 2 matches', 'names');
 
   await page.context().setOffline(true);

@@ -1,11 +1,15 @@
-import { createTrader, createUniqueName } from '../../test/apiFixtures';
+import { createAuthenticator, createTrader, createUniqueName } from '../../test/apiFixtures';
 import { addPairToWishlist, createMutualMatch } from '../../test/feedFixtures';
 import { addPastTrade, findUnusedShoe } from '../../test/marketFixtures';
 import { SKUS } from '../../test/offerFixtures';
 import { addPair } from '../../test/pairFixtures';
+import { LONGEST_SHOE_NAME, submitUnlistedShoe } from '../../test/shoeFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+
+const captureWithText = createTextCapturer('market');
 
 test('a traded shoe, its history and its owners', async ({ openApp }) => {
   const { viewer, theirPair } = await createMutualMatch(API_URL, {
@@ -31,14 +35,15 @@ test('a traded shoe, its history and its owners', async ({ openApp }) => {
   await page.getByRole('button', { name: /^All trades/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'market-detail-scrolled');
 
-  await pressControl(page, /^All trades/);
+  await captureRequestStates(page, /\/shoes\/.*\/trades/, 'market-history', () =>
+    pressControl(page, /^All trades/),
+  );
   await expect(page.getByText(/^A pair is valued/)).toBeAttached();
   await captureScreen(page, 'market-history');
 
   await pressControl(page, 'Back');
-  await pressControl(page, 'See owners');
-  await expect(getVisibleText(page, 'Wants your pair').first()).toBeVisible();
-  await captureScreen(page, 'market-owners');
+  await pressControl(page, /^See .*owners/);
+  await captureWithText(page, 'Wants your pair', 'owners');
   await pressControl(page, 'US 10.5');
   await captureScreen(page, 'market-owners-sizes');
 });
@@ -47,28 +52,18 @@ test('a shoe without trades or owners', async ({ openApp }) => {
   const member = await createTrader(API_URL);
   const shoe = await findUnusedShoe(member);
   const page = await openApp(member);
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = resolve));
-  await page.route(`${API_URL}/shoes/${shoe.id}`, route => failure.then(() => route.abort()));
-  await page.goto(`/app/shoes/${shoe.id}`);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'market-detail-loading');
-  failRequests();
-  await expect(getVisibleText(page, 'That didn’t load')).toBeVisible();
-  await captureScreen(page, 'market-detail-error');
-
-  await page.unrouteAll();
-  await pressControl(page, 'Try again');
-  await expect(getVisibleText(page, 'No trades in this size yet')).toBeVisible();
-  await captureScreen(page, 'market-detail-empty');
-  await pressControl(page, 'See owners');
-  await expect(getVisibleText(page, 'None in US 10.5 yet')).toBeVisible();
-  await captureScreen(page, 'market-owners-empty');
+  await captureRequestStates(page, `${API_URL}/shoes/${shoe.id}`, 'market-detail', () =>
+    page.goto(`/app/shoes/${shoe.id}`),
+  );
+  await captureWithText(page, 'No trades in this size yet', 'detail-empty');
+  await captureRequestStates(page, /\/owners\?/, 'market-owners', () =>
+    pressControl(page, 'See owners'),
+  );
+  await captureWithText(page, 'None in US 10.5 yet', 'owners-empty');
 
   await pressControl(page, 'Back');
   await page.context().setOffline(true);
-  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
-  await captureScreen(page, 'market-detail-offline');
+  await captureWithText(page, /^Offline/, 'detail-offline');
 });
 
 test('size swap owners', async ({ openApp }) => {
@@ -80,6 +75,29 @@ test('size swap owners', async ({ openApp }) => {
   await pressControl(page, /^Swap/);
   await pressControl(page, 'US 11', 'radio');
   await pressControl(page, 'See owners in US 11');
-  await expect(getVisibleText(page, 'Wants your pair').first()).toBeVisible();
-  await captureScreen(page, 'market-size-swap');
+  await captureWithText(page, 'Wants your pair', 'size-swap');
+});
+
+test('the longest name, in review and then valued at $12,500', async ({ openApp }) => {
+  const member = await createTrader(API_URL);
+  const shoe = await submitUnlistedShoe(member, {
+    brand: 'Jordan',
+    name: LONGEST_SHOE_NAME,
+    colourway: 'Coconut Milk/Fir/Metallic Gold/Pale Ivory',
+    sizeCategory: 'women',
+  });
+  const path = `/app/shoes/${shoe.id}`;
+  const reviewPage = await openApp(member, path);
+  await reviewPage.getByText('Add to Wishlist').scrollIntoViewIfNeeded();
+  await captureWithText(reviewPage, 'We’re reviewing this shoe', 'detail-pending');
+
+  const authenticator = await createAuthenticator(API_URL);
+  await authenticator.api.post(`/shoes/${shoe.id}/approve`, { estimatedValueCents: 1_250_000 });
+  await addPair(await createTrader(API_URL), shoe.sku, { sizeUS: 12 });
+  await addPair(member, SKUS.panda);
+  const page = await openApp(member, path);
+  await page.getByText('Available by size').scrollIntoViewIfNeeded();
+  await captureWithText(page, '$12,500', 'detail-longest');
+  await pressControl(page, /^See .*owner/);
+  await captureWithText(page, 'Offer with $5,000 cash', 'owners-longest');
 });

@@ -3,7 +3,10 @@ import { createMutualMatch } from '../../test/feedFixtures';
 import { addPair } from '../../test/pairFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
+
+const captureWithText = createTextCapturer('social');
 
 test('a collector’s profile', async ({ openApp }) => {
   const { viewer, owner } = await createMutualMatch(API_URL, { username: createUniqueName('ana') });
@@ -11,25 +14,25 @@ test('a collector’s profile', async ({ openApp }) => {
   const follower = await createTrader(API_URL, { username: createUniqueName('grail_hunters') });
   await follower.api.put(`/follows/${owner.id}`);
   const page = await openApp(viewer, `/app/members/${owner.id}`);
-  await expect(getVisibleText(page, 'You want this')).toBeVisible();
-  await captureScreen(page, 'social-profile');
+  await captureWithText(page, 'You want this', 'profile');
 
   await pressControl(page, `Follow @${owner.username}`);
   await pressControl(page, 'Wishlist', 'tab');
-  await expect(getVisibleText(page, 'You have this pair')).toBeVisible();
-  await captureScreen(page, 'social-profile-wishlist');
+  await captureWithText(page, 'You have this pair', 'profile-wishlist');
 
-  await pressControl(page, 'Followers: 2');
-  await expect(getVisibleText(page, `@${follower.username}`)).toBeVisible();
-  await captureScreen(page, 'social-followers');
+  await captureRequestStates(page, /\/followers$/, 'social-followers', () =>
+    pressControl(page, 'Followers: 2'),
+  );
+  await captureWithText(page, `@${follower.username}`, 'followers');
   await pressControl(page, 'Following', 'tab');
-  await expect(getVisibleText(page, 'Not following anyone yet')).toBeVisible();
-  await captureScreen(page, 'social-following-empty');
+  await captureWithText(page, 'Not following anyone yet', 'following-empty');
   await pressControl(page, 'Back');
 
   await pressControl(page, 'Report or block');
   await captureScreen(page, 'social-menu');
   await pressControl(page, /^Report ·/);
+  await pressControl(page, 'Send report');
+  await captureWithText(page, 'Choose a reason.', 'report-error');
   await pressControl(page, 'Spam', 'radio');
   await captureScreen(page, 'social-report');
   await pressControl(page, 'Send report');
@@ -65,8 +68,7 @@ test('a Trusted profile with the longest username and an empty Closet', async ({
     }),
   );
   await page.goto(`/app/members/${member.id}`);
-  await expect(getVisibleText(page, 'No pairs on show')).toBeVisible();
-  await captureScreen(page, 'social-profile-trusted');
+  await captureWithText(page, 'No pairs on show', 'profile-trusted');
   await page.context().setOffline(true);
   await captureScreen(page, 'social-profile-offline');
 });
@@ -90,6 +92,15 @@ test('my own profile and blocked collectors', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: /^Unblock/ })).toBeVisible();
   await captureScreen(page, 'social-blocked-list');
   await pressControl(page, /^Unblock/);
-  await expect(getVisibleText(page, 'No one is blocked')).toBeVisible();
-  await captureScreen(page, 'social-blocked-list-empty');
+  await captureWithText(page, 'No one is blocked', 'blocked-list-empty');
+});
+
+test('the profile of a member who blocked me', async ({ openApp }) => {
+  const [viewer, member] = [await createTrader(API_URL), await createTrader(API_URL)];
+  await member.api.put(`/blocks/${viewer.id}`);
+  const page = await openApp(viewer, 'about:blank');
+  await captureRequestStates(page, `${API_URL}/members/${member.id}`, 'social-profile', () =>
+    page.goto(`/app/members/${member.id}`),
+  );
+  await captureWithText(page, 'Not available', 'profile-unavailable');
 });

@@ -12,7 +12,10 @@ export const SIZE_CATEGORY_LABELS: Record<SizeCategory, string> = {
 
 /** "DD1391-100 · about $85". A pending shoe has no value yet. */
 export function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
-  return joinDetails(sku, status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`);
+  return joinDetails(
+    sku,
+    status === 'approved' && `about\u00a0${formatEstimate(estimatedValueCents)}`,
+  );
 }
 
 /** "@solemara · US 9, 10.5 · Jan 6". */

@@ -33,9 +33,21 @@ export const approvalFormSchema = z.extend(shoeFormSchema, {
   releaseDate: z.string().check(z.trim()),
 });
 
+export function createShoeFormValues({
+  brand = '',
+  name = '',
+  colourway = '',
+  sku = '',
+  sizeCategory = 'men',
+}: Partial<ShoeFormValues>): ShoeFormValues {
+  return { brand, name, colourway, sku, sizeCategory };
+}
+
 /** Turns a search that found nothing into the form's SKU or name. */
-export function parseSearchQuery(query: string): Partial<ShoeFormValues> {
-  return SKU_PATTERN.test(query)
-    ? { sku: query.toUpperCase().replace(' ', '-') }
-    : { name: query.slice(0, SHOE_LIMITS.maxNameLength) };
+export function parseSearchQuery(query: string): ShoeFormValues {
+  return createShoeFormValues(
+    SKU_PATTERN.test(query)
+      ? { sku: query.toUpperCase().replace(' ', '-') }
+      : { name: query.slice(0, SHOE_LIMITS.maxNameLength) },
+  );
 }

@@ -22,6 +22,14 @@ export function formatSizeWithScale(sizeUS: number, sizeCategory: SizeCategory):
   return `US ${formatSize(sizeUS, sizeCategory)}`;
 }
 
+/** Returns `sizeUS` if `sizeCategory` has that size. */
+export function findSize(
+  sizeCategory: SizeCategory,
+  sizeUS: number | undefined,
+): number | undefined {
+  return SIZES_BY_CATEGORY[sizeCategory].find(size => size === sizeUS);
+}
+
 /** The number on this shoe's box for the member's profile size, or null if it is not made in it. */
 export function getMySize(
   user: Pick<User, 'sizeUS'>,
@@ -34,5 +42,5 @@ export function getMySize(
     WOMEN_SIZE_OFFSETS.find(entry => entry.brand === shoe.brand.toLowerCase())?.offset ??
     DEFAULT_WOMEN_SIZE_OFFSET;
   const sizeUS = user.sizeUS + (shoe.sizeCategory === 'women' ? womenOffset : 0);
-  return SIZES_BY_CATEGORY[shoe.sizeCategory].find(size => size === sizeUS) ?? null;
+  return findSize(shoe.sizeCategory, sizeUS) ?? null;
 }

@@ -7,5 +7,5 @@ export interface FeedActions {
   openPair(itemId: string): void;
   openOfferBuilder(offer: SuggestedOffer): void;
   openAddToCloset(): void;
-  openSearch(): void;
+  openCollectorSearch(): void;
 }

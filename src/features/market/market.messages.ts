@@ -1,11 +1,17 @@
 import { ESTIMATE_TRADE_COUNT, MIN_ESTIMATE_TRADE_COUNT } from '../../core/api/generated/constants';
 import type { SizeMarket, SuggestedOffer } from '../../core/api/generated/types';
-import { formatAmount } from '../../ui/format/money';
+import { formatAmount, formatEstimate } from '../../ui/format/money';
 
-export function describeEstimateSource({ estimateSource, tradeCount }: SizeMarket): string {
-  return estimateSource === 'trades'
-    ? `Median of the last ${Math.min(tradeCount, ESTIMATE_TRADE_COUNT)} trades in this size`
-    : `Catalogue value, until this size has ${MIN_ESTIMATE_TRADE_COUNT} trades`;
+/** Lists show the catalogue value, so an estimate from trades is stated beside it. */
+export function describeEstimateSource(
+  { estimateSource, tradeCount }: SizeMarket,
+  catalogueValueCents: number,
+): string {
+  if (estimateSource === 'catalogue') {
+    return `This is the catalogue value. After ${MIN_ESTIMATE_TRADE_COUNT} trades in this size, we use their median.`;
+  }
+  const sampleCount = Math.min(tradeCount, ESTIMATE_TRADE_COUNT);
+  return `Median of the last ${sampleCount} trades in this size. The catalogue value for any size is ${formatEstimate(catalogueValueCents)}.`;
 }
 
 export function describeOfferAction({

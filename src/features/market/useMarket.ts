@@ -21,6 +21,7 @@ export function usePastTrades(shoeId: string, sizeUS?: number): PagedQuery<PastT
   return usePagedQuery({
     queryKey: marketKeys.trades(shoeId, sizeUS),
     fetchPage: cursor => fetchPastTrades(api, shoeId, { sizeUS, cursor }),
+    keepsPreviousItems: true,
   });
 }
 

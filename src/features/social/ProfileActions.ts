@@ -7,7 +7,6 @@ export interface ProfileActions {
   openShoe(shoeId: string): void;
   openFollowList(listName: FollowListName): void;
   openOfferBuilder(profile: MemberProfile): void;
-  openEditProfile(): void;
   openAddToCloset(): void;
   openAddToWishlist(): void;
 }

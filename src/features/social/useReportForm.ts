@@ -22,9 +22,13 @@ export function useReportForm(userId: string, onSent: () => Promise<void>): Form
     errorDisplay: 'inline',
     onSuccess: onSent,
   });
-  return useForm<ReportValues, MemberReport>({
+  const form = useForm<ReportValues, MemberReport>({
     initialValues: { reason: null, note: '' },
     schema: reportSchema,
-    onSubmit: mutateAsync,
+    async onSubmit(report) {
+      await mutateAsync(report);
+      form.resetForm();
+    },
   });
+  return form;
 }

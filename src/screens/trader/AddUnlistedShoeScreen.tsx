@@ -11,6 +11,7 @@ export function AddUnlistedShoeScreen({
   return (
     <Screen title="Add an unlisted shoe" onBack={navigation.goBack}>
       <UnlistedShoeForm
+        notice="Your pair goes in your Closet now. Others can see it and trade for it once our team has checked these details."
         initialValues={parseSearchQuery(route.params?.query ?? '')}
         onCreated={shoe => navigation.replace('AddPair', { shoeId: shoe.id })}
       />

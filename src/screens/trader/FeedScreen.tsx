@@ -14,7 +14,7 @@ export function FeedScreen({ navigation }: TraderTabProps<'Feed'>): ReactElement
       openPair: itemId => navigation.navigate('PairDetail', { itemId }),
       openOfferBuilder: offer => navigation.navigate('OfferBuilder', offer),
       openAddToCloset: () => navigation.navigate('AddToCloset'),
-      openSearch: () => navigation.navigate('Search'),
+      openCollectorSearch: () => navigation.navigate('Search', { scope: 'collectors' }),
     }),
     [navigation],
   );

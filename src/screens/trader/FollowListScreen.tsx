@@ -28,7 +28,9 @@ export function FollowListScreen({
         userId={userId}
         listName={list}
         onOpenMember={memberId => navigation.push('MemberProfile', { userId: memberId })}
-        onFindCollectors={() => navigation.popTo('Tabs', { screen: 'Search' })}
+        onFindCollectors={() =>
+          navigation.popTo('Tabs', { screen: 'Search', params: { scope: 'collectors' } })
+        }
       />
     </Screen>
   );

@@ -18,12 +18,20 @@ export function ProfileScreen({ navigation }: TraderTabProps<'Profile'>): ReactE
     <TabScreen
       title="Profile"
       actions={
-        <IconButton
-          icon="cog-outline"
-          label="Account"
-          variant="header"
-          onPress={() => navigation.navigate('Account')}
-        />
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label="Edit profile"
+            variant="header"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+          <IconButton
+            icon="cog-outline"
+            label="Account"
+            variant="header"
+            onPress={() => navigation.navigate('Account')}
+          />
+        </>
       }
     >
       <MemberProfileView query={query} actions={createProfileActions(navigation, userId)} />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ShoeDetail } from '../../core/api/generated/types';
 import { RecentTrades } from '../../features/market/components/RecentTrades';
 import { ShoeActions } from '../../features/market/components/ShoeActions';
@@ -18,8 +18,7 @@ export function ShoeDetailScreen({
   navigation,
   route,
 }: TraderScreenProps<'ShoeDetail'>): ReactElement {
-  const { shoeId } = route.params;
-  const [chosenSize, setChosenSize] = useState<number>();
+  const { shoeId, sizeUS: chosenSize } = route.params;
   const detailQuery = useShoeDetail(shoeId, chosenSize);
   const wishlistSheet = useSheet<WishlistTarget>();
   const getSize = (detail: ShoeDetail): number => chosenSize ?? detail.selectedSize.sizeUS;
@@ -45,12 +44,18 @@ export function ShoeDetailScreen({
           <>
             <ScrollBody gap={18} onRefresh={detailQuery.refetch}>
               <ShoeOverview detail={detail} />
-              <ShoeMarket detail={detail} sizeUS={getSize(detail)} onChangeSize={setChosenSize} />
-              <WishlistButton detail={detail} onPress={openWishlistSheet} />
-              <RecentTrades
+              <ShoeMarket
                 detail={detail}
-                onOpenTradeHistory={() => navigation.push('ShoeTradeHistory', { shoeId })}
+                sizeUS={getSize(detail)}
+                onChangeSize={sizeUS => navigation.setParams({ sizeUS })}
               />
+              <WishlistButton detail={detail} onPress={openWishlistSheet} />
+              {detail.status === 'approved' && (
+                <RecentTrades
+                  detail={detail}
+                  onOpenTradeHistory={() => navigation.push('ShoeTradeHistory', { shoeId })}
+                />
+              )}
             </ScrollBody>
             <ShoeActions
               shoe={detail}

@@ -14,7 +14,6 @@ export function createProfileActions(navigation: StackNavigation, userId: string
         fromItemIds: profile.myMatchingItemIds.slice(0, 1),
         toItemIds: profile.theirMatchingItemIds.slice(0, 1),
       }),
-    openEditProfile: () => navigation.push('EditProfile'),
     openAddToCloset: () => navigation.push('AddToCloset'),
     openAddToWishlist: () => navigation.push('AddToWishlist'),
   };

@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TraderTabParams = {
   Feed: undefined;
-  Search: undefined;
+  Search: { scope?: 'shoes' | 'collectors' } | undefined;
   Closet: { segment?: 'closet' | 'wishlist'; needsPhotos?: boolean } | undefined;
   Trades: { segment?: 'received' | 'sent' | 'active' | 'history' } | undefined;
   Profile: undefined;
@@ -21,7 +21,8 @@ export type TraderStackParams = {
   ImportPairs: undefined;
   AddToWishlist: undefined;
 
-  ShoeDetail: { shoeId: string };
+  /** `sizeUS` is the selected size. The default is my size. */
+  ShoeDetail: { shoeId: string; sizeUS?: number };
   /** `swapItemId` is my pair in a size swap. */
   ShoeOwners: { shoeId: string; sizes?: number[]; swapItemId?: string };
   ShoeTradeHistory: { shoeId: string };

@@ -1,4 +1,4 @@
-import { parseSearchQuery } from '../shoeForm';
+import { createShoeFormValues, parseSearchQuery } from '../shoeForm';
 
 it.each([
   ['dd1391 100', { sku: 'DD1391-100' }],
@@ -6,5 +6,5 @@ it.each([
   ['990v6 teal', { name: '990v6 teal' }],
   ['Karhu Fusion 2.0', { name: 'Karhu Fusion 2.0' }],
 ])('turns the search %j into %j', (query, expectedValues) => {
-  expect(parseSearchQuery(query)).toEqual(expectedValues);
+  expect(parseSearchQuery(query)).toEqual(createShoeFormValues(expectedValues));
 });

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Shoe, ShoeSubmission } from '../../../core/api/generated/types';
 import { useForm } from '../../../core/forms/useForm';
-import { Button } from '../../../ui/components/Button';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { Card, Column, Row, Section } from '../../../ui/components/Layout';
+import { Card, Column, Section } from '../../../ui/components/Layout';
 import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
@@ -13,22 +13,12 @@ import { TextField } from '../../../ui/components/TextField';
 import { joinDetails } from '../../../ui/format/text';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { describeSubmission } from '../catalogue.messages';
-import { approvalFormSchema } from '../shoeForm';
+import { approvalFormSchema, createShoeFormValues } from '../shoeForm';
 import { useApproveShoe } from '../useShoeReview';
 import { DeclineSheet } from './DeclineSheet';
 import { MergeSheet } from './MergeSheet';
 import { ShoeFields } from './ShoeFields';
 import { ShoeRow } from './ShoeRow';
-
-const FIELD_NAMES = [
-  'brand',
-  'name',
-  'colourway',
-  'sku',
-  'sizeCategory',
-  'valueDollars',
-  'releaseDate',
-] as const;
 
 interface ApprovalFormProps {
   submission: ShoeSubmission;
@@ -43,7 +33,6 @@ export function ApprovalForm({
   onReviewed,
 }: ApprovalFormProps): ReactElement {
   const { shoe, photoUrls, similarShoes } = submission;
-  const { brand, name, colourway, sku, sizeCategory } = shoe;
   const approveShoe = useApproveShoe(shoe.id);
   const mergeSheet = useSheet<Shoe>();
   const declineSheet = useSheet();
@@ -52,7 +41,7 @@ export function ApprovalForm({
   const [isReviewed, setIsReviewed] = useState(false);
   const finishReview = (): void => setIsReviewed(true);
   const form = useForm({
-    initialValues: { brand, name, colourway, sku, sizeCategory, valueDollars: '', releaseDate: '' },
+    initialValues: { ...createShoeFormValues(shoe), valueDollars: '', releaseDate: '' },
     schema: approvalFormSchema,
     async onSubmit({ valueDollars, releaseDate, ...corrections }) {
       await approveShoe.mutateAsync({
@@ -63,8 +52,6 @@ export function ApprovalForm({
       finishReview();
     },
   });
-  // The fields start below the fold, so the footer repeats the first error.
-  const firstFieldError = FIELD_NAMES.map(form.getFieldError).find(Boolean);
 
   // An effect, so that DiscardGuard is off before the screen closes.
   useEffect(() => {
@@ -78,9 +65,9 @@ export function ApprovalForm({
       <ScrollBody>
         <Column gap={4}>
           <Text role="heading" variant="heading">
-            {name}
+            {shoe.name}
           </Text>
-          <Text>{joinDetails(sku, colourway)}</Text>
+          <Text>{joinDetails(shoe.sku, shoe.colourway)}</Text>
           <Text variant="caption" colour="secondaryText">
             {describeSubmission(submission)}
           </Text>
@@ -122,26 +109,22 @@ export function ApprovalForm({
         />
       </ScrollBody>
       <Footer>
-        <ErrorNotice error={firstFieldError ? new Error(firstFieldError) : form.submitError} />
+        <ErrorNotice error={form.submitError} />
         <OfflineNote action="review this shoe" />
-        <Row gap={10}>
-          <Column flex={1}>
-            <Button
-              label="Decline"
-              variant="secondary"
-              requiresNetwork
-              onPress={declineSheet.openSheet}
-            />
-          </Column>
-          <Column flex={2}>
-            <Button
-              label="Approve"
-              isLoading={form.isSubmitting}
-              requiresNetwork
-              onPress={form.submitForm}
-            />
-          </Column>
-        </Row>
+        <ButtonRow>
+          <Button
+            label="Decline"
+            variant="secondary"
+            requiresNetwork
+            onPress={declineSheet.openSheet}
+          />
+          <Button
+            label="Approve"
+            isLoading={form.isSubmitting}
+            requiresNetwork
+            onPress={form.submitForm}
+          />
+        </ButtonRow>
       </Footer>
       <MergeSheet controller={mergeSheet} pendingShoe={shoe} onMerged={finishReview} />
       <DeclineSheet controller={declineSheet} shoeId={shoe.id} onDeclined={finishReview} />

@@ -34,7 +34,7 @@ export function ShoeFields({ form }: { form: Form<ShoeFormValues> }): ReactEleme
           autoCapitalize="words"
           autoCorrect={false}
           maxLength={SHOE_LIMITS.maxBrandLength}
-          {...form.bindTextField('brand')}
+          {...form.bindTextField('brand', 'name')}
         />
         {brandSuggestions.length > 0 && (
           <ChipScroller>
@@ -50,18 +50,18 @@ export function ShoeFields({ form }: { form: Form<ShoeFormValues> }): ReactEleme
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={SHOE_LIMITS.maxNameLength}
-        {...form.bindTextField('name')}
+        {...form.bindTextField('name', 'colourway')}
       />
       <TextField
         label="Colourway"
         hint="As printed on the box, such as White/Black."
         autoCapitalize="words"
         maxLength={SHOE_LIMITS.maxColourwayLength}
-        {...form.bindTextField('colourway')}
+        {...form.bindTextField('colourway', 'sku')}
       />
       <TextField
         label="SKU"
-        hint="On the box and the size tag, such as DD1391-100."
+        hint="On the box or size tag, like DD1391-100."
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={SHOE_LIMITS.maxSkuLength}

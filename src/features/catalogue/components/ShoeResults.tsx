@@ -2,12 +2,13 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import type { Shoe } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
-import { Column, Divider, Section } from '../../../ui/components/Layout';
+import { Column, Divider } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
 import type { ShoeFilters } from '../catalogue.service';
 import { useShoeSearch } from '../useShoeSearch';
+import { ShoeListTitle } from './ShoeListTitle';
 import { ShoeRow } from './ShoeRow';
 
 export interface ShoeResultsProps {
@@ -69,7 +70,9 @@ export function ShoeResults({
       header={
         <Column gap={14}>
           {header}
-          {query === '' && hasRowsOrSkeleton && <Section title="Popular shoes" />}
+          {hasRowsOrSkeleton && (
+            <ShoeListTitle title={query === '' ? 'Popular shoes' : 'Results'} />
+          )}
         </Column>
       }
       footer={

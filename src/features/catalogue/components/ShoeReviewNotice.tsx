@@ -3,8 +3,9 @@ import type { Shoe } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Column } from '../../../ui/components/Layout';
 import { Notice } from '../../../ui/components/Notice';
-import { Sheet, useSheet } from '../../../ui/components/Sheet';
-import { UnlistedShoeForm } from './UnlistedShoeForm';
+import { useSheet } from '../../../ui/components/Sheet';
+import { useUnlistedShoeForm } from '../useUnlistedShoeForm';
+import { UnlistedShoeSheet } from './UnlistedShoeSheet';
 
 interface ShoeReviewNoticeProps {
   shoe: Shoe;
@@ -15,6 +16,11 @@ interface ShoeReviewNoticeProps {
 /** The review state of a pending shoe. A declined shoe shows its reason and can be resubmitted. */
 export function ShoeReviewNotice({ shoe, queuedMessage }: ShoeReviewNoticeProps): ReactElement {
   const sheet = useSheet();
+  const form = useUnlistedShoeForm({
+    shoeId: shoe.id,
+    initialValues: shoe,
+    onSubmitted: sheet.closeSheet,
+  });
   const reason = shoe.declineReason && `Our team says: “${shoe.declineReason}”`;
   return (
     <>
@@ -41,15 +47,13 @@ export function ShoeReviewNotice({ shoe, queuedMessage }: ShoeReviewNoticeProps)
           message={queuedMessage}
         />
       )}
-      <Sheet controller={sheet} title="Correct this shoe">
-        <UnlistedShoeForm
-          isInSheet
-          shoeId={shoe.id}
-          initialValues={shoe}
-          notice={reason}
-          onCreated={sheet.closeSheet}
-        />
-      </Sheet>
+      <UnlistedShoeSheet
+        controller={sheet}
+        title="Correct this shoe"
+        form={form}
+        notice={reason ?? queuedMessage}
+        submitLabel="Send for review"
+      />
     </>
   );
 }

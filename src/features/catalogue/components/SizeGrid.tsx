@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SIZES_BY_CATEGORY } from '../../../core/api/generated/constants';
 import type { SizeCategory } from '../../../core/api/generated/types';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { radii } from '../../../ui/tokens';
+import { GUTTER, MAX_FONT_SCALE, radii } from '../../../ui/tokens';
 import { formatSize, formatSizeWithScale } from '../sizes';
+
+const MAX_COLUMN_COUNT = 5;
+/** Fits "10.5W" at the default text size. */
+const MIN_CELL_WIDTH = 54;
 
 interface SizeButtonProps {
   sizeUS: number;
@@ -61,13 +65,16 @@ interface SizeGridProps extends Pick<SizeButtonProps, 'sizeCategory' | 'onPress'
   selectedSizes: readonly (number | null)[];
 }
 
-/** Every size of a category, five to a row. */
+/** Every size of a category. Large text gets fewer columns. */
 export function SizeGrid({ selectedSizes, ...buttonProps }: SizeGridProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor((width - 2 * GUTTER) / cellWidth));
   return (
     <View style={styles.grid}>
       {SIZES_BY_CATEGORY[buttonProps.sizeCategory].map(sizeUS => (
-        <View key={sizeUS} style={styles.cell}>
+        <View key={sizeUS} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
           <SizeButton
             sizeUS={sizeUS}
             isSelected={selectedSizes.includes(sizeUS)}
@@ -81,7 +88,7 @@ export function SizeGrid({ selectedSizes, ...buttonProps }: SizeGridProps): Reac
 
 const useStyles = createThemedStyles(colours => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { width: '20%', padding: 3 },
+  cell: { padding: 3 },
   button: {
     minHeight: 48,
     paddingVertical: 6,

@@ -54,3 +54,10 @@ it('shows cached cards after an offline launch', async () => {
   expect((await screen.findAllByText('You both want this'))[0]).toBeOnTheScreen();
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
 });
+
+it('leads from an empty Following feed to the collector search', async () => {
+  renderApp(createTestDevice({ member: await createTrader(API_URL) }));
+  await pressControl('Following', 'tab');
+  await pressControl('Find collectors');
+  expect(await screen.findByLabelText('Search collectors')).toBeOnTheScreen();
+});

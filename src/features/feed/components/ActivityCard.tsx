@@ -31,7 +31,12 @@ function AddedPairs({ activity, actions }: ActivityProps<ClosetActivity>): React
     <>
       <Row gap={8} align="flex-start">
         {pairs.map(pair => (
-          <Touchable key={pair.id} onPress={() => actions.openPair(pair.id)} style={styles.preview}>
+          <Touchable
+            key={pair.id}
+            aria-label={pair.shoe.name}
+            onPress={() => actions.openPair(pair.id)}
+            style={styles.preview}
+          >
             <ShoeTile url={pair.coverUrl} aspectRatio={1.2} />
             <Text variant="badge" numberOfLines={3}>
               {pair.shoe.name}

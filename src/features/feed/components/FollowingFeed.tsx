@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { PagedList } from '../../../ui/components/PagedList';
-import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { useCurrentTime } from '../../../ui/hooks/useCurrentTime';
 import { SuggestedCollectors } from '../../social/components/SuggestedCollectors';
 import type { FeedActions } from '../FeedActions';
 import { useFollowingFeed } from '../useFeeds';
 import { ActivityCard } from './ActivityCard';
+import { ActivitySkeleton } from './ActivitySkeleton';
 
 export function FollowingFeed({ actions }: { actions: FeedActions }): ReactElement {
   const feed = useFollowingFeed();
@@ -19,15 +19,19 @@ export function FollowingFeed({ actions }: { actions: FeedActions }): ReactEleme
       getKey={activity => activity.id}
       renderItem={activity => <ActivityCard activity={activity} actions={actions} now={now} />}
       footer={suggestions}
-      skeleton={<SwapCardsSkeleton />}
+      skeleton={<ActivitySkeleton />}
       emptyState={
         <EmptyState
-          icon="account-multiple-plus-outline"
+          isCompact
           title="Nothing new yet"
           message="When collectors you follow add to their Closet or Wishlist, you’ll see it here."
         >
           {suggestions}
-          <Button label="Find collectors" variant="secondary" onPress={actions.openSearch} />
+          <Button
+            label="Find collectors"
+            variant="secondary"
+            onPress={actions.openCollectorSearch}
+          />
         </EmptyState>
       }
     />

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import type { ForYouItem } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
-import { Column, Section } from '../../../ui/components/Layout';
+import { Column } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
 import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { Text } from '../../../ui/components/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
+import { ShoeListTitle } from '../../catalogue/components/ShoeListTitle';
 import { ShoeRow } from '../../catalogue/components/ShoeRow';
 import { SuggestedCollectors } from '../../social/components/SuggestedCollectors';
 import type { FeedActions } from '../FeedActions';
@@ -44,7 +45,9 @@ export function ForYouFeed({ actions }: { actions: FeedActions }): ReactElement 
     ) : (
       <>
         {item.id === firstShoeId && (
-          <Section title="Shoes you might like" style={styles.sectionTitle} />
+          <Column style={styles.sectionTitle}>
+            <ShoeListTitle title="Shoes you might like" />
+          </Column>
         )}
         <ShoeRow shoe={item.shoe} onPress={() => actions.openShoe(item.shoe.id)} />
       </>

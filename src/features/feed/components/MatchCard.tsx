@@ -2,10 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ClosetItem, FeedMatch } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Row } from '../../../ui/components/Layout';
-import { MemberIdentity } from '../../../ui/components/MemberIdentity';
-import { Pill } from '../../../ui/components/Pill';
 import { SwapPreview, type SwapSide } from '../../../ui/components/SwapPreview';
+import { OwnerHeader } from '../../market/components/OwnerHeader';
 import { describeOfferAction } from '../../market/market.messages';
 import { describePairValue } from '../../offers/offers.messages';
 import { describeReason } from '../feed.messages';
@@ -32,12 +30,7 @@ function MatchCardContent({ match, actions }: MatchCardProps): ReactElement {
 
   return (
     <FeedCard>
-      <Row gap={8} wraps>
-        <Row style={styles.identity}>
-          <MemberIdentity member={member} onPress={() => actions.openMember(member.id)} />
-        </Row>
-        <Pill {...describeReason(match)} />
-      </Row>
+      <OwnerHeader owner={member} pill={describeReason(match)} onOpenMember={actions.openMember} />
       {myPair && offer ? (
         <>
           <SwapPreview give={toSwapSide(myPair)} get={toSwapSide(theirPair)} />
@@ -57,6 +50,5 @@ function MatchCardContent({ match, actions }: MatchCardProps): ReactElement {
 export const MatchCard = memo(MatchCardContent);
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexBasis: 160 },
   button: { minHeight: 46 },
 });

@@ -4,7 +4,6 @@ import { TRENDING_WINDOW_DAYS } from '../../../core/api/generated/constants';
 import type { TrendingShoe } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
-import { Section } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
 import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { GridSkeleton } from '../../../ui/components/Skeleton';
@@ -14,6 +13,7 @@ import { formatEstimate } from '../../../ui/format/money';
 import { joinDetails } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
+import { ShoeListTitle } from '../../catalogue/components/ShoeListTitle';
 import { describeTrend } from '../feed.messages';
 import type { FeedActions } from '../FeedActions';
 import { useTrendingFeed } from '../useFeeds';
@@ -55,8 +55,8 @@ export function TrendingFeed({ actions }: { actions: FeedActions }): ReactElemen
   const feed = useTrendingFeed();
   const shoes = feed.data ?? [];
   const title = shoes.some(shoe => shoe.recentTradeCount > 0)
-    ? `Most traded in the last ${TRENDING_WINDOW_DAYS} days`
-    : 'Popular with collectors';
+    ? `Most traded · ${TRENDING_WINDOW_DAYS} days`
+    : 'Most popular';
   return (
     <PagedList
       query={feed}
@@ -65,7 +65,13 @@ export function TrendingFeed({ actions }: { actions: FeedActions }): ReactElemen
       renderItem={shoe => (
         <TrendingTile shoe={shoe} rank={shoes.indexOf(shoe) + 1} onOpenShoe={actions.openShoe} />
       )}
-      header={shoes.length > 0 ? <Section title={title} style={styles.title} /> : undefined}
+      header={
+        shoes.length > 0 ? (
+          <View style={styles.title}>
+            <ShoeListTitle title={title} />
+          </View>
+        ) : undefined
+      }
       skeleton={<GridSkeleton />}
       emptyState={
         <EmptyState

@@ -60,7 +60,7 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
         <Divider />
         <ListRow
           title={`Columns · ${mapping.filter(Boolean).length} of ${mapping.length} used`}
-          detail={`If a row doesn’t say: ${defaultList}`}
+          detail={`Empty cells: ${defaultList}`}
           onPress={sheet.openSheet}
         />
       </Card>
@@ -76,7 +76,7 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
           onChange={nextMapping => updateSettings({ mapping: nextMapping })}
         />
         <Text role="heading" variant="heading">
-          If a row doesn’t say
+          For empty cells
         </Text>
         <PairAttributeFields
           values={defaults}

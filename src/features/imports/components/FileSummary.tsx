@@ -19,7 +19,7 @@ export function FileSummary({
         <Icon name="file-delimited-outline" colour="onTile" />
       </View>
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
         <Text variant="caption" colour="secondaryText">

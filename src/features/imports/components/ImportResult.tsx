@@ -14,7 +14,7 @@ import { UndoImportSheet, type UndoTarget } from './UndoImportSheet';
 const MAX_LISTED_ERRORS = 10;
 
 function UnimportedRows({ errors }: Pick<ImportJob, 'errors'>): ReactElement {
-  const unlistedCount = errors.length - MAX_LISTED_ERRORS;
+  const hiddenErrorCount = errors.length - MAX_LISTED_ERRORS;
   return (
     <Section title="Not imported" gap={8}>
       {errors.slice(0, MAX_LISTED_ERRORS).map(({ row, message }) => (
@@ -24,7 +24,7 @@ function UnimportedRows({ errors }: Pick<ImportJob, 'errors'>): ReactElement {
         </Text>
       ))}
       <Text variant="caption" colour="secondaryText">
-        {unlistedCount > 0 && `And ${formatNumber(unlistedCount)} more. `}
+        {hiddenErrorCount > 0 && `And ${formatNumber(hiddenErrorCount)} more. `}
         To fix them later, import the same file again. We’ll skip the pairs you already have.
       </Text>
     </Section>

@@ -22,7 +22,7 @@ export function PairAttributeFields({
         <SegmentedControl<ImportDefaults[typeof field]>
           role="radio"
           label={label}
-          segments={options}
+          segments={options.map(option => ({ value: option.value, label: option.label }))}
           value={values[field] ?? null}
           onChange={value => onChange({ [field]: value })}
         />

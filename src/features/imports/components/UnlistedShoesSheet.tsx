@@ -7,6 +7,7 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
 import { formatCount, formatNumber, joinDetails } from '../../../ui/format/text';
+import { toggleValue } from '../../../ui/toggleValue';
 import { SIZE_CATEGORY_LABELS } from '../../catalogue/catalogue.messages';
 import type { ShoeProposal } from '../rowShoes';
 
@@ -28,12 +29,6 @@ export function UnlistedShoesSheet({
   const [visibleCount, setVisibleCount] = useState(PAGE_LENGTH);
   const selectedProposals = proposals.filter(({ shoe }) => !excludedSkus.includes(shoe.sku));
   const hiddenCount = proposals.length - visibleCount;
-
-  function toggleShoe(sku: string): void {
-    setExcludedSkus(skus =>
-      skus.includes(sku) ? skus.filter(otherSku => otherSku !== sku) : [...skus, sku],
-    );
-  }
 
   async function confirmSelection(): Promise<void> {
     await controller.closeSheet();
@@ -76,7 +71,7 @@ export function UnlistedShoesSheet({
                 shoe.colourway,
               )}
               trailing={<Icon name={isSelected ? 'check-circle' : 'circle-outline'} />}
-              onPress={() => toggleShoe(shoe.sku)}
+              onPress={() => setExcludedSkus(skus => toggleValue(skus, shoe.sku))}
             />
           );
         })}

@@ -26,10 +26,10 @@ it('switches from the catalogue value to a traded size’s median, also offline'
   }
   const { selectedSize } = await member.api.get(`/shoes/${shoe.id}?sizeUS=9`);
   const device = await renderShoeDetail();
-  expect(screen.getByText(/^Catalogue value/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This is the catalogue value/)).toBeOnTheScreen();
   device.setOnline(false);
   await pressControl('US 9 · None', 'radio');
-  expect(screen.getByText('Median of the last 3 trades in this size')).toBeOnTheScreen();
+  expect(screen.getByText(/^Median of the last 3 trades in this size/)).toBeOnTheScreen();
   expect(
     screen.getByLabelText(`Value · US 9: ${formatEstimate(selectedSize.estimatedValueCents)}`),
   ).toBeOnTheScreen();

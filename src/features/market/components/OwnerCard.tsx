@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ClosetItem, OwnerListing, SuggestedOffer } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Card, Column, Row } from '../../../ui/components/Layout';
-import { MemberIdentity } from '../../../ui/components/MemberIdentity';
-import { Pill } from '../../../ui/components/Pill';
+import type { PillProps } from '../../../ui/components/Pill';
 import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
@@ -12,6 +11,13 @@ import { formatEstimate } from '../../../ui/format/money';
 import { joinDetails } from '../../../ui/format/text';
 import { describeBox, describePair, WILLINGNESS_LABELS } from '../../closet/closet.messages';
 import { describeOfferAction } from '../market.messages';
+import { OwnerHeader } from './OwnerHeader';
+
+const MUTUAL_PILL: PillProps = {
+  label: 'Wants your pair',
+  tone: 'accent',
+  icon: 'swap-horizontal',
+};
 
 export interface OwnerActions {
   onOpenMember(userId: string): void;
@@ -62,16 +68,11 @@ export function OwnerCard({
   const { owner, pair, myPair, isMutual, offer } = listing;
   return (
     <Card style={styles.card}>
-      <Row gap={8} wraps>
-        <Row style={styles.identity}>
-          <MemberIdentity member={owner} onPress={() => onOpenMember(owner.id)} />
-        </Row>
-        {isMutual ? (
-          <Pill label="Wants your pair" tone="accent" icon="swap-horizontal" />
-        ) : (
-          <Pill label={WILLINGNESS_LABELS[pair.willingness]} />
-        )}
-      </Row>
+      <OwnerHeader
+        owner={owner}
+        pill={isMutual ? MUTUAL_PILL : { label: WILLINGNESS_LABELS[pair.willingness] }}
+        onOpenMember={onOpenMember}
+      />
       <OfferLine
         label="You get"
         pair={pair}
@@ -102,6 +103,5 @@ export function OwnerCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: 12 },
-  identity: { flexGrow: 1, flexBasis: 160 },
+  card: { marginBottom: 12 },
 });

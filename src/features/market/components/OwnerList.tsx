@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ShoeDetail } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { PagedList } from '../../../ui/components/PagedList';
 import { QueryView } from '../../../ui/components/QueryView';
 import { useSheet } from '../../../ui/components/Sheet';
-import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
-import { radii } from '../../../ui/tokens';
 import { ShoeRow } from '../../catalogue/components/ShoeRow';
 import { WishlistButton } from '../../wishlist/components/WishlistButton';
 import { WishlistSheet } from '../../wishlist/components/WishlistSheet';
@@ -15,6 +14,7 @@ import { formatSizeList } from '../../wishlist/wishlist.messages';
 import type { OwnersFilter } from '../market.service';
 import { useOwners, useShoeDetail } from '../useMarket';
 import { OwnerCard, type OwnerActions } from './OwnerCard';
+import { OwnersSkeleton } from './OwnersSkeleton';
 import { SizeFilter } from './SizeFilter';
 
 interface NoOwnersProps {
@@ -39,19 +39,10 @@ function NoOwners({ detail, sizes, onClearSizes }: NoOwnersProps): ReactElement 
       }
       message="No other collector has a pair up for trade. We’ll tell you when one turns up in a size on your Wishlist."
     >
-      {hasSizes && <Button label="See all sizes" onPress={onClearSizes} />}
+      {hasSizes && detail.supply > 0 && <Button label="See all sizes" onPress={onClearSizes} />}
       <WishlistButton detail={detail} onPress={() => sheet.openSheet(target)} />
       <WishlistSheet controller={sheet} />
     </EmptyState>
-  );
-}
-
-function OwnersSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={270} radius={radii.card} />
-      <SkeletonBlock height={270} radius={radii.card} />
-    </Skeleton>
   );
 }
 
@@ -77,14 +68,14 @@ export function OwnerList({
           renderItem={listing => <OwnerCard listing={listing} {...actions} />}
           getKey={listing => listing.pair.id}
           header={
-            <>
+            <View style={styles.header}>
               <ShoeRow shoe={detail} detail={detail.sku} onPress={onOpenShoe} />
               <SizeFilter
                 sizeCategory={detail.sizeCategory}
                 sizes={filter.sizes}
                 onChange={onChangeSizes}
               />
-            </>
+            </View>
           }
           skeleton={<OwnersSkeleton />}
           emptyState={
@@ -95,3 +86,7 @@ export function OwnerList({
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 12 },
+});

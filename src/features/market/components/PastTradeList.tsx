@@ -9,7 +9,6 @@ import { PagedList } from '../../../ui/components/PagedList';
 import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { Text } from '../../../ui/components/Text';
 import { formatCount } from '../../../ui/format/text';
-import { GUTTER } from '../../../ui/tokens';
 import { ShoeRow } from '../../catalogue/components/ShoeRow';
 import { formatSizeWithScale } from '../../catalogue/sizes';
 import { usePastTrades } from '../useMarket';
@@ -36,48 +35,48 @@ export function PastTradeList({ detail, onSeeOwners }: PastTradeListProps): Reac
   const tradedSizes = detail.sizes.filter(size => size.tradeCount > 0).map(size => size.sizeUS);
 
   return (
-    <>
-      <Column style={styles.header}>
-        <ShoeRow shoe={detail} detail={`${formatCount(detail.tradeCount, 'pair')} traded`} />
-        {tradedSizes.length > 1 && (
-          <ChipScroller>
-            {[undefined, ...tradedSizes].map(sizeUS => (
-              <Chip
-                key={sizeUS ?? 'all'}
-                role="radio"
-                label={sizeUS ? formatSizeWithScale(sizeUS, detail.sizeCategory) : 'All sizes'}
-                isSelected={sizeUS === selectedSize}
-                onPress={() => setSelectedSize(sizeUS)}
-              />
-            ))}
-          </ChipScroller>
-        )}
-      </Column>
-      <PagedList
-        query={tradesQuery}
-        renderItem={trade => <PastTradeRow trade={trade} sizeCategory={detail.sizeCategory} />}
-        getKey={trade => trade.id}
-        Separator={Divider}
-        footer={
-          <Text variant="caption" colour="secondaryText">
-            A pair is valued by what it was traded for, cash included.
-          </Text>
-        }
-        skeleton={<PastTradesSkeleton />}
-        emptyState={
-          <EmptyState
-            icon="swap-horizontal"
-            title="No trades yet"
-            message="Completed trades of this shoe will appear here."
-          >
-            <Button label="See owners" onPress={onSeeOwners} />
-          </EmptyState>
-        }
-      />
-    </>
+    <PagedList
+      query={tradesQuery}
+      header={
+        <Column style={styles.header}>
+          <ShoeRow shoe={detail} detail={`${formatCount(detail.tradeCount, 'pair')} traded`} />
+          {tradedSizes.length > 1 && (
+            <ChipScroller>
+              {[undefined, ...tradedSizes].map(sizeUS => (
+                <Chip
+                  key={sizeUS ?? 'all'}
+                  role="radio"
+                  label={sizeUS ? formatSizeWithScale(sizeUS, detail.sizeCategory) : 'All sizes'}
+                  isSelected={sizeUS === selectedSize}
+                  onPress={() => setSelectedSize(sizeUS)}
+                />
+              ))}
+            </ChipScroller>
+          )}
+        </Column>
+      }
+      renderItem={trade => <PastTradeRow trade={trade} sizeCategory={detail.sizeCategory} />}
+      getKey={trade => trade.id}
+      Separator={Divider}
+      footer={
+        <Text variant="caption" colour="secondaryText">
+          A pair is valued by what it was traded for, cash included.
+        </Text>
+      }
+      skeleton={<PastTradesSkeleton />}
+      emptyState={
+        <EmptyState
+          icon="swap-horizontal"
+          title="No trades yet"
+          message="Completed trades of this shoe will appear here."
+        >
+          <Button label="See owners" onPress={onSeeOwners} />
+        </EmptyState>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  header: { paddingBottom: 8 },
 });

@@ -21,17 +21,18 @@ export function ShoeActions({
   onSeeOwners,
 }: ShoeActionsProps): ReactElement {
   const quickAddSheet = useSheet<Shoe>();
+  const isApproved = shoe.status === 'approved';
   return (
     <>
       <Footer>
         <Row gap={8} align="stretch" wraps>
           <Button
             label="Add to Closet"
-            variant="secondary"
+            variant={isApproved ? 'secondary' : 'primary'}
             onPress={() => quickAddSheet.openSheet(shoe)}
             style={styles.secondaryAction}
           />
-          {shoe.status === 'approved' && (
+          {isApproved && (
             <Button label="See owners" onPress={onSeeOwners} style={styles.primaryAction} />
           )}
         </Row>

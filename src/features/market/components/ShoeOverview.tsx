@@ -23,7 +23,7 @@ export function ShoeOverview({ detail }: { detail: ShoeDetail }): ReactElement {
         </Text>
         <Row wraps style={styles.facts}>
           <Text variant="caption" colour="secondaryText">
-            {detail.colourway}
+            {detail.colourway.split('/').join(' / ')}
           </Text>
           {detail.releaseDate !== null && (
             <Text variant="caption" colour="secondaryText">

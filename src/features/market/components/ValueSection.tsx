@@ -46,7 +46,7 @@ export function ValueSection({ detail, sizeMarket }: ValueSectionProps): ReactEl
           <Stat label="Demand" value={formatNumber(detail.demand)} />
         </Row>
         <Text variant="caption" colour="secondaryText">
-          {describeEstimateSource(sizeMarket)}
+          {describeEstimateSource(sizeMarket, detail.estimatedValueCents)}
         </Text>
       </Column>
       {points.length > 1 ? (

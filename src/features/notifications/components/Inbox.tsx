@@ -6,6 +6,7 @@ import { PagedList } from '../../../ui/components/PagedList';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { Text } from '../../../ui/components/Text';
 import { formatNumber } from '../../../ui/format/text';
+import { useCurrentTime } from '../../../ui/hooks/useCurrentTime';
 import {
   useInbox,
   useMarkAllRead,
@@ -40,13 +41,14 @@ interface InboxProps {
 
 export function Inbox({ onOpenSubject, onAddToWishlist }: InboxProps): ReactElement {
   const inbox = useInbox();
+  const now = useCurrentTime();
   const openNotification = useOpenNotification(onOpenSubject);
   return (
     <PagedList
       query={inbox}
       getKey={notification => notification.id}
       renderItem={notification => (
-        <NotificationRow notification={notification} onPress={openNotification} />
+        <NotificationRow notification={notification} now={now} onPress={openNotification} />
       )}
       Separator={Divider}
       header={<UnreadSummary />}

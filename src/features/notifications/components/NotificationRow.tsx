@@ -7,20 +7,24 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
 import { formatTimeAgo } from '../../../ui/format/time';
-import { useCurrentTime } from '../../../ui/hooks/useCurrentTime';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import { CATEGORY_DESCRIPTIONS } from '../notifications.messages';
 
 interface NotificationRowProps {
   notification: Notification;
+  now: number;
   onPress(notification: Notification): void;
 }
 
-export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+export function NotificationRow({
+  notification,
+  now,
+  onPress,
+}: NotificationRowProps): ReactElement {
   const styles = useStyles();
   const { category, title, body, isRead, createdAt } = notification;
-  const age = formatTimeAgo(createdAt, useCurrentTime());
+  const age = formatTimeAgo(createdAt, now);
 
   return (
     <Touchable

@@ -4,7 +4,7 @@ import { Card } from '../../../ui/components/Layout';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { QueryView } from '../../../ui/components/QueryView';
 import { ScrollBody } from '../../../ui/components/Screen';
-import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { Text } from '../../../ui/components/Text';
 import { useIsOnline } from '../../../ui/hooks/useIsOnline';
@@ -34,10 +34,23 @@ function CategorySwitch({
   );
 }
 
+function SettingsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="80%" height={60} />
+      <Card>
+        {CATEGORIES.map(category => (
+          <SkeletonBlock key={category} height={52} />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
 export function NotificationSwitches(): ReactElement {
   const settingsQuery = useNotificationSettings();
   return (
-    <QueryView query={settingsQuery} skeleton={<ListSkeleton imageSize={44} isImageRound />}>
+    <QueryView query={settingsQuery} skeleton={<SettingsSkeleton />}>
       {settings => (
         <ScrollBody>
           <Text role="heading" variant="title">

@@ -45,7 +45,7 @@ export function PushBanner({
       >
         <Logo size={36} />
         <Column flex={1}>
-          <Text variant="captionStrong" numberOfLines={1}>
+          <Text variant="captionStrong" numberOfLines={2}>
             {notification.title}
           </Text>
           <Text variant="caption" colour="secondaryText" numberOfLines={2}>

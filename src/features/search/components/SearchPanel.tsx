@@ -5,9 +5,11 @@ import { Toolbar } from '../../../ui/components/Screen';
 import { SearchField } from '../../../ui/components/SearchField';
 import { SegmentedControl, type Segment } from '../../../ui/components/SegmentedControl';
 import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
+import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
 import type { ShoeFilters } from '../../catalogue/catalogue.service';
 import { ShoeResults } from '../../catalogue/components/ShoeResults';
 import { SHOE_SEARCH_FIELD } from '../../catalogue/components/ShoeSearchList';
+import { findSize } from '../../catalogue/sizes';
 import { CollectorSearchResults } from '../../social/components/CollectorSearchResults';
 import type { SearchScope } from '../recentSearches';
 import { useRecentSearches } from '../useRecentSearches';
@@ -25,24 +27,34 @@ const FIELDS_BY_SCOPE = {
 };
 
 interface SearchPanelProps {
-  onOpenShoe(shoeId: string): void;
+  scope: SearchScope;
+  onChangeScope(scope: SearchScope): void;
+  /** `sizeUS` is the size filter's value. */
+  onOpenShoe(shoeId: string, sizeUS: number | undefined): void;
   onOpenMember(userId: string): void;
   onAddUnlistedShoe(query: string): void;
 }
 
 /** A search is recorded when the member submits it or opens one of its results. */
 export function SearchPanel({
+  scope,
+  onChangeScope,
   onOpenShoe,
   onOpenMember,
   onAddUnlistedShoe,
 }: SearchPanelProps): ReactElement {
-  const [scope, setScope] = useState<SearchScope>('shoes');
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<ShoeFilters>({});
   const { queries, recordSearch, clearSearches } = useRecentSearches(scope);
   const query = searchText.trim();
   const debouncedQuery = useDebouncedValue(query);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasFilters = filters.brand !== undefined || filters.sizeUS !== undefined;
 
+  // Unused filters give their space to the results while the keyboard is open.
+  const filterBar = (hasFilters || !isKeyboardVisible) && (
+    <ShoeFilterBar filters={filters} onChange={setFilters} />
+  );
   const recentSearches = query === '' && queries.length > 0 && (
     <RecentSearchChips queries={queries} onSelect={setSearchText} onClear={clearSearches} />
   );
@@ -67,7 +79,7 @@ export function SearchPanel({
           label="Search for"
           segments={SCOPE_SEGMENTS}
           value={scope}
-          onChange={setScope}
+          onChange={onChangeScope}
         />
         <SearchField
           {...FIELDS_BY_SCOPE[scope]}
@@ -75,21 +87,17 @@ export function SearchPanel({
           onChangeText={setSearchText}
           onSubmitEditing={() => recordSearch(query)}
         />
-        {scope === 'shoes' ? (
-          <ShoeFilterBar filters={filters} onChange={setFilters} />
-        ) : (
-          recentSearches
-        )}
+        {scope === 'shoes' ? filterBar : recentSearches}
       </Toolbar>
       {scope === 'shoes' ? (
         <ShoeResults
           searchText={searchText}
           filters={filters}
           header={recentSearches}
-          emptyState={filters.brand || filters.sizeUS ? filteredEmptyState : undefined}
+          emptyState={hasFilters ? filteredEmptyState : undefined}
           onOpenShoe={shoe => {
             recordSearch(query);
-            onOpenShoe(shoe.id);
+            onOpenShoe(shoe.id, findSize(shoe.sizeCategory, filters.sizeUS));
           }}
           onAddUnlistedShoe={onAddUnlistedShoe}
         />

@@ -35,7 +35,7 @@ function MatchList({ query, onOpenMember }: CollectorSearchResultsProps): ReactE
       query={matches}
       emptyState={
         <EmptyState
-          icon="account-search-outline"
+          isCompact
           title="No collectors found"
           message="Check the spelling, or try the first few letters of their username."
         />

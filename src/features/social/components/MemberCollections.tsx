@@ -48,7 +48,7 @@ function MemberCloset({
       skeleton={<GridSkeleton />}
       emptyState={
         <EmptyState
-          icon="shoe-sneaker"
+          isCompact
           title="No pairs on show"
           message={`${isCurrentUser ? 'Your' : 'This'} Closet has no public pairs yet.`}
         >
@@ -79,9 +79,13 @@ function MemberWishlist({
       skeleton={<ListSkeleton />}
       emptyState={
         <EmptyState
-          icon="heart-outline"
+          isCompact
           title="Nothing on the Wishlist"
-          message="No shoes have been added yet."
+          message={
+            isCurrentUser
+              ? 'Add the shoes you’re after, and their owners can find you.'
+              : 'They haven’t said which shoes they’re after.'
+          }
         >
           {isCurrentUser && <Button label="Add a shoe" onPress={actions.openAddToWishlist} />}
         </EmptyState>

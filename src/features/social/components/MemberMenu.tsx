@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { MemberProfile } from '../../../core/api/generated/types';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -15,17 +15,11 @@ export function MemberMenu({ profile }: { profile: MemberProfile }): ReactElemen
   const reportSheet = useSheet();
   const blockSheet = useSheet();
   const block = useBlockMember(blockSheet.closeSheet);
-  const [sentReportCount, setSentReportCount] = useState(0);
   const username = formatUsername(profile.username);
 
   async function switchToSheet(sheet: SheetController): Promise<void> {
     await menuSheet.closeSheet();
     sheet.openSheet();
-  }
-
-  async function handleReportSent(): Promise<void> {
-    await reportSheet.closeSheet();
-    setSentReportCount(count => count + 1);
   }
 
   return (
@@ -50,12 +44,7 @@ export function MemberMenu({ profile }: { profile: MemberProfile }): ReactElemen
           )}
         </Column>
       </Sheet>
-      <ReportSheet
-        key={sentReportCount}
-        controller={reportSheet}
-        member={profile}
-        onSent={handleReportSent}
-      />
+      <ReportSheet controller={reportSheet} member={profile} />
       <ConfirmSheet
         controller={blockSheet}
         title={`Block ${username}?`}

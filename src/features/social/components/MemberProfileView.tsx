@@ -24,13 +24,7 @@ function OwnProfile({ profile, actions, onRefresh }: ProfileProps): ReactElement
   return (
     <MemberCollections userId={profile.id} actions={actions} onRefresh={onRefresh}>
       <ProfileHeader profile={profile} onOpenFollowList={actions.openFollowList} />
-      <Button
-        label="Edit profile"
-        variant="secondary"
-        isCompact
-        onPress={actions.openEditProfile}
-      />
-      <TrustedProgress />
+      {!profile.trusted && <TrustedProgress />}
     </MemberCollections>
   );
 }
@@ -65,8 +59,8 @@ function CollectorProfile({ profile, actions, onRefresh }: ProfileProps): ReactE
         {matchSummary !== null && <Notice tone="accent" icon="heart" message={matchSummary} />}
       </MemberCollections>
       <Footer>
-        <OfflineNote action="follow or send an offer" />
-        <Row gap={8} align="stretch">
+        <OfflineNote action="follow or offer" />
+        <Row gap={8} align="stretch" wraps>
           <FollowButton collector={profile} variant="secondary" style={styles.followButton} />
           <Button
             label="Make offer"
@@ -105,6 +99,6 @@ export function MemberProfileView({ query, actions }: MemberProfileViewProps): R
 }
 
 const styles = StyleSheet.create({
-  followButton: { flex: 2 },
-  offerButton: { flex: 3 },
+  followButton: { flexGrow: 2, minWidth: 112 },
+  offerButton: { flexGrow: 5 },
 });

@@ -14,9 +14,28 @@ import { radii } from '../../../ui/tokens';
 import { FOLLOW_LIST_SEGMENTS } from '../social.messages';
 import type { FollowListName } from '../social.service';
 
-const AVATAR_SIZE = 72;
+const AVATAR_SIZE = 56;
 /** A longer username does not fit beside the avatar in the heading type. */
 const MAX_HEADING_USERNAME_LENGTH = 14;
+const MAX_BRAND_PILL_COUNT = 3;
+
+function ProfilePills({ profile }: { profile: MemberProfile }): ReactElement | null {
+  const { trusted, favouriteBrands } = profile;
+  const hiddenBrandCount = favouriteBrands.length - MAX_BRAND_PILL_COUNT;
+  const label = joinDetails(
+    trusted && 'Trusted Trader',
+    favouriteBrands.length > 0 && `Collects ${favouriteBrands.join(', ')}`,
+  );
+  return label === '' ? null : (
+    <Row accessible aria-label={label} gap={6} wraps>
+      {trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
+      {favouriteBrands.slice(0, MAX_BRAND_PILL_COUNT).map(brand => (
+        <Pill key={brand} label={brand} />
+      ))}
+      {hiddenBrandCount > 0 && <Pill label={`+${hiddenBrandCount}`} />}
+    </Row>
+  );
+}
 
 interface ProfileHeaderProps {
   profile: MemberProfile;
@@ -32,10 +51,10 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
     following: formatNumber(profile.followingCount),
   };
   return (
-    <Column gap={14}>
-      <Row gap={14}>
+    <Column gap={12}>
+      <Row gap={12}>
         <Avatar member={profile} size={AVATAR_SIZE} />
-        <Column flex={1} gap={4}>
+        <Column flex={1}>
           <Text
             role="heading"
             variant={username.length > MAX_HEADING_USERNAME_LENGTH ? 'navigation' : 'heading'}
@@ -48,14 +67,9 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
               `Joined ${formatDate(profile.createdAt)}`,
             )}
           </Text>
-          {profile.favouriteBrands.length > 0 && (
-            <Text variant="caption" colour="secondaryText" numberOfLines={2}>
-              Collects {profile.favouriteBrands.join(', ')}
-            </Text>
-          )}
-          {profile.trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
         </Column>
       </Row>
+      <ProfilePills profile={profile} />
       <Row justify="space-between" gap={8} wraps style={styles.counts}>
         <Stat label="Trades" value={formatNumber(profile.completedTrades)} />
         {FOLLOW_LIST_SEGMENTS.map(({ value: listName, label }) => (
@@ -75,7 +89,7 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
 export function ProfileSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <Row gap={14}>
+      <Row gap={12}>
         <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.round} />
         <Column flex={1} gap={10}>
           <SkeletonBlock width="60%" height={22} />

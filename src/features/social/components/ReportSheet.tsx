@@ -7,7 +7,7 @@ import { Row } from '../../../ui/components/Layout';
 import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
-import { TextField } from '../../../ui/components/TextField';
+import { FieldMessage, TextField } from '../../../ui/components/TextField';
 import { formatUsername } from '../../../ui/format/text';
 import { REPORT_REASON_LABELS } from '../social.messages';
 import { useReportForm } from '../useReportForm';
@@ -15,13 +15,11 @@ import { useReportForm } from '../useReportForm';
 interface ReportSheetProps {
   controller: SheetController;
   member: MemberSummary;
-  onSent(): Promise<void>;
 }
 
 /** The form's state lives outside the sheet, so dismissing the sheet keeps the draft. */
-export function ReportSheet({ controller, member, onSent }: ReportSheetProps): ReactElement {
-  const form = useReportForm(member.id, onSent);
-  const reasonError = form.getFieldError('reason');
+export function ReportSheet({ controller, member }: ReportSheetProps): ReactElement {
+  const form = useReportForm(member.id, controller.closeSheet);
   return (
     <Sheet
       controller={controller}
@@ -53,11 +51,7 @@ export function ReportSheet({ controller, member, onSent }: ReportSheetProps): R
           />
         ))}
       </Row>
-      {reasonError !== undefined && (
-        <Text role="alert" variant="caption" colour="danger">
-          {reasonError}
-        </Text>
-      )}
+      <FieldMessage error={form.getFieldError('reason')} />
       <TextField
         label="What happened? (optional)"
         multiline

@@ -3,13 +3,14 @@ import { Keyboard } from 'react-native';
 import type { Shoe } from '../../../core/api/generated/types';
 import { IconButton } from '../../../ui/components/IconButton';
 import { QueryView } from '../../../ui/components/QueryView';
-import { Sheet, useSheet } from '../../../ui/components/Sheet';
+import { useSheet } from '../../../ui/components/Sheet';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { useCurrentUser } from '../../account/useAccount';
 import { ShoeSearchList } from '../../catalogue/components/ShoeSearchList';
-import { UnlistedShoeForm } from '../../catalogue/components/UnlistedShoeForm';
+import { UnlistedShoeSheet } from '../../catalogue/components/UnlistedShoeSheet';
 import { parseSearchQuery } from '../../catalogue/shoeForm';
 import { getMySize } from '../../catalogue/sizes';
+import { useUnlistedShoeForm } from '../../catalogue/useUnlistedShoeForm';
 import { useWishlistSummary } from '../useWishlist';
 import type { WishlistTarget } from '../useWishlistEditor';
 import { WishlistSheet } from './WishlistSheet';
@@ -19,7 +20,8 @@ export function WishlistShoeSearch(): ReactElement {
   const user = useCurrentUser();
   const summaryQuery = useWishlistSummary();
   const wishlistSheet = useSheet<WishlistTarget>();
-  const unlistedShoeSheet = useSheet<string>();
+  const unlistedShoeSheet = useSheet();
+  const unlistedShoeForm = useUnlistedShoeForm({ onSubmitted: handleShoeCreated });
 
   function getSavedSizes(shoe: Shoe): number[] {
     return summaryQuery.data?.sizesByShoeId[shoe.id] ?? [];
@@ -34,8 +36,16 @@ export function WishlistShoeSearch(): ReactElement {
     });
   }
 
+  function openUnlistedShoeSheet(query: string): void {
+    if (!unlistedShoeForm.isDirty) {
+      unlistedShoeForm.resetForm(parseSearchQuery(query));
+    }
+    unlistedShoeSheet.openSheet();
+  }
+
   async function handleShoeCreated(shoe: Shoe): Promise<void> {
     await unlistedShoeSheet.closeSheet();
+    unlistedShoeForm.resetForm();
     openSizes(shoe);
   }
 
@@ -58,19 +68,17 @@ export function WishlistShoeSearch(): ReactElement {
           <ShoeSearchList
             renderAction={renderHeart}
             onOpenShoe={openSizes}
-            onAddUnlistedShoe={unlistedShoeSheet.openSheet}
+            onAddUnlistedShoe={openUnlistedShoeSheet}
           />
         )}
       </QueryView>
       <WishlistSheet controller={wishlistSheet} />
-      <Sheet controller={unlistedShoeSheet} title="Add an unlisted shoe">
-        <UnlistedShoeForm
-          isInSheet
-          notice="It goes on your Wishlist now. Collectors can list it once our team has checked these details."
-          initialValues={parseSearchQuery(unlistedShoeSheet.value ?? '')}
-          onCreated={handleShoeCreated}
-        />
-      </Sheet>
+      <UnlistedShoeSheet
+        controller={unlistedShoeSheet}
+        title="Add an unlisted shoe"
+        form={unlistedShoeForm}
+        notice="It goes on your Wishlist now. Collectors can list it once our team has checked these details."
+      />
     </>
   );
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { MemberSummary } from '../../../core/api/generated/types';
+import { Row } from '../../../ui/components/Layout';
+import { MemberIdentity } from '../../../ui/components/MemberIdentity';
+import { Pill, type PillProps } from '../../../ui/components/Pill';
+
+interface OwnerHeaderProps {
+  owner: MemberSummary;
+  pill: PillProps;
+  onOpenMember(userId: string): void;
+}
+
+/** The top of a card that suggests an offer. The pill wraps under the owner on a narrow screen. */
+export function OwnerHeader({ owner, pill, onOpenMember }: OwnerHeaderProps): ReactElement {
+  return (
+    <Row gap={8} wraps>
+      <Row style={styles.identity}>
+        <MemberIdentity member={owner} onPress={() => onOpenMember(owner.id)} />
+      </Row>
+      <Pill {...pill} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexGrow: 1, flexBasis: 160 },
+});
