@@ -30,6 +30,17 @@ test('the brand filter narrows a search', async ({ openApp }) => {
   await expect(getVisibleText(page, 'Nike SB Dunk Low Chicago')).toBeVisible();
 });
 
+test('a result of the size filter opens in that size', async ({ openApp }) => {
+  const { shoe } = await addPair(await createTrader(API_URL), 'AR0456', { sizeUS: 4 });
+  const page = await openApp(await createTrader(API_URL));
+  await openTab(page, 'Search');
+  await pressControl(page, 'Available in size');
+  await pressControl(page, 'US 4', 'radio');
+  await pressControl(page, new RegExp(shoe.sku));
+
+  await expect(page.getByLabel(/^Value · US 4:/)).toBeVisible();
+});
+
 test('an approval makes the pair tradable with the corrected name', async ({ openApp }) => {
   const { page, readPairAfterReview } = await openSubmission(openApp);
   await page.getByRole('textbox', { name: 'Name' }).fill('Mizuno Wave Rider 10');

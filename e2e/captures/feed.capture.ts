@@ -4,7 +4,7 @@ import { addPair } from '../../test/pairFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { captureRequestStates, createTextCapturer } from '../support/captureStates';
-import { pressControl, test } from '../support/fixtures';
+import { expect, pressControl, test } from '../support/fixtures';
 
 const IMPORTED_SKUS = ['FV5029-141', 'DD1391-102', 'BB550WT1', 'DQ3989-100', 'FV5029-006'];
 
@@ -43,7 +43,10 @@ test('a new member’s feed', async ({ openApp }) => {
   const page = await openApp(await createTrader(API_URL));
   await captureWithText(page, 'Find your next trade', 'new-member');
   await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 1700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 900);
+    await page.getByText('Shoes you might like').scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass({ intervals: [0] });
   await captureScreen(page, 'feed-new-member-scrolled');
 
   await captureRequestStates(page, `${API_URL}/feed/following`, 'feed-following', () =>

@@ -7,7 +7,7 @@ import { LONGEST_SHOE_NAME, submitUnlistedShoe } from '../../test/shoeFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { captureRequestStates, createTextCapturer } from '../support/captureStates';
-import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+import { expect, pressControl, test } from '../support/fixtures';
 
 const captureWithText = createTextCapturer('market');
 

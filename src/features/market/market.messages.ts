@@ -1,6 +1,7 @@
 import { ESTIMATE_TRADE_COUNT, MIN_ESTIMATE_TRADE_COUNT } from '../../core/api/generated/constants';
-import type { SizeMarket, SuggestedOffer } from '../../core/api/generated/types';
+import type { ShoeDetail, SizeMarket, SuggestedOffer } from '../../core/api/generated/types';
 import { formatAmount, formatEstimate } from '../../ui/format/money';
+import { formatCount } from '../../ui/format/text';
 
 /** Lists show the catalogue value, so an estimate from trades is stated beside it. */
 export function describeEstimateSource(
@@ -12,6 +13,16 @@ export function describeEstimateSource(
   }
   const sampleCount = Math.min(tradeCount, ESTIMATE_TRADE_COUNT);
   return `Median of the last ${sampleCount} trades in this size. The catalogue value for any size is ${formatEstimate(catalogueValueCents)}.`;
+}
+
+/** While a newly selected `sizeUS` loads, `detail.ownerCount` is still the previous size's. */
+export function describeOwnersAction(
+  { ownerCount, selectedSize }: ShoeDetail,
+  sizeUS: number,
+): string {
+  return ownerCount > 0 && selectedSize.sizeUS === sizeUS
+    ? `See ${formatCount(ownerCount, 'owner')}`
+    : 'See owners';
 }
 
 export function describeOfferAction({

@@ -66,3 +66,25 @@ it('offers other sizes when no owner has the member’s', async () => {
   await pressControl('See all sizes');
   expect(await screen.findByText(`@${owner.username}`)).toBeOnTheScreen();
 });
+
+it('counts each other owner of the size once on See owners', async () => {
+  const [firstOwner, secondOwner] = [await createTrader(API_URL), await createTrader(API_URL)];
+  for (const owner of [member, firstOwner, firstOwner, secondOwner]) {
+    await addPair(owner, shoe.sku);
+  }
+  await renderShoeDetail();
+
+  expect(screen.getByRole('button', { name: 'See 2 owners' })).toBeOnTheScreen();
+});
+
+it('states the catalogue value beside an estimate from trades', async () => {
+  for (const cashCents of [1000, 2000, 3000]) {
+    await addPastTrade(API_URL, shoe.sku, { cashCents });
+  }
+  await renderShoeDetail();
+
+  expect(screen.getByText(/^Median of/)).toHaveTextContent(
+    `catalogue value for any size is ${formatEstimate(shoe.estimatedValueCents)}`,
+    { exact: false },
+  );
+});

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Shoe } from '../../../core/api/generated/types';
+import type { Shoe, ShoeDetail } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Row } from '../../../ui/components/Layout';
 import { Footer } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
 import { QuickAddSheet, type PairPreset } from '../../closet/components/QuickAddSheet';
+import { describeOwnersAction } from '../market.messages';
 
 interface ShoeActionsProps {
-  shoe: Shoe;
+  shoe: ShoeDetail;
   sizeUS: number;
   onOpenPairForm(preset: PairPreset): void;
   onSeeOwners(): void;
@@ -33,7 +34,11 @@ export function ShoeActions({
             style={styles.secondaryAction}
           />
           {isApproved && (
-            <Button label="See owners" onPress={onSeeOwners} style={styles.primaryAction} />
+            <Button
+              label={describeOwnersAction(shoe, sizeUS)}
+              onPress={onSeeOwners}
+              style={styles.primaryAction}
+            />
           )}
         </Row>
       </Footer>
