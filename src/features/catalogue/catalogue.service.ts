@@ -39,7 +39,7 @@ export function resubmitUnlistedShoe(
 export function fetchShoeSubmissions(
   api: ApiClient,
   cursor: string | undefined,
-): Promise<Page<ShoeSubmission>> {
+): Promise<Page<ShoeSubmission> & { totalCount: number }> {
   return api.get('/shoe-submissions', { query: { cursor } });
 }
 
