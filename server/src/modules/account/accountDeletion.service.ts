@@ -10,10 +10,8 @@ import { withdrawMemberShoes } from '../catalogue/shoeWithdrawal.service.js';
 import { deleteMemberCloset } from '../closet/closetRemoval.service.js';
 import { deleteImportData } from '../imports/imports.service.js';
 import { updateUser } from '../members/members.repository.js';
-import {
-  deleteNotificationsMentioning,
-  deleteUserNotifications,
-} from '../notifications/notifications.repository.js';
+import { deleteMentions } from '../notifications/mentionDeletion.service.js';
+import { deleteUserNotifications } from '../notifications/notifications.repository.js';
 import { expireOffersOfMember } from '../offers/offerExpiry.service.js';
 import { deleteSocialData } from '../social/socialDeletion.service.js';
 import { deleteSupportData } from '../support/supportDeletion.service.js';
@@ -67,7 +65,7 @@ export function deleteAccount(context: AppContext, user: UserRow): void {
   anonymiseTradeHistory(context, user.id);
   deleteUserNotifications(db, user.id);
   if (user.username !== null) {
-    deleteNotificationsMentioning(db, user.username);
+    deleteMentions(context, user.username);
   }
   deleteUserIdempotencyRecords(db, user.id);
   revokeAllSessions(context, user.id);

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNull, lt, sql } from 'drizzle-orm';
 import { memoisePerDatabase, type Database } from '../../db/database.js';
 import { createPreparedInsert } from '../../db/preparedInsert.js';
 import {
@@ -86,11 +86,32 @@ export function deleteUserNotifications(db: Database, userId: string): void {
   db.delete(notificationSettings).where(eq(notificationSettings.userId, userId)).run();
 }
 
-/** Deletes other members' notifications whose text names `@username`. It scans the table. */
-export function deleteNotificationsMentioning(db: Database, username: string): void {
+/** The id that is `distance` notifications older than `beforeId`, among those of all members. */
+export function findOlderNotificationId(
+  db: Database,
+  beforeId: string,
+  distance: number,
+): string | undefined {
+  return db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lt(notifications.id, beforeId))
+    .orderBy(desc(notifications.id))
+    .limit(1)
+    .offset(distance - 1)
+    .get()?.id;
+}
+
+/** Deletes the notifications in a range of ids whose text names `@username`. */
+export function deleteNotificationsMentioning(
+  db: Database,
+  username: string,
+  { fromId, beforeId }: { fromId: string; beforeId: string },
+): void {
   // A username has no GLOB metacharacters. It can contain a dot, so a full stop is removed first.
   const text = sql`replace(${notifications.title} || ' ' || ${notifications.body} || ' ', '. ', ' ')`;
+  const hasMention = sql`${text} GLOB ${`*@${username}[^A-Za-z0-9_.]*`}`;
   db.delete(notifications)
-    .where(sql`${text} GLOB ${`*@${username}[^A-Za-z0-9_.]*`}`)
+    .where(and(gte(notifications.id, fromId), lt(notifications.id, beforeId), hasMention))
     .run();
 }
