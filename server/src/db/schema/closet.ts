@@ -93,6 +93,9 @@ export const closetItems = sqliteTable(
     index('closet_items_photos')
       .on(table.shoeId, table.id, table.ownerId, table.photoUrls)
       .where(sql`is_public = 1 AND photo_urls <> '[]'`),
+    index('closet_items_pending')
+      .on(table.shoeId)
+      .where(sql`awaits_approval = 1`),
     check('closet_items_willingness', sql`willingness BETWEEN 1 AND 3`),
   ],
 );

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { ShoeRow } from '../../db/schema/catalogue.js';
 import type { ClosetItemRow } from '../../db/schema/closet.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createPage, decodeCursor,  type PageQuery } from '../../http/pagination.js';
+import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { formatTimestamp } from '../../time.js';
 import { recordClosetActivity } from '../feed/activity.service.js';
@@ -14,13 +14,18 @@ import { findShoeById } from './catalogue.repository.js';
 import type { Shoe } from './catalogue.schemas.js';
 import { findShoeBySku, getShoeRow, listBrands, toShoe } from './catalogue.service.js';
 import { resolveBrand } from './shoeName.rules.js';
-import type { ShoeApproval, ShoeMerge, ShoeSubmission, ShoeSubmissionPage } from './shoeReview.schemas.js';
+import type {
+  ShoeApproval,
+  ShoeMerge,
+  ShoeSubmission,
+  ShoeSubmissionPage,
+} from './shoeReview.schemas.js';
 import { rankShoesByName, suggestShoesForSku } from './shoeSearch.service.js';
+import { withdrawShoe } from './shoeWithdrawal.service.js';
 import { saveShoe } from './shoeWriter.service.js';
 import {
   approvePairs,
- countQueuedShoes,
- deletePendingShoe,
+  countQueuedShoes,
   deleteShoeCodes,
   listPendingPairs,
   listQueuedShoes,
@@ -55,16 +60,15 @@ export function listShoeSubmissions(
   context: AppContext,
   { cursor, limit }: PageQuery,
 ): ShoeSubmissionPage {
- const page = createPage(
+  const page = createPage(
     listQueuedShoes(context.db, decodeCursor(cursor, idSchema) ?? '', limit + 1),
     limit,
     row => row.id,
     row => toShoeSubmission(context, row),
- );
- return { ...page, totalCount: countQueuedShoes(context.db) };
+  );
+  return { ...page, totalCount: countQueuedShoes(context.db) };
 }
 
-/** A merge deletes the shoe, so an unknown `shoeId` also counts as reviewed. */
 function getQueuedShoe(context: AppContext, shoeId: string): ShoeRow {
   const row = findShoeById(context.db, shoeId);
   if (row?.status !== 'pending' || row.declineReason !== null) {
@@ -158,7 +162,7 @@ export function mergeShoe(context: AppContext, shoeId: string, merge: ShoeMerge)
     title: 'We found your shoe',
     body: `“${pendingShoe.name}” is listed as ${targetShoe.name}. Collectors can now trade for yours.`,
   });
-  deletePendingShoe(context.db, shoeId);
+  withdrawShoe(context, shoeId);
   return toShoe(targetShoe);
 }
 

@@ -32,7 +32,7 @@ export function listUnusedShoeIds(db: Database, memberId: string): string[] {
 const updateWithdrawnShoe = memoisePerDatabase(db =>
   db
     .update(shoes)
-    .set({ submittedById: null, declineReason: 'Withdrawn by its submitter.' })
+    .set({ submittedById: null, declineReason: 'Withdrawn.' })
     .where(eq(shoes.id, sql.placeholder('shoeId')))
     .prepare(),
 );

@@ -4,7 +4,7 @@ import { listUnusedShoeIds, markShoeWithdrawn } from './shoeWithdrawal.repositor
 import { deleteShoeCodes } from './unlistedShoes.repository.js';
 
 /** Takes a pending shoe out of the review queue. Its SKU can then be submitted as a new shoe. */
-function withdrawShoe({ db }: AppContext, shoeId: string): void {
+export function withdrawShoe({ db }: AppContext, shoeId: string): void {
   markShoeWithdrawn(db, shoeId);
   deleteShoeCodes(db, shoeId);
 }

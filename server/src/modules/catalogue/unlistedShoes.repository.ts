@@ -11,7 +11,8 @@ export function countQueuedShoes(db: Database, submittedById?: string): number {
   const row = db
     .select({ shoeCount: count() })
     .from(shoes)
-    .where(and(isQueued, submittedById ? eq(shoes.submittedById, submittedById) : undefined)).get();
+    .where(and(isQueued, submittedById ? eq(shoes.submittedById, submittedById) : undefined))
+    .get();
   return row?.shoeCount ?? 0;
 }
 
@@ -50,17 +51,11 @@ export function approvePairs(
   return db
     .update(closetItems)
     .set({ shoeId: approvedShoeId, awaitsApproval: false })
-    .where(eq(closetItems.shoeId, pendingShoeId))
+    .where(and(sql`awaits_approval = 1`, eq(closetItems.shoeId, pendingShoeId)))
     .returning()
     .all();
 }
 
 export function deleteShoeCodes(db: Database, shoeId: string): void {
   db.delete(shoeSkus).where(eq(shoeSkus.shoeId, shoeId)).run();
-}
-
-export function deletePendingShoe(db: Database, shoeId: string): void {
-  db.delete(shoes)
-    .where(and(eq(shoes.id, shoeId), eq(shoes.status, 'pending')))
-    .run();
 }

@@ -1,0 +1,1 @@
+CREATE INDEX `closet_items_pending` ON `closet_items` (`shoe_id`) WHERE awaits_approval = 1;
