@@ -25,6 +25,9 @@ const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 const MAX_CONCURRENT_GROUPS = 8;
 
+/** Ends a group's turn, so that a long chain of tasks cannot delay the groups enqueued after it. */
+export const MAX_TASKS_PER_DRAIN = 100;
+
 /** Keeps network calls out of transactions: the intent commits first, and the call follows. */
 export class Outbox {
   private readonly mutex = new KeyedMutex();
@@ -46,11 +49,13 @@ export class Outbox {
     const { db, clock } = this.getContext();
     return this.mutex.runExclusively(groupId, async () => {
       const startTime = clock.getTime();
-      let task = findNextDueTask(db, groupId, startTime);
-      // A retry that falls due during this drain waits for the next, so slow failures cannot loop.
-      while (task && (task.attemptCount === 0 || task.nextAttemptAt <= startTime)) {
+      for (let taskCount = 0; taskCount < MAX_TASKS_PER_DRAIN; taskCount++) {
+        const task = findNextDueTask(db, groupId, clock.getTime());
+        // A retry that falls due during this drain waits for the next, so slow failures cannot loop.
+        if (!task || (task.attemptCount > 0 && task.nextAttemptAt > startTime)) {
+          return;
+        }
         await this.runTask(task);
-        task = findNextDueTask(db, groupId, clock.getTime());
       }
     });
   }

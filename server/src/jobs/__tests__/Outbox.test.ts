@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../test/testServer.js';
 import { MINUTE_MS } from '../../time.js';
-import { Outbox } from '../Outbox.js';
+import { MAX_TASKS_PER_DRAIN, Outbox } from '../Outbox.js';
 
 const TASK = { kind: 'example', subjectId: 'subject', groupId: 'group' };
 
@@ -41,4 +41,13 @@ it('runs a task again when it is enqueued during its own run', async () => {
   outbox.enqueueTask(TASK);
   await outbox.drainDueGroups();
   expect(handler).toHaveBeenCalledTimes(2);
+});
+
+it('continues a long chain of tasks in the next drain', async () => {
+  const { outbox, handler } = createOutbox();
+  handler.mockImplementation(async () => outbox.enqueueTask(TASK));
+  outbox.enqueueTask(TASK);
+  await outbox.drainDueGroups();
+  await outbox.drainDueGroups();
+  expect(handler).toHaveBeenCalledTimes(2 * MAX_TASKS_PER_DRAIN);
 });
