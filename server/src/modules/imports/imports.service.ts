@@ -12,6 +12,7 @@ import { needsPhotos } from '../closet/closet.rules.js';
 import type { ClosetItemInput } from '../closet/closet.schemas.js';
 import { addClosetItems } from '../closet/closet.service.js';
 import { deleteClosetItems } from '../closet/closetBulk.service.js';
+import { getActiveTrader } from '../members/members.service.js';
 import { summariseRows } from './importRow.rules.js';
 import {
   countPairsByImportJob,
@@ -73,6 +74,8 @@ export async function importPairs(
 
   // Duplicates are found inside the transaction, so two concurrent copies add each pair once.
   return context.transactions.runAtomically(() => {
+    // The account can be deleted while the sheet is being read.
+    getActiveTrader(context, owner.id);
     const resolvedRows = createUnlistedShoes(context, owner.id, interpretation.rows);
     const rows = skipDuplicateRows(context, owner.id, resolvedRows, request.corrections);
     const totals = summariseRows(rows);

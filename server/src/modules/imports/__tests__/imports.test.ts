@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTrader } from '../../../../test/members.js';
 import { sendOffer } from '../../../../test/offers.js';
 import { createPair } from '../../../../test/pairs.js';
+import { deleteAccount } from '../../account/accountDeletion.service.js';
 import { importPairs } from '../imports.service.js';
 import { createImportSetup, listPairs, readFixture, splitRows } from './importSetup.js';
 
@@ -22,6 +23,13 @@ describe('POST /imports', () => {
       errors: [{ row: 3, message: 'We don’t know the SKU “QQ9999-999”.' }],
     });
     expect(await listPairs(member)).toHaveLength(2);
+  });
+
+  it('adds nothing to an account that is deleted while the sheet is read', async () => {
+    const { server, member } = createImportSetup();
+    const result = importPairs(server.context, member, { rows: createRows(1) });
+    deleteAccount(server.context, member);
+    await expect(result).rejects.toMatchObject({ status: 404 });
   });
 
   it('reads a hand-kept sheet', async () => {
