@@ -22,7 +22,7 @@ export function createPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-export function encodeCursor(sortKey: unknown): string {
+function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 

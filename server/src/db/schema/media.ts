@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './users.js';
 
-export const MEDIA_VISIBILITIES = ['private', 'public', 'evidence'] as const;
+const MEDIA_VISIBILITIES = ['private', 'public', 'evidence'] as const;
 
 export const uploads = sqliteTable(
   'uploads',

@@ -3,15 +3,9 @@ import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-o
 import { referenceTradeSide } from './trades.js';
 
 /** `unknown` lasts from the request to capture until the provider's result is committed. */
-export const PAYMENT_STATUSES = [
-  'created',
-  'unknown',
-  'succeeded',
-  'declined',
-  'cancelled',
-] as const;
+const PAYMENT_STATUSES = ['created', 'unknown', 'succeeded', 'declined', 'cancelled'] as const;
 
-export const REFUND_STATUSES = ['pending', 'succeeded', 'failed'] as const;
+const REFUND_STATUSES = ['pending', 'succeeded', 'failed'] as const;
 
 export const PAYOUT_KINDS = ['cash', 'compensation'] as const;
 export const PAYOUT_STATUSES = ['awaiting_confirmation', ...REFUND_STATUSES] as const;

@@ -70,26 +70,26 @@ export type MemberClosetItem = z.infer<typeof memberClosetItemSchema>;
 
 export const memberClosetPageSchema = createPageSchema(memberClosetItemSchema);
 
-export const closetItemInputSchema = z
-  .object({
-    shoeId: idSchema,
-    sizeUS: sizeSchema,
-    condition: conditionSchema,
-    hasBox: z.boolean(),
-    willingness: willingnessSchema,
-    photoUrls: z
-      .array(mediaUrlSchema)
-      .max(MAX_PHOTOS_PER_PAIR, `A pair can have up to ${MAX_PHOTOS_PER_PAIR} photos.`)
-      .refine(urls => new Set(urls).size === urls.length, 'Use each photo once.'),
-    flawNote: flawNoteSchema.nullish(),
-  })
+const listingSchema = z.object({
+  shoeId: idSchema,
+  sizeUS: sizeSchema,
+  condition: conditionSchema,
+  hasBox: z.boolean(),
+  willingness: willingnessSchema,
+  photoUrls: z
+    .array(mediaUrlSchema)
+    .max(MAX_PHOTOS_PER_PAIR, `A pair can have up to ${MAX_PHOTOS_PER_PAIR} photos.`)
+    .refine(urls => new Set(urls).size === urls.length, 'Use each photo once.'),
+  flawNote: flawNoteSchema.nullish(),
+});
+
+export const closetItemInputSchema = listingSchema
+  .extend({ photoUrls: listingSchema.shape.photoUrls.default([]) })
   .meta({ id: 'ClosetItemInput' });
 
 export type ClosetItemInput = z.infer<typeof closetItemInputSchema>;
 
-export const closetItemChangesSchema = closetItemInputSchema
-  .partial()
-  .meta({ id: 'ClosetItemChanges' });
+export const closetItemChangesSchema = listingSchema.partial().meta({ id: 'ClosetItemChanges' });
 
 export type ClosetItemChanges = z.infer<typeof closetItemChangesSchema>;
 

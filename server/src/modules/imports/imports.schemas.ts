@@ -95,12 +95,12 @@ export const importRequestSchema = z
         defineBoundedArray(cellsSchema, MAX_IMPORT_LINES, TOO_MANY_ROWS_MESSAGE),
       )
       .meta({ description: 'The file’s cells, blank rows included.' }),
-    fileName: z.string().max(255).optional(),
+    fileName: z.string().max(255).nullish(),
     mapping: columnMappingSchema
-      .optional()
+      .nullish()
       .meta({ description: 'The field of each column. Replaces the proposed mapping.' }),
-    defaults: importDefaultsSchema.optional(),
-    corrections: defineBoundedArray(importCorrectionSchema, MAX_IMPORT_ROWS).optional(),
+    defaults: importDefaultsSchema.nullish(),
+    corrections: defineBoundedArray(importCorrectionSchema, MAX_IMPORT_ROWS).nullish(),
   })
   .meta({ id: 'ImportRequest' });
 

@@ -113,11 +113,11 @@ export function skipDuplicateRows(
   context: AppContext,
   ownerId: string,
   rows: ImportRow[],
-  corrections: ImportCorrection[] = [],
+  corrections?: ImportCorrection[] | null,
 ): ImportRow[] {
   const ownedKeys = new Set(listOwnedPairs(context.db, ownerId).map(getPairKey));
   const includedRows = new Set(
-    corrections.filter(correction => correction.isIncluded).map(correction => correction.row),
+    corrections?.filter(correction => correction.isIncluded).map(correction => correction.row),
   );
   return rows.map(row =>
     row.status !== 'skipped' && ownedKeys.has(getPairKey(row)) && !includedRows.has(row.row)

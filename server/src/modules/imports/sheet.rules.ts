@@ -83,7 +83,7 @@ export function toSheetRow(cells: string[], index: number): SheetRow {
 }
 
 /** Separates the header and the data from title, blank and total rows. */
-export function analyseSheet(rows: SheetRow[], chosenMapping?: ColumnMapping): Sheet {
+export function analyseSheet(rows: SheetRow[], chosenMapping?: ColumnMapping | null): Sheet {
   const filledRows = rows.filter(({ cells }) => !cells.every(isPlaceholder));
   const header = findHeader(filledRows);
   const dataRows = filledRows.filter(

@@ -39,10 +39,7 @@ export const offerTermsSchema = z
     path: ['cashPayer'],
     message: 'Choose who adds the cash.',
   })
-  .refine(terms => terms.cashCents !== 0 || terms.cashPayer === 'none', {
-    path: ['cashCents'],
-    message: 'Enter an amount, or choose no cash.',
-  });
+  .overwrite(terms => ({ ...terms, cashPayer: terms.cashCents === 0 ? 'none' : terms.cashPayer }));
 
 export type OfferTerms = z.infer<typeof offerTermsSchema>;
 

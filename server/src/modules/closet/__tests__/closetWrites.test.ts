@@ -47,6 +47,10 @@ describe('adding', () => {
     });
   });
 
+  it('treats omitted photos as none', async () => {
+    expect((await postPair({ photoUrls: undefined }).expect(201)).body.photoUrls).toEqual([]);
+  });
+
   it('keeps two copies of a shoe as two pairs', async () => {
     await postPair().expect(201);
     await postPair().expect(201);
@@ -186,4 +190,11 @@ describe('Wishlist alerts', () => {
     await owner.api.post('/closet/bulk-willingness').send({ itemIds, willingness: 1 }).expect(200);
     expect(await countAlerts()).toBe(1);
   });
+});
+
+it('keeps the photos when an edit omits them', async () => {
+  const pair = await addUsedPair();
+  expect((await patchPair(pair, { hasBox: false }).expect(200)).body.photoUrls).toEqual(
+    pair.photoUrls,
+  );
 });

@@ -217,6 +217,12 @@ describe('shoes', () => {
   });
 });
 
+it('treats a null option as an omitted one', async () => {
+  const { previewSheet } = createImportSetup();
+  const options = { fileName: null, mapping: null, defaults: null, corrections: null };
+  expect(await previewSheet('CP9654,9,ds', options)).toEqual(await previewSheet('CP9654,9,ds'));
+});
+
 it('gives every row of any sheet either complete values or a problem', async () => {
   const { server, member } = createImportSetup();
   const cell = fc.oneof(

@@ -51,6 +51,10 @@ describe('a new offer', () => {
     expect(offer.viewerCost).toEqual({ cashCents: 500_000, feeCents: 7500, totalCents: 507_500 });
   });
 
+  it('has no cash payer when its cash is zero', async () => {
+    expect((await postOffer({ cashPayer: 'from' }).expect(201)).body.cashPayer).toBe('none');
+  });
+
   it('can give the sender’s own Untouchable pair', async () => {
     await postOffer({ fromItemIds: [createPair(server, sender, { willingness: 3 }).id] }).expect(
       201,
@@ -99,7 +103,6 @@ describe('an offer is refused', () => {
     ['negative cash', { cashCents: -100, cashPayer: 'to' }, 'cashCents'],
     ['a fraction of a cent', { cashCents: 0.5, cashPayer: 'to' }, 'cashCents'],
     ['cash and no payer', { cashCents: 100 }, 'cashPayer'],
-    ['a payer and no cash', { cashPayer: 'from' }, 'cashCents'],
   ])('with %s', async (_description, overrides, field) => {
     const { body } = await postOffer(overrides).expect(422);
     expect(body.field).toBe(field);
