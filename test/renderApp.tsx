@@ -35,7 +35,12 @@ export function createTestDevice({ member, ...serviceOverrides } = {}) {
       },
     },
     photos: { pickPhotos: jest.fn() },
-    documents: { pickSpreadsheet: jest.fn(), saveCsv: jest.fn(), openPdf: jest.fn() },
+    documents: {
+      pickSpreadsheet: jest.fn(),
+      saveCsv: jest.fn(),
+      openPdf: jest.fn(),
+      deleteDownloads: jest.fn(),
+    },
     scanner: scannerStandIn,
     passkeys: { isSupported: false },
     appleSignIn: null,

@@ -48,4 +48,6 @@ export const browserDocuments: DocumentService = {
     }
     downloadBlob(fileName, await response.blob());
   },
+  // The browser owns its downloads, so the preview has no copies.
+  deleteDownloads: async () => undefined,
 };

@@ -4,6 +4,7 @@ import { SKUS } from '../../test/offerFixtures';
 import { addPair, findShoe } from '../../test/pairFixtures';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
 
 const SIZES_BY_SKU = {
@@ -12,6 +13,8 @@ const SIZES_BY_SKU = {
   [SKUS.grey990]: [10, 10.5],
   [SKUS.bredReimagined]: [10.5],
 };
+
+const captureWithText = createTextCapturer('wishlist');
 
 async function openWishlist(page) {
   await openTab(page, 'Closet');
@@ -28,23 +31,29 @@ test('a Wishlist with matches', async ({ openApp }) => {
   }
   const page = await openApp(viewer);
   await openWishlist(page);
+  await captureWithText(page, /available/, 'list');
   await getVisibleText(page, /a pair of yours$/)
     .last()
     .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'wishlist-list');
+  await captureScreen(page, 'wishlist-matches');
 
   await pressControl(page, /^Edit or remove .* Dark Mocha/);
   await captureScreen(page, 'wishlist-edit');
   await page.context().setOffline(true);
-  await expect(getVisibleText(page, /Reconnect to change/)).toBeVisible();
-  await captureScreen(page, 'wishlist-edit-offline');
+  await captureWithText(page, 'Reconnect to change', 'edit-offline');
+  await page.context().setOffline(false);
+  await pressControl(page, 'Remove from Wishlist');
+  await captureWithText(page, 'Undo', 'removed');
+
+  await pressControl(page, 'Open search');
+  await page.getByLabel('Search your Wishlist').fill('foamposite');
+  await captureWithText(page, 'Not on your Wishlist', 'no-match');
 });
 
 test('an empty Wishlist and its first shoe', async ({ openApp }) => {
   const page = await openApp(await createTrader(API_URL));
-  await openWishlist(page);
-  await expect(getVisibleText(page, 'What are you after?')).toBeVisible();
-  await captureScreen(page, 'wishlist-empty');
+  await captureRequestStates(page, `${API_URL}/wishlist?*`, 'wishlist', () => openWishlist(page));
+  await captureWithText(page, 'What are you after?', 'empty');
 
   await pressControl(page, 'Add a shoe');
   await page.getByLabel('Search shoes').fill('dunk panda');

@@ -1,5 +1,4 @@
 import { auditScreen } from './auditScreen';
-import { expect, getVisibleText } from './fixtures';
 import { TEXT_SCALE } from './textScale';
 
 const ANIMATION_DELAY_MS = 400;
@@ -19,9 +18,4 @@ export async function captureScreen(page, name) {
     });
   }
   await auditScreen(page, name);
-}
-
-export async function captureOnceVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
 }

@@ -9,8 +9,8 @@ export async function openUsedPairForm(page) {
   await pressControl(page, /^Lightly used/, 'radio');
 }
 
-export async function choosePhotos(page, files) {
+export async function choosePhotos(page, files, buttonName = 'Choose photos') {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Choose photos');
+  await pressControl(page, buttonName);
   await (await fileChooser).setFiles(files);
 }

@@ -19,7 +19,7 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore({ sessionStorage, storage }: Services): SessionStore {
+export function createSessionStore({ sessionStorage, storage, documents }: Services): SessionStore {
   return createStore<SessionState>(setState => ({
     isRestoring: true,
     session: null,
@@ -35,7 +35,11 @@ export function createSessionStore({ sessionStorage, storage }: Services): Sessi
     },
     async endSession() {
       setState({ session: null });
-      await Promise.all([sessionStorage.clearSession(), storage.clear()]);
+      await Promise.all([
+        sessionStorage.clearSession(),
+        storage.clear(),
+        documents.deleteDownloads(),
+      ]);
     },
   }));
 }

@@ -78,6 +78,7 @@ export const typography = {
   display: { fontFamily: fonts.serif, fontSize: 36, lineHeight: 41 },
   title: { fontFamily: fonts.serif, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: fonts.serif, fontSize: 18, lineHeight: 23 },
   navigation: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },

@@ -54,6 +54,8 @@ export interface DocumentService {
   saveCsv(fileName: string, text: string): Promise<boolean>;
   /** Downloads a PDF and opens it in the system viewer, which can print and share it. */
   openPdf(file: { url: string; headers: Record<string, string>; fileName: string }): Promise<void>;
+  /** Deletes the app's copies of the files that `openPdf` downloaded. A label holds an address. */
+  deleteDownloads(): Promise<void>;
 }
 
 export interface CodeScanner {

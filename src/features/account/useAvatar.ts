@@ -3,6 +3,7 @@ import { useApi } from '../../core/api/ApiContext';
 import type { PhotoPickResult } from '../../core/device/services';
 import { useServices } from '../../core/device/ServicesContext';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
+import { useToast } from '../../ui/components/Toast';
 import { uploadPhoto } from '../media/media.service';
 import { accountKeys } from './account.keys';
 import { replaceAvatar } from './account.service';
@@ -12,6 +13,7 @@ export function useChooseAvatar(): ApiMutation<PhotoPickResult['outcome']> {
   const api = useApi();
   const { photos } = useServices();
   const queryClient = useQueryClient();
+  const showToast = useToast();
   return useApiMutation({
     // No idempotency key: each attempt picks and uploads a new photo.
     async mutationFn() {
@@ -23,6 +25,7 @@ export function useChooseAvatar(): ApiMutation<PhotoPickResult['outcome']> {
       return result.outcome;
     },
     invalidates: ['members'],
+    onSuccess: outcome => outcome === 'picked' && showToast('Photo saved'),
   });
 }
 
@@ -30,5 +33,6 @@ export function useRemoveAvatar(): ApiMutation<unknown> {
   return useApiMutation({
     mutationFn: api => replaceAvatar(api, null),
     invalidates: ['account', 'members'],
+    successMessage: 'Photo removed',
   });
 }

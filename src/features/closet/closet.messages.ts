@@ -35,6 +35,8 @@ export const WILLINGNESS_OPTIONS: SheetOption<Willingness>[] = Object.values(WIL
   value => ({ value, label: WILLINGNESS_LABELS[value], detail: WILLINGNESS_DETAILS[value] }),
 );
 
+export const MISSING_SIZE_MESSAGE = 'Choose the size on the box.';
+
 export function describeBox(hasBox: boolean): string {
   return hasBox ? 'With box' : 'No box';
 }

@@ -1,32 +1,14 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { ClosetItem, PairDetail } from '../../core/api/generated/types';
-import type { Page } from '../../core/api/operations';
+import { updateCachedPages, type CachedPages } from '../../core/queries/pagedCache';
 import { closetKeys } from './closet.keys';
-
-type ClosetPages = InfiniteData<Page<ClosetItem>>;
-
-const LIST_FILTER = { queryKey: closetKeys.lists };
 
 export function findCachedItem(queryClient: QueryClient, itemId: string): ClosetItem | undefined {
   return queryClient
-    .getQueriesData<ClosetPages>(LIST_FILTER)
+    .getQueriesData<CachedPages<ClosetItem>>({ queryKey: closetKeys.lists })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap(page => page.items)
     .find(item => item.id === itemId);
-}
-
-function updateCachedPages(
-  queryClient: QueryClient,
-  updateItems: (items: ClosetItem[]) => ClosetItem[],
-): void {
-  queryClient.setQueriesData<ClosetPages>(
-    LIST_FILTER,
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map(page => ({ ...page, items: updateItems(page.items) })),
-      },
-  );
 }
 
 /** Shows saved `changes` at once, because a long list refetches one page at a time. */
@@ -35,7 +17,7 @@ export function updateCachedItems(
   itemIds: string[],
   changes: Partial<ClosetItem>,
 ): void {
-  updateCachedPages(queryClient, items =>
+  updateCachedPages<ClosetItem>(queryClient, closetKeys.lists, items =>
     items.map(item => (itemIds.includes(item.id) ? { ...item, ...changes } : item)),
   );
   for (const itemId of itemIds) {
@@ -47,5 +29,7 @@ export function updateCachedItems(
 }
 
 export function removeCachedItems(queryClient: QueryClient, itemIds: string[]): void {
-  updateCachedPages(queryClient, items => items.filter(item => !itemIds.includes(item.id)));
+  updateCachedPages<ClosetItem>(queryClient, closetKeys.lists, items =>
+    items.filter(item => !itemIds.includes(item.id)),
+  );
 }

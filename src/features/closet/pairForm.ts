@@ -12,10 +12,10 @@ import type {
   User,
 } from '../../core/api/generated/types';
 import { getMySize } from '../catalogue/sizes';
-import { CONDITION_OPTIONS } from './closet.messages';
+import { CONDITION_OPTIONS, MISSING_SIZE_MESSAGE } from './closet.messages';
 
 export const pairFormSchema = z.object({
-  sizeUS: z.number('Choose the size on the box.'),
+  sizeUS: z.number(MISSING_SIZE_MESSAGE),
   condition: z.literal(CONDITION_OPTIONS.map(option => option.value)),
   hasBox: z.boolean(),
   willingness: z.literal(Object.values(WILLINGNESS)),
@@ -31,13 +31,17 @@ export type PairDraft = Omit<PairFields, 'sizeUS'> & { sizeUS: number | null };
 /** Photos have their own state, in `usePhotoUploads`. */
 export type PairFormValues = Omit<PairDraft, 'photoUrls'>;
 
-/** An Open deadstock pair with its box, in the member's size. */
-export function createDefaultValues(user: User, shoe: Shoe): PairFormValues {
+/** An Open deadstock pair with its box, in the member's size, unless `overrides` say otherwise. */
+export function createDefaultValues(
+  user: User,
+  shoe: Shoe,
+  overrides: Partial<Pick<PairFields, 'sizeUS' | 'willingness'>>,
+): PairFormValues {
   return {
-    sizeUS: getMySize(user, shoe),
+    sizeUS: overrides.sizeUS ?? getMySize(user, shoe),
     condition: 'deadstock',
     hasBox: true,
-    willingness: WILLINGNESS.open,
+    willingness: overrides.willingness ?? WILLINGNESS.open,
     flawNote: '',
   };
 }

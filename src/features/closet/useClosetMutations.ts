@@ -29,12 +29,16 @@ const AFFECTED_ROOTS: QueryRoot[] = [
   'trades',
 ];
 
-export function useAddPair(): ApiMutation<ClosetItem, ClosetItemInput> {
+/** The mutation stays pending until `onAdded` resolves, so a second press cannot add a duplicate. */
+export function useAddPair(
+  onAdded?: (item: ClosetItem) => Promise<void>,
+): ApiMutation<ClosetItem, ClosetItemInput> {
   return useApiMutation({
     mutationFn: addPair,
     invalidates: AFFECTED_ROOTS,
     successMessage: 'Added to your Closet',
     errorDisplay: 'inline',
+    onSuccess: onAdded,
   });
 }
 

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 import type { ClosetItem } from '../../core/api/generated/types';
+import { toggleValue } from '../../ui/toggleValue';
 
 export interface PairSelection {
   /** Null outside selection mode. */
@@ -14,10 +15,7 @@ export interface PairSelection {
 export function usePairSelection(): PairSelection {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const toggleItem = useCallback(
-    (item: ClosetItem) =>
-      setSelectedIds(ids =>
-        ids?.includes(item.id) ? ids.filter(id => id !== item.id) : [...(ids ?? []), item.id],
-      ),
+    (item: ClosetItem) => setSelectedIds(ids => toggleValue(ids ?? [], item.id)),
     [],
   );
 

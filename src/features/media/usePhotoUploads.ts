@@ -102,8 +102,7 @@ export function usePhotoUploads({
         const result = await services.photos.pickPhotos(source, freeCount);
         setDeniedSource(result.outcome === 'denied' ? source : null);
         if (result.outcome === 'picked') {
-          // The picker of older Android versions ignores the selection limit.
-          result.photos.slice(0, freeCount).forEach(appendPhoto);
+          result.photos.forEach(appendPhoto);
         }
       } catch {
         showToast('We couldn’t get that photo. Try again.', 'danger');

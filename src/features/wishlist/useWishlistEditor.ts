@@ -1,8 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Shoe, WishlistItem } from '../../core/api/generated/types';
+import { updateCachedPages } from '../../core/queries/pagedCache';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { useToast } from '../../ui/components/Toast';
 import { toggleValue } from '../../ui/toggleValue';
+import { wishlistKeys } from './wishlist.keys';
 import { removeWishlistItem, saveWishlistItem, type WishlistEntry } from './wishlist.service';
 
 export interface WishlistTarget {
@@ -39,6 +42,7 @@ export function useWishlistEditor(
   target: WishlistTarget | undefined,
   onSuccess: () => Promise<void>,
 ): WishlistEditor {
+  const queryClient = useQueryClient();
   const showToast = useToast();
   const [draft, setDraft] = useState({ target, sizes: getInitialSizes(target) });
   const sizes = draft.target === target ? draft.sizes : getInitialSizes(target);
@@ -61,6 +65,9 @@ export function useWishlistEditor(
     ...MUTATION_OPTIONS,
     mutationFn: (api, entry: WishlistEntry) => removeWishlistItem(api, entry.shoeId),
     async onSuccess(_result, entry) {
+      updateCachedPages<WishlistItem>(queryClient, wishlistKeys.lists, items =>
+        items.filter(item => item.shoeId !== entry.shoeId),
+      );
       await onSuccess();
       showToast('Removed from your Wishlist', 'success', {
         label: 'Undo',

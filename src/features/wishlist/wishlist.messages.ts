@@ -3,10 +3,29 @@ import type { PillProps } from '../../ui/components/Pill';
 import { formatCount, formatNumber } from '../../ui/format/text';
 import { formatSize } from '../catalogue/sizes';
 
-/** "US 10.5, 11". */
+const SIZE_STEP = 0.5;
+const MIN_RANGE_LENGTH = 3;
+
+function groupConsecutiveSizes(sizes: number[]): number[][] {
+  const groups: number[][] = [];
+  for (const size of [...sizes].sort((first, second) => first - second)) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.includes(size - SIZE_STEP)) {
+      lastGroup.push(size);
+    } else {
+      groups.push([size]);
+    }
+  }
+  return groups;
+}
+
+/** "US 10.5, 11", or "US 9–11, 13" where three or more sizes are consecutive. */
 export function formatSizeList(sizes: number[], sizeCategory: SizeCategory): string {
-  const sortedSizes = [...sizes].sort((first, second) => first - second);
-  return `US ${sortedSizes.map(size => formatSize(size, sizeCategory)).join(', ')}`;
+  const parts = groupConsecutiveSizes(sizes).flatMap(group => {
+    const labels = group.map(size => formatSize(size, sizeCategory));
+    return labels.length < MIN_RANGE_LENGTH ? labels : `${labels[0]}–${labels.at(-1)}`;
+  });
+  return `US ${parts.join(', ')}`;
 }
 
 export function describeMatches(item: WishlistItem): PillProps {

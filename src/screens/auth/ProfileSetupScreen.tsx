@@ -15,7 +15,7 @@ export function ProfileSetupScreen(): ReactElement {
     >
       <ProfileForm submitLabel="Continue">
         <TitleBlock
-          title="Let’s get you laced up"
+          title="Get laced up"
           message="Your size and brands decide which trades we suggest."
         />
       </ProfileForm>

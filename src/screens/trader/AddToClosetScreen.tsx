@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Shoe } from '../../core/api/generated/types';
 import { ShoeSearchList } from '../../features/catalogue/components/ShoeSearchList';
+import { QuickAddHint } from '../../features/closet/components/QuickAddHint';
 import { QuickAddSheet } from '../../features/closet/components/QuickAddSheet';
 import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
@@ -12,14 +13,15 @@ import type { TraderScreenProps } from './routes';
 
 export function AddToClosetScreen({ navigation }: TraderScreenProps<'AddToCloset'>): ReactElement {
   const quickAddSheet = useSheet<Shoe>();
-  const [addedCount, setAddedCount] = useState(0);
+  const [addedShoeIds, setAddedShoeIds] = useState<string[]>([]);
 
   function renderQuickAddButton(shoe: Shoe): ReactElement {
+    const isAdded = addedShoeIds.includes(shoe.id);
     return (
       <IconButton
-        icon="lightning-bolt"
+        icon={isAdded ? 'check' : 'lightning-bolt'}
         label={`Quick add ${shoe.name}`}
-        variant="muted"
+        variant={isAdded ? 'accent' : 'muted'}
         onPress={() => {
           Keyboard.dismiss();
           quickAddSheet.openSheet(shoe);
@@ -45,10 +47,12 @@ export function AddToClosetScreen({ navigation }: TraderScreenProps<'AddToCloset
         onOpenShoe={shoe => navigation.navigate('AddPair', { shoeId: shoe.id })}
         onAddUnlistedShoe={query => navigation.navigate('AddUnlistedShoe', { query })}
       />
-      {addedCount > 0 && (
+      {addedShoeIds.length === 0 ? (
+        <QuickAddHint />
+      ) : (
         <Footer>
           <Button
-            label={`Done · ${formatCount(addedCount, 'pair')} added`}
+            label={`Done · ${formatCount(addedShoeIds.length, 'pair')} added`}
             onPress={() =>
               navigation.popTo('Tabs', { screen: 'Closet', params: { segment: 'closet' } })
             }
@@ -57,7 +61,7 @@ export function AddToClosetScreen({ navigation }: TraderScreenProps<'AddToCloset
       )}
       <QuickAddSheet
         controller={quickAddSheet}
-        onAdded={() => setAddedCount(count => count + 1)}
+        onAdded={item => setAddedShoeIds(shoeIds => [...shoeIds, item.shoeId])}
         onOpenFullForm={preset => navigation.navigate('AddPair', preset)}
       />
     </Screen>

@@ -1,13 +1,15 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { MAX_BULK_PAIR_COUNT } from '../../core/api/generated/constants';
 import type { ClosetItem } from '../../core/api/generated/types';
 import { ClosetGrid } from '../../features/closet/components/ClosetGrid';
 import { ClosetMenu } from '../../features/closet/components/ClosetMenu';
+import {
+  BrowsingHeaderActions,
+  SelectingHeaderActions,
+} from '../../features/closet/components/ClosetHeaderActions';
 import { ClosetToolbar, SEGMENT_TITLES } from '../../features/closet/components/ClosetToolbar';
 import { useClosetView } from '../../features/closet/useClosetView';
 import { usePairSelection } from '../../features/closet/usePairSelection';
 import { WishlistList } from '../../features/wishlist/components/WishlistList';
-import { IconButton } from '../../ui/components/IconButton';
 import { TabScreen } from '../../ui/components/Screen';
 import type { TraderTabProps } from './routes';
 
@@ -15,9 +17,8 @@ export function ClosetScreen({ navigation, route }: TraderTabProps<'Closet'>): R
   const { segment = 'closet', needsPhotos } = route.params ?? {};
   const view = useClosetView();
   const selection = usePairSelection();
-  const { searchText, setSearchText, setFilters } = view;
+  const { setSearchText, setFilters } = view;
   const isCloset = segment === 'closet';
-  const hasPairs = Boolean(view.summary?.pairCount);
   const selectedIds = isCloset ? selection.selectedIds : null;
 
   // The parameter is cleared once applied, so that the member can remove the filter.
@@ -36,53 +37,22 @@ export function ClosetScreen({ navigation, route }: TraderTabProps<'Closet'>): R
   const openAddScreen = (): void => navigation.navigate(isCloset ? 'AddToCloset' : 'AddToWishlist');
   const openImport = (): void => navigation.navigate('ImportPairs');
 
-  function selectLoadedPairs(): void {
-    const items = view.itemsQuery.data ?? [];
-    selection.setSelectedIds(items.slice(0, MAX_BULK_PAIR_COUNT).map(item => item.id));
-  }
-
-  const selectionActions = (
-    <>
-      <IconButton
-        icon="check-all"
-        label="Select all shown"
-        variant="header"
-        onPress={selectLoadedPairs}
-      />
-      <IconButton
-        icon="close"
-        label="Stop selecting"
-        variant="header"
-        onPress={() => selection.setSelectedIds(null)}
-      />
-    </>
-  );
-  const browsingActions = (
-    <>
-      {(hasPairs || !isCloset || searchText !== null) && (
-        <IconButton
-          icon={searchText === null ? 'magnify' : 'close'}
-          label={searchText === null ? 'Open search' : 'Close search'}
-          variant="header"
-          onPress={() => setSearchText(searchText === null ? '' : null)}
-        />
-      )}
-      {isCloset && hasPairs && (
-        <ClosetMenu onSelectPairs={() => selection.setSelectedIds([])} onImport={openImport} />
-      )}
-      <IconButton
-        icon="plus"
-        label={`Add to your ${SEGMENT_TITLES[segment]}`}
-        variant="accent"
-        onPress={openAddScreen}
-      />
-    </>
-  );
-
   return (
     <TabScreen
       title={selectedIds ? `${selectedIds.length} selected` : SEGMENT_TITLES[segment]}
-      actions={selectedIds ? selectionActions : browsingActions}
+      actions={
+        selectedIds ? (
+          <SelectingHeaderActions view={view} selection={selection} />
+        ) : (
+          <BrowsingHeaderActions
+            view={view}
+            selection={selection}
+            segment={segment}
+            onAdd={openAddScreen}
+            onImport={openImport}
+          />
+        )
+      }
     >
       <ClosetToolbar
         view={view}
@@ -99,7 +69,7 @@ export function ClosetScreen({ navigation, route }: TraderTabProps<'Closet'>): R
         />
       ) : (
         <WishlistList
-          query={view.searchQuery}
+          searchText={view.searchQuery}
           onAddShoe={openAddScreen}
           onOpenShoe={shoeId => navigation.navigate('ShoeDetail', { shoeId })}
           onSeeOwners={(shoeId, sizes) => navigation.navigate('ShoeOwners', { shoeId, sizes })}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AddressForm } from '../../features/account/components/AddressForm';
 import { useCurrentUser, useSaveAddress } from '../../features/account/useAccount';
+import { Notice } from '../../ui/components/Notice';
 import { Screen } from '../../ui/components/Screen';
-import { TitleBlock } from '../../ui/components/TitleBlock';
 import type { TraderScreenProps } from './routes';
 
 export function EditAddressScreen({ navigation }: TraderScreenProps<'EditAddress'>): ReactElement {
@@ -15,9 +15,9 @@ export function EditAddressScreen({ navigation }: TraderScreenProps<'EditAddress
         submitLabel="Save address"
         onSubmit={address => saveAddress.mutateAsync(address).then(() => navigation.goBack())}
       >
-        <TitleBlock
-          title="Where do we ship to?"
-          message="Other traders never see it. To redirect a trade you’ve already paid for, change the address on that trade."
+        <Notice
+          icon="lock-outline"
+          message="Other traders never see your address. To redirect a trade you’ve already paid for, change the address on that trade."
         />
       </AddressForm>
     </Screen>

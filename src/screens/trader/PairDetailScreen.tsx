@@ -20,7 +20,7 @@ export function PairDetailScreen({
   const listedPair = query.error?.status === 404 ? undefined : query.data;
 
   function describeOwnership({ owner }: PairDetail): string {
-    return owner.id === user.id ? 'Your pair' : `${formatUsername(owner.username)}’s pair`;
+    return owner.id === user.id ? 'Your pair' : formatUsername(owner.username);
   }
 
   function renderPair(pair: PairDetail): ReactElement {

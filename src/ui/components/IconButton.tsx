@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../theme';
+import { ActivityIndicator, View } from 'react-native';
+import { createThemedStyles, useColours } from '../theme';
 import { MIN_TOUCH_SIZE, radii } from '../tokens';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -21,6 +21,7 @@ interface IconButtonProps {
   variant?: keyof typeof ICON_COLOURS;
   iconSize?: number;
   badgeCount?: number;
+  isLoading?: boolean;
   disabled?: boolean;
 }
 
@@ -31,17 +32,25 @@ export function IconButton({
   variant = 'plain',
   iconSize = 24,
   badgeCount = 0,
+  isLoading,
   disabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const colours = useColours();
+  const colour = ICON_COLOURS[variant];
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={isLoading ? undefined : () => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={iconSize} colour={ICON_COLOURS[variant]} />
+      {isLoading ? (
+        <ActivityIndicator color={colours[colour]} />
+      ) : (
+        <Icon name={icon} size={iconSize} colour={colour} />
+      )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <CountBadge count={badgeCount} />

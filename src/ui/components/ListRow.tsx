@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../format/text';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Card, Column } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -50,6 +50,16 @@ export function ListRow({
   );
 }
 
+/** A card around rows and their dividers. */
+export function ListCard({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Card gap={0} style={styles.card}>
+      {children}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
   row: { minHeight: 56, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 14 },
 });

@@ -42,7 +42,11 @@ export function Notice({
         <Text variant="caption" colour={foreground}>
           {message}
         </Text>
-        {children}
+        {children && (
+          <Column gap={4} style={styles.actions}>
+            {children}
+          </Column>
+        )}
       </Column>
     </Row>
   );
@@ -64,4 +68,5 @@ export function OfflineNote({ action }: { action: string }): ReactElement | null
 
 const styles = StyleSheet.create({
   notice: { padding: 12, borderRadius: radii.control },
+  actions: { marginTop: 4 },
 });

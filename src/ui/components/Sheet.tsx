@@ -113,5 +113,11 @@ const useStyles = createThemedStyles(colours => ({
   handle: { width: 38, height: 4, marginTop: 10, backgroundColor: colours.border },
   scroller: { flexGrow: 0, flexShrink: 1 },
   content: { gap: 16, padding: GUTTER, paddingTop: 12 },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
 }));

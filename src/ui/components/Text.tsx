@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useColours } from '../theme';
 import { MAX_FONT_SCALE, typography, type ColourName } from '../tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   colour?: ColourName;
   align?: 'center' | 'right';

@@ -1,6 +1,8 @@
 import {
   CachesDirectoryPath,
   downloadFile,
+  exists,
+  mkdir,
   readFile,
   stat,
   unlink,
@@ -19,6 +21,8 @@ import type { DocumentService } from '../services';
 
 /** Workbooks are selectable so that the app can explain how to save one as CSV. */
 const SPREADSHEET_TYPES = [types.csv, types.plainText, types.xls, types.xlsx].flat();
+
+const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
 
 function ignoreCancellation(error: unknown): [] {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -67,11 +71,18 @@ export const nativeDocuments: DocumentService = {
   },
 
   async openPdf({ url, headers, fileName }) {
-    const path = `${CachesDirectoryPath}/${fileName}`;
+    const path = `${DOWNLOAD_DIRECTORY}/${fileName}`;
+    await mkdir(DOWNLOAD_DIRECTORY);
     const { statusCode } = await downloadFile({ fromUrl: url, toFile: path, headers }).promise;
     if (statusCode !== 200) {
       throw new Error(`PDF download failed with status ${statusCode}`);
     }
     await viewDocument({ uri: encodeURI(`file://${path}`), mimeType: 'application/pdf' });
+  },
+
+  async deleteDownloads() {
+    if (await exists(DOWNLOAD_DIRECTORY)) {
+      await unlink(DOWNLOAD_DIRECTORY);
+    }
   },
 };

@@ -10,6 +10,7 @@ import type { PasskeyService } from '../services';
 const ERROR_MESSAGES: Record<string, string> = {
   NoCredentials: 'This phone has no Crosslace passkey. Sign in by e-mail, then add one.',
   CredentialAlreadyExists: 'This phone already has a passkey for your account.',
+  NoCreateOption: 'Set up a screen lock and a password manager on this phone, then try again.',
 };
 
 async function serialiseCredential(

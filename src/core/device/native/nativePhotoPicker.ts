@@ -8,7 +8,7 @@ import { AppError } from '../../errors/AppError';
 import type { PhotoPicker, PickedPhoto } from '../services';
 import { requestCameraPermission } from './cameraPermission';
 
-/** Together these force a JPEG. Otherwise iOS can return HEIC bytes, which the server cannot decode. */
+/** Together these make iOS convert a HEIC photo, which the server cannot decode, to JPEG. */
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   assetRepresentationMode: 'compatible',

@@ -39,6 +39,7 @@ it('removes the cached data at sign-out', async () => {
   await pressControl('Sign out of this phone');
   await screen.findByLabelText('E-mail address');
   expect(device.storedValues.size).toBe(0);
+  expect(device.services.documents.deleteDownloads).toHaveBeenCalled();
 });
 
 it('deletes the account after confirmation', async () => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/components/Button';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
-import { Card, Section } from '../../../ui/components/Layout';
-import { ListRow } from '../../../ui/components/ListRow';
+import { Icon, type IconName } from '../../../ui/components/Icon';
+import { Card, Column, Row, Section } from '../../../ui/components/Layout';
+import { ListCard, ListRow } from '../../../ui/components/ListRow';
 import { OfflineNote } from '../../../ui/components/Notice';
 import { QueryView } from '../../../ui/components/QueryView';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
@@ -11,7 +12,42 @@ import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { Text } from '../../../ui/components/Text';
 import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { formatCount } from '../../../ui/format/text';
+import type { ColourName } from '../../../ui/tokens';
 import { useDeleteAccount, useDeletionBlockers } from '../useAccountDeletion';
+
+const REMOVED_DATA = [
+  'Your profile, e-mail and address',
+  'Your Closet, Wishlist and photos',
+  'Your follows, passkeys and pending offers',
+];
+const RETAINED_DATA = [
+  'Past trades, in the other trader’s history and without your name',
+  'Photos of the pairs you traded',
+];
+
+interface ConsequenceListProps {
+  title: string;
+  icon: IconName;
+  colour: ColourName;
+  lines: string[];
+}
+
+function ConsequenceList({ title, icon, colour, lines }: ConsequenceListProps): ReactElement {
+  return (
+    <Card>
+      <Section title={title} gap={8}>
+        {lines.map(line => (
+          <Row key={line} gap={10} align="flex-start">
+            <Icon name={icon} size={20} colour={colour} />
+            <Column flex={1}>
+              <Text>{line}</Text>
+            </Column>
+          </Row>
+        ))}
+      </Section>
+    </Card>
+  );
+}
 
 function DeletionConfirmation(): ReactElement {
   const sheet = useSheet();
@@ -23,22 +59,8 @@ function DeletionConfirmation(): ReactElement {
           title="This can’t be undone"
           message="You can sign up again later, but you’ll start with an empty Closet."
         />
-        <Card>
-          <Section title="What we remove">
-            <Text>
-              Your profile, e-mail and address, your Closet, Wishlist and photos, your follows and
-              your passkeys. Pending offers expire.
-            </Text>
-          </Section>
-        </Card>
-        <Card>
-          <Section title="What stays">
-            <Text>
-              Past trades stay in the other trader’s history, without your name. Pairs you traded
-              keep their photos.
-            </Text>
-          </Section>
-        </Card>
+        <ConsequenceList title="What we remove" icon="close" colour="danger" lines={REMOVED_DATA} />
+        <ConsequenceList title="What stays" icon="check" colour="success" lines={RETAINED_DATA} />
       </ScrollBody>
       <Footer>
         <OfflineNote action="delete your account" />
@@ -88,7 +110,7 @@ export function AccountDeletion({
               title={`Finish ${formatCount(blockers.length, 'trade')} first`}
               message="You can delete your account once every parcel has arrived and all money is settled."
             />
-            <Card gap={0}>
+            <ListCard>
               {blockers.map(({ tradeId, code, statusLabel }) => (
                 <ListRow
                   key={tradeId}
@@ -98,7 +120,7 @@ export function AccountDeletion({
                   onPress={() => onOpenTrade(tradeId)}
                 />
               ))}
-            </Card>
+            </ListCard>
           </ScrollBody>
         )
       }

@@ -4,6 +4,7 @@ import { Row, Section } from '../../../ui/components/Layout';
 import { QueryView } from '../../../ui/components/QueryView';
 import { SkeletonBlock } from '../../../ui/components/Skeleton';
 import { FieldMessage } from '../../../ui/components/TextField';
+import { toggleValue } from '../../../ui/toggleValue';
 import { MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
 import { useBrands } from '../../catalogue/useBrands';
 
@@ -17,14 +18,6 @@ interface BrandPickerProps {
 
 export function BrandPicker({ selectedBrands, error, onChange }: BrandPickerProps): ReactElement {
   const brandsQuery = useBrands();
-
-  function toggleBrand(brand: string): void {
-    onChange(
-      selectedBrands.includes(brand)
-        ? selectedBrands.filter(selected => selected !== brand)
-        : [...selectedBrands, brand],
-    );
-  }
 
   const skeleton = (
     <Row wraps gap={8}>
@@ -45,7 +38,7 @@ export function BrandPicker({ selectedBrands, error, onChange }: BrandPickerProp
                 role="checkbox"
                 label={brand}
                 isSelected={selectedBrands.includes(brand)}
-                onPress={() => toggleBrand(brand)}
+                onPress={() => onChange(toggleValue(selectedBrands, brand))}
               />
             ))}
           </Row>

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { USERNAME_RULE } from '../../../core/api/generated/constants';
 import { useForm } from '../../../core/forms/useForm';
 import { FormFooter } from '../../../ui/components/FormFooter';
-import { Pill } from '../../../ui/components/Pill';
+import { Icon } from '../../../ui/components/Icon';
 import { ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
@@ -45,6 +45,7 @@ export function ProfileForm({
   });
   const username = form.values.username.trim();
   const isAvailable = useUsernameAvailability(username);
+  const isNewAndAvailable = isAvailable && username !== user.username;
 
   return (
     <>
@@ -52,16 +53,13 @@ export function ProfileForm({
         {children}
         <TextField
           label="Username"
-          hint="Other collectors see this name."
+          hint={`${isNewAndAvailable ? 'Available. ' : ''}Other collectors see this name.`}
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="username-new"
           maxLength={USERNAME_RULE.maxLength}
           leading={<Text colour="secondaryText">@</Text>}
-          trailing={
-            isAvailable &&
-            username !== user.username && <Pill tone="success" icon="check" label="Available" />
-          }
+          trailing={isNewAndAvailable && <Icon name="check-circle" colour="success" />}
           {...form.bindTextField('username')}
           error={
             isAvailable === false

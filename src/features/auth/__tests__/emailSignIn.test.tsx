@@ -35,6 +35,13 @@ it('shows the server’s message for a wrong code', async () => {
   expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
 });
 
+it('disables another resend right after a new code is sent', async () => {
+  renderApp();
+  await requestCode(`${createUniqueName()}@example.com`);
+  await pressControl('Send a new code');
+  expect(await screen.findByRole('button', { name: /^Send another in \d+ s/ })).toBeDisabled();
+});
+
 it('offers a retry and stores nothing when the server is unreachable', async () => {
   const fetchSpy = jest.spyOn(global, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
   const { services } = renderApp();

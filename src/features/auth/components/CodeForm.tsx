@@ -8,13 +8,18 @@ import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice'
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { Text } from '../../../ui/components/Text';
 import { TitleBlock } from '../../../ui/components/TitleBlock';
+import { useCountdown } from '../useCountdown';
 import { useRequestSignInCode, useVerifySignInCode } from '../useEmailSignIn';
 import { CodeInput } from './CodeInput';
+
+/** The server limits the codes that an address gets in an hour, so repeated presses would lock it. */
+const RESEND_DELAY_SECONDS = 30;
 
 export function CodeForm({ email }: { email: string }): ReactElement {
   const [code, setCode] = useState('');
   const verification = useVerifySignInCode();
   const codeRequest = useRequestSignInCode();
+  const { remainingSeconds, startCountdown } = useCountdown();
 
   function changeCode(nextCode: string): void {
     if (verification.isPending) {
@@ -30,7 +35,7 @@ export function CodeForm({ email }: { email: string }): ReactElement {
 
   function requestNewCode(): void {
     changeCode('');
-    codeRequest.mutate(email);
+    codeRequest.mutate(email, { onSuccess: () => startCountdown(RESEND_DELAY_SECONDS) });
   }
 
   return (
@@ -55,7 +60,8 @@ export function CodeForm({ email }: { email: string }): ReactElement {
           <Notice tone="success" icon="email-check-outline" message="We sent you a new code." />
         )}
         <Button
-          label="Send a new code"
+          label={remainingSeconds > 0 ? `Send another in ${remainingSeconds} s` : 'Send a new code'}
+          disabled={remainingSeconds > 0}
           variant="plain"
           isLoading={codeRequest.isPending}
           requiresNetwork

@@ -7,13 +7,21 @@ import { signInWithApple } from '../auth.service';
 import { signInWithPasskey } from '../passkeys.service';
 import { useDeviceSignIn } from '../useDeviceSignIn';
 
-function PasskeyButton({ passkeys }: { passkeys: PasskeyService }): ReactElement {
+const PASSKEY_LABEL = 'Sign in with a passkey';
+
+function PasskeyButton({
+  passkeys,
+  isFullWidth,
+}: {
+  passkeys: PasskeyService;
+  isFullWidth: boolean;
+}): ReactElement {
   const signIn = useDeviceSignIn(api => signInWithPasskey(api, passkeys));
   return (
     <Column flex={1}>
       <Button
-        label="Passkey"
-        aria-label="Sign in with a passkey"
+        label={isFullWidth ? PASSKEY_LABEL : 'Passkey'}
+        aria-label={PASSKEY_LABEL}
         icon="key-variant"
         variant="secondary"
         requiresNetwork
@@ -37,7 +45,7 @@ export function DeviceSignInButtons(): ReactElement {
   const { passkeys, appleSignIn } = useServices();
   return (
     <Row gap={8}>
-      {passkeys.isSupported && <PasskeyButton passkeys={passkeys} />}
+      {passkeys.isSupported && <PasskeyButton passkeys={passkeys} isFullWidth={!appleSignIn} />}
       {appleSignIn && <AppleButton apple={appleSignIn} />}
     </Row>
   );

@@ -3,6 +3,7 @@ import { Image, View } from 'react-native';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Logo } from '../../../ui/components/Logo';
 import { Text } from '../../../ui/components/Text';
+import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import basketballMidImage from '../assets/basketball-mid.png';
@@ -15,9 +16,10 @@ const IMAGE_ROWS = [
   [terraceImage, basketballMidImage],
 ];
 
-/** The tiles take whatever height the sign-in controls leave. */
+/** The tiles take whatever height the sign-in controls leave, and make way for the keyboard. */
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.hero}>
       <Row gap={8}>
@@ -25,15 +27,16 @@ export function WelcomeHero(): ReactElement {
         <Text variant="heading">Crosslace</Text>
       </Row>
       <View aria-hidden style={styles.grid}>
-        {IMAGE_ROWS.map((images, rowIndex) => (
-          <View key={rowIndex} style={styles.gridRow}>
-            {images.map((source, columnIndex) => (
-              <View key={columnIndex} style={styles.tile}>
-                <Image source={source} resizeMode="contain" style={styles.shoe} />
-              </View>
-            ))}
-          </View>
-        ))}
+        {!isKeyboardVisible &&
+          IMAGE_ROWS.map((images, rowIndex) => (
+            <View key={rowIndex} style={styles.gridRow}>
+              {images.map((source, columnIndex) => (
+                <View key={columnIndex} style={styles.tile}>
+                  <Image source={source} resizeMode="contain" style={styles.shoe} />
+                </View>
+              ))}
+            </View>
+          ))}
       </View>
       <Column gap={8}>
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.1}>

@@ -53,6 +53,14 @@ describe('a Closet of three pairs', () => {
     expect(getTiles()[0]).toHaveAccessibleName(PANDA_TILE_LABEL);
   });
 
+  it('narrows to a search offline', async () => {
+    device.setOnline(false);
+    await pressControl('Open search');
+    await enterText('Search your Closet', 'panda');
+    await waitForTileCount(1);
+    expect(getTiles()[0]).toHaveAccessibleName(PANDA_TILE_LABEL);
+  });
+
   it('sorts by value', async () => {
     await pressControl('Newest');
     await pressControl('Highest value', 'radio');

@@ -29,6 +29,12 @@ it('saves a willingness in one press', async () => {
   expect((await readPair()).willingness).toBe(2);
 });
 
+it('shows the demand for the pair’s size', async () => {
+  await (await createTrader(API_URL)).api.put(`/wishlist/${pair.shoeId}`, { sizes: [pair.sizeUS] });
+  await openPair();
+  expect(await screen.findByText(/^\d+ collectors? wants? this size/)).toBeOnTheScreen();
+});
+
 it('makes another photo the cover', async () => {
   const photoUrls = [await uploadPhoto(member), await uploadPhoto(member)];
   await member.api.patch(`/closet/${pair.id}`, { photoUrls });

@@ -26,15 +26,10 @@ function DraftPairForm({
   draftState: { draft: storedDraft, saveDraft, clearDraft },
   onReset,
 }: AddPairFormProps & { draftState: DraftState<PairDraft>; onReset(): void }): ReactElement {
-  const defaultValues = createDefaultValues(useCurrentUser(), shoe);
+  const defaultValues = createDefaultValues(useCurrentUser(), shoe, preset);
   const [isRestored] = useState(storedDraft !== null);
   const [initialDraft] = useState<PairDraft>(
-    storedDraft?.values ?? {
-      ...defaultValues,
-      sizeUS: preset.sizeUS ?? defaultValues.sizeUS,
-      willingness: preset.willingness ?? defaultValues.willingness,
-      photoUrls: [],
-    },
+    storedDraft?.values ?? { ...defaultValues, photoUrls: [] },
   );
   const addPair = useAddPair();
   const state = usePairForm(initialDraft, async fields => {

@@ -30,7 +30,7 @@ export function ClosetGrid({
   onAddPair,
   onImport,
 }: ClosetGridProps): ReactElement {
-  const { summary, filters } = view;
+  const { summary } = view;
   const { selectedIds, toggleItem } = selection;
   const renderItem = useCallback(
     (item: ClosetItem) => (
@@ -46,7 +46,7 @@ export function ClosetGrid({
 
   const emptyState = view.isFiltered ? (
     <EmptyState
-      icon="magnify"
+      isCompact
       title="No pairs match"
       message="Nothing in your Closet fits this search or filter."
     >
@@ -76,11 +76,7 @@ export function ClosetGrid({
           </>
         }
         emptyState={emptyState}
-        header={
-          summary?.pairCount ? (
-            <ClosetHeader summary={summary} filters={filters} onChangeFilters={view.setFilters} />
-          ) : undefined
-        }
+        header={summary?.pairCount ? <ClosetHeader view={view} summary={summary} /> : undefined}
       />
       <SelectionActions selection={selection} onOpenPair={onOpenPair} />
     </>

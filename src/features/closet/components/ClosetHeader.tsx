@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { MAX_WANTED_BY_COUNT } from '../../../core/api/generated/constants';
+import type { ClosetSummary } from '../../../core/api/generated/types';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
 import { SkeletonBlock } from '../../../ui/components/Skeleton';
@@ -11,7 +12,11 @@ import { formatCount, formatNumber } from '../../../ui/format/text';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
 import { GUTTER, MIN_TOUCH_SIZE, radii, REGULAR_PHONE_WIDTH } from '../../../ui/tokens';
+import type { ClosetView } from '../useClosetView';
 import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
+import { PartialListNotice } from './PartialListNotice';
+
+const MIN_WIDTH_FOR_FULL_LABELS = 310;
 
 /** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
 function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): ReactElement[] {
@@ -57,26 +62,48 @@ function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): 
     });
 }
 
-/** The totals and filters above the grid. */
-export function ClosetHeader(props: ClosetFilterProps): ReactElement {
+function ClosetTotals({ summary }: { summary: ClosetSummary }): ReactElement {
+  const isSmallPhone = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_FULL_LABELS);
+  const { estimatedValueCents, openToTradeCount, wantedByCount } = summary;
+  return (
+    <Row wraps gap={8} justify="space-between">
+      <Stat
+        label={isSmallPhone ? 'Est. value' : 'Estimated value'}
+        value={formatEstimate(estimatedValueCents)}
+      />
+      <Stat
+        label={isNarrow ? 'To trade' : 'Open to trade'}
+        value={formatNumber(openToTradeCount)}
+      />
+      <Stat
+        label="Wanted by"
+        value={formatNumber(wantedByCount) + (wantedByCount === MAX_WANTED_BY_COUNT ? '+' : '')}
+      />
+    </Row>
+  );
+}
+
+/** The totals and filters above the grid. A search hides the totals, to clear the keyboard. */
+export function ClosetHeader({
+  view,
+  summary,
+}: {
+  view: ClosetView;
+  summary: ClosetSummary;
+}): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
-  const { estimatedValueCents, openToTradeCount, wantedByCount } = props.summary;
+  const filterProps = { summary, filters: view.filters, onChangeFilters: view.setFilters };
   return (
     <Column gap={10} style={styles.header}>
-      <Row wraps gap={8} justify="space-between">
-        <Stat
-          label={isNarrow ? 'Est. value' : 'Estimated value'}
-          value={formatEstimate(estimatedValueCents)}
-        />
-        <Stat label="Open to trade" value={formatNumber(openToTradeCount)} />
-        <Stat
-          label="Wanted by"
-          value={formatNumber(wantedByCount) + (wantedByCount === MAX_WANTED_BY_COUNT ? '+' : '')}
-        />
-      </Row>
-      <ClosetFilterBar {...props} />
-      <TaskFilters {...props} />
+      {view.searchText === null && <ClosetTotals summary={summary} />}
+      <ClosetFilterBar {...filterProps} />
+      <TaskFilters {...filterProps} />
+      <PartialListNotice
+        offlineCount={view.offlineCount}
+        totalCount={summary.pairCount}
+        noun="pair"
+      />
     </Column>
   );
 }
@@ -97,6 +124,7 @@ const useStyles = createThemedStyles(colours => ({
   task: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 12,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

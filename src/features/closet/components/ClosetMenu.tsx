@@ -23,6 +23,7 @@ export function ClosetMenu({ onSelectPairs, onImport }: ClosetMenuProps): ReactE
         icon="dots-horizontal"
         label="Closet options"
         variant="header"
+        isLoading={exportCloset.isPending}
         onPress={sheet.openSheet}
       />
       <Sheet controller={sheet} title="Your Closet">
@@ -37,13 +38,14 @@ export function ClosetMenu({ onSelectPairs, onImport }: ClosetMenuProps): ReactE
             icon="file-import-outline"
             title="Import a spreadsheet"
             detail="Add many pairs from a CSV file"
+            disabled={!isOnline}
             onPress={() => sheet.closeSheet().then(onImport)}
           />
           <ListRow
             icon="file-export-outline"
             title="Export as CSV"
-            detail={exportCloset.isPending ? 'Preparing your file…' : 'Save a copy of every pair'}
-            disabled={!isOnline || exportCloset.isPending}
+            detail="Save a copy of every pair"
+            disabled={!isOnline}
             onPress={() => sheet.closeSheet().then(() => exportCloset.mutate())}
           />
         </Column>

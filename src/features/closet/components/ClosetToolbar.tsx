@@ -8,7 +8,7 @@ import type { ClosetView } from '../useClosetView';
 
 export const SEGMENT_TITLES = { closet: 'Closet', wishlist: 'Wishlist' };
 
-type ClosetSegment = keyof typeof SEGMENT_TITLES;
+export type ClosetSegment = keyof typeof SEGMENT_TITLES;
 
 function createSegment(value: ClosetSegment, count = 0): { value: ClosetSegment; label: string } {
   return { value, label: joinDetails(SEGMENT_TITLES[value], count > 0 && formatNumber(count)) };

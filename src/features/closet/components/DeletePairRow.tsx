@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PairDetail } from '../../../core/api/generated/types';
+import { Button } from '../../../ui/components/Button';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Sheet, useSheet } from '../../../ui/components/Sheet';
@@ -56,6 +57,7 @@ export function DeletePairRow({ pair, onOpenOffer, onDeleted }: DeletePairRowPro
           Decline or cancel {offerCount === 1 ? 'it' : 'them'} first, then you can delete the pair.
         </Text>
         <PairOfferList offers={pair.pendingOffers} onOpenOffer={openOffer} />
+        <Button label="Not now" variant="plain" onPress={blockedSheet.closeSheet} />
       </Sheet>
     </>
   );

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { WILLINGNESS } from '../../../core/api/generated/constants';
 import type { PairDetail } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Card, Row } from '../../../ui/components/Layout';
-import { Pill } from '../../../ui/components/Pill';
+import { Divider, Row } from '../../../ui/components/Layout';
+import { ListCard } from '../../../ui/components/ListRow';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { MemberIdentity } from '../../../ui/components/MemberIdentity';
 import { Text } from '../../../ui/components/Text';
 import { getPairStatus } from '../pairStatus';
-import { MarketDataRow, PairOverview } from './PairOverview';
+import { MarketDataRow } from './MarketDataRow';
+import { PairOverview } from './PairOverview';
 
 function explainUnavailability(pair: PairDetail): string {
   if (pair.willingness === WILLINGNESS.untouchable) {
@@ -37,17 +39,20 @@ export function MemberPairDetail({
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
-        <PairOverview pair={pair} />
-        <Card>
-          <Row gap={8}>
+        <PairOverview
+          pair={pair}
+          statusPill={{
+            tone: pair.isRequestable ? 'success' : 'neutral',
+            label: getPairStatus(pair).label,
+          }}
+        />
+        <ListCard>
+          <Row style={styles.owner}>
             <MemberIdentity member={pair.owner} onPress={onOpenOwner} />
-            <Pill
-              tone={pair.isRequestable ? 'success' : 'neutral'}
-              label={getPairStatus(pair).label}
-            />
           </Row>
-        </Card>
-        <MarketDataRow onPress={onOpenShoe} />
+          <Divider />
+          <MarketDataRow pair={pair} onPress={onOpenShoe} />
+        </ListCard>
       </ScrollBody>
       <Footer>
         {!pair.isRequestable && (
@@ -60,3 +65,7 @@ export function MemberPairDetail({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  owner: { paddingVertical: 12 },
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PairDetail } from '../../../core/api/generated/types';
-import { Button } from '../../../ui/components/Button';
-import { Column, Row } from '../../../ui/components/Layout';
+import { Button, ButtonRow } from '../../../ui/components/Button';
+import { Column } from '../../../ui/components/Layout';
 import { useConfirmListing } from '../useClosetMutations';
 import { SizeSwapButton } from './SizeSwapButton';
 
@@ -45,19 +45,14 @@ export function OwnPairActions({
     );
   }
   return (
-    <Row gap={10}>
-      {pair.isOfferable && (
-        <Column flex={1}>
-          <SizeSwapButton pair={pair} onFindOwners={onFindSizeSwap} />
-        </Column>
-      )}
-      <Column flex={1}>
-        <Button
-          label={pair.needsPhotos ? 'Add photos' : 'Edit pair'}
-          requiresNetwork
-          onPress={onEdit}
-        />
-      </Column>
-    </Row>
+    <ButtonRow>
+      {pair.isOfferable && <SizeSwapButton pair={pair} onFindOwners={onFindSizeSwap} />}
+
+      <Button
+        label={pair.needsPhotos ? 'Add photos' : 'Edit pair'}
+        requiresNetwork
+        onPress={onEdit}
+      />
+    </ButtonRow>
   );
 }

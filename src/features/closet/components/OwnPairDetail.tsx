@@ -9,9 +9,10 @@ import { usePairEditor } from '../usePairEditor';
 import { DeletePairRow } from './DeletePairRow';
 import { OfferExpirySheet } from './OfferExpirySheet';
 import { OwnPairActions, type OwnPairActionsProps } from './OwnPairActions';
+import { MarketDataRow } from './MarketDataRow';
 import { PairNotices } from './PairNotices';
 import { PairOfferList } from './PairOfferList';
-import { MarketDataRow, PairOverview } from './PairOverview';
+import { PairOverview } from './PairOverview';
 import { ReturnCard } from './ReturnCard';
 import { WillingnessField } from './WillingnessField';
 
@@ -76,7 +77,7 @@ export function OwnPairDetail({
         )}
         <Column>
           <Divider />
-          {!pair.awaitsApproval && <MarketDataRow onPress={onOpenShoe} />}
+          {!pair.awaitsApproval && <MarketDataRow pair={pair} onPress={onOpenShoe} />}
           {!pair.locked && (
             <DeletePairRow pair={pair} onOpenOffer={onOpenOffer} onDeleted={onDeleted} />
           )}

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_FLAW_NOTE_LENGTH } from '../../../core/api/generated/constants';
 import type { Condition, Shoe } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
@@ -12,6 +13,7 @@ import { useSheet } from '../../../ui/components/Sheet';
 import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { CONTROL_HEIGHT } from '../../../ui/tokens';
 import { SizeField } from '../../catalogue/components/SizeField';
 import { PhotoField } from '../../media/components/PhotoField';
@@ -25,6 +27,7 @@ import type { PairFormState } from '../usePairForm';
 import { ShoeHeading } from './ShoeHeading';
 import { WillingnessField } from './WillingnessField';
 
+const MIN_WIDTH_FOR_TWO_FIELDS = 310;
 const BOX_SEGMENTS = [true, false].map(value => ({ value, label: describeBox(value) }));
 
 const PHOTO_MESSAGES: Record<Condition, { hint: string; deniedMessage: string }> = {
@@ -59,6 +62,7 @@ export function PairForm({
   children,
 }: PropsWithChildren<PairFormProps>): ReactElement {
   const conditionSheet = useSheet();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_TWO_FIELDS);
   const { sizeUS, condition, hasBox, willingness } = form.values;
   const isPhotoMissing =
     condition === 'used' && uploads.photos.length === 0 && !allowsMissingPhotos;
@@ -71,8 +75,8 @@ export function PairForm({
       <ScrollBody gap={20}>
         <ShoeHeading shoe={shoe} overline={shoe.brand} />
         {children}
-        <Row gap={10} align="flex-start">
-          <Column flex={1}>
+        <Row wraps gap={10} align="flex-start">
+          <Column style={isNarrow ? styles.fullWidth : styles.size}>
             <SizeField
               label="Size"
               sizeCategory={shoe.sizeCategory}
@@ -81,7 +85,7 @@ export function PairForm({
               onChange={value => form.setValue('sizeUS', value)}
             />
           </Column>
-          <Column flex={1.15}>
+          <Column style={isNarrow ? styles.fullWidth : styles.condition}>
             <PickerField
               label="Condition"
               valueLabel={CONDITION_LABELS[condition]}
@@ -158,3 +162,9 @@ export function PairFormSkeleton(): ReactElement {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+  size: { flex: 1 },
+  condition: { flex: 1.15 },
+});

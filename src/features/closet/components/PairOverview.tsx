@@ -1,25 +1,23 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { PairDetail } from '../../../core/api/generated/types';
 import { Column, Row, Section } from '../../../ui/components/Layout';
-import { ListRow } from '../../../ui/components/ListRow';
-import { Pill } from '../../../ui/components/Pill';
+import { Pill, type PillProps } from '../../../ui/components/Pill';
 import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
-import { Stat } from '../../../ui/components/Stat';
 import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
 import { CONTROL_HEIGHT } from '../../../ui/tokens';
-import { formatSize } from '../../catalogue/sizes';
 import { PhotoCarousel } from '../../media/components/PhotoCarousel';
-import { CONDITION_LABELS, describeBox, formatKnownEstimate } from '../closet.messages';
+import { describeBox } from '../closet.messages';
+import { PairFacts } from './PairFacts';
 
 /** The listing as every member sees it. Children go under the shoe's name. */
 export function PairOverview({
   pair,
+  statusPill,
   children,
-}: PropsWithChildren<{ pair: PairDetail }>): ReactElement {
+}: PropsWithChildren<{ pair: PairDetail; statusPill?: PillProps }>): ReactElement {
   const { shoe } = pair;
-  const estimate = formatKnownEstimate(pair.estimatedValueCents);
   return (
     <>
       <PhotoCarousel
@@ -38,12 +36,9 @@ export function PairOverview({
         </Text>
       </Column>
       {children}
-      <Row wraps gap={12} justify="space-between">
-        <Stat label="US size" value={formatSize(pair.sizeUS, shoe.sizeCategory)} />
-        <Stat label="Condition" value={CONDITION_LABELS[pair.condition]} />
-        <Stat label="Est. value" value={estimate ?? 'Not yet'} />
-      </Row>
+      <PairFacts pair={pair} />
       <Row wraps gap={8}>
+        {statusPill && <Pill {...statusPill} />}
         {pair.isOnWishlist && <Pill tone="accent" icon="heart" label="On your Wishlist" />}
         <Pill icon="package-variant-closed" label={describeBox(pair.hasBox)} />
         {pair.verifiedAt ? (
@@ -62,17 +57,6 @@ export function PairOverview({
         </Section>
       )}
     </>
-  );
-}
-
-export function MarketDataRow({ onPress }: { onPress(): void }): ReactElement {
-  return (
-    <ListRow
-      icon="chart-line"
-      title="Market data"
-      detail="Value, demand and past trades"
-      onPress={onPress}
-    />
   );
 }
 

@@ -19,13 +19,18 @@ function StatusBadge({ status }: { status: PairStatus }): ReactElement {
   const colours = useColours();
   const hasIcon = 'icon' in status;
   return (
-    <Row gap={5} style={[styles.badge, hasIcon && styles.darkBadge]}>
+    <Row gap={4} style={[styles.badge, hasIcon && styles.darkBadge]}>
       {hasIcon ? (
         <Icon name={status.icon} size={13} colour="tileBadge" />
       ) : (
         <View style={[styles.dot, { backgroundColor: colours[status.dotColour] }]} />
       )}
-      <Text variant="badge" colour={hasIcon ? 'tileBadge' : 'onTile'} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="badge"
+        colour={hasIcon ? 'tileBadge' : 'onTile'}
+        maxFontSizeMultiplier={1.1}
+        style={styles.badgeLabel}
+      >
         {status.label}
       </Text>
     </Row>
@@ -45,6 +50,7 @@ function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTilePro
   const isNarrow = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
   const status = getPairStatus(item);
   const description = describePair(item);
+  const [size, condition] = listPairDetails(item);
   const estimate = formatKnownEstimate(item.estimatedValueCents);
   const wishlistLabel = item.isOnWishlist && 'You want this';
   const isSelectable = isSelected !== undefined;
@@ -75,15 +81,20 @@ function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTilePro
         )}
       </ShoeTile>
       <Column gap={2}>
-        <Text variant="captionStrong" numberOfLines={2}>
+        <Text variant="captionStrong" numberOfLines={3}>
           {item.shoe.name}
         </Text>
-        <Row gap={4} align="flex-start">
+        <Row wraps gap={4} justify="space-between" style={styles.details}>
           <Text variant="caption" colour="secondaryText" style={styles.description}>
-            {isNarrow ? listPairDetails(item).join('\n') : description}
+            {isNarrow ? size : description}
           </Text>
           <Text variant="captionStrong">{estimate}</Text>
         </Row>
+        {isNarrow && (
+          <Text variant="caption" colour="secondaryText" style={styles.description}>
+            {condition}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );
@@ -96,11 +107,13 @@ const useStyles = createThemedStyles(colours => ({
   cell: { gap: 8, paddingBottom: 14 },
   overlay: { padding: 8 },
   badge: {
-    paddingHorizontal: 9,
+    maxWidth: '100%',
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: radii.round,
     backgroundColor: colours.tileBadge,
   },
+  badgeLabel: { flexShrink: 1 },
   darkBadge: { backgroundColor: colours.onTile },
   dot: { width: 7, height: 7, borderRadius: radii.round },
   selectionOutline: { borderWidth: 2, borderRadius: radii.control, borderColor: colours.accent },
@@ -111,5 +124,6 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.round,
     backgroundColor: colours.tileBadge,
   },
-  description: { flex: 1, fontSize: 12 },
+  details: { rowGap: 0 },
+  description: { fontSize: 12 },
 }));

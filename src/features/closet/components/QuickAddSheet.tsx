@@ -1,102 +1,128 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { ClosetItem, Shoe, Willingness } from '../../../core/api/generated/types';
-import { useForm } from '../../../core/forms/useForm';
 import { Button } from '../../../ui/components/Button';
-import { Column, Row, Section } from '../../../ui/components/Layout';
+import { Row, Section } from '../../../ui/components/Layout';
 import { ErrorNotice, OfflineNote } from '../../../ui/components/Notice';
 import { Pill } from '../../../ui/components/Pill';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
 import { FieldMessage } from '../../../ui/components/TextField';
 import { useCurrentUser } from '../../account/useAccount';
 import { SIZE_SCALE_LABELS } from '../../catalogue/sizes';
-import { CONDITION_LABELS, describeBox } from '../closet.messages';
-import { createDefaultValues, pairFormSchema } from '../pairForm';
+import { CONDITION_LABELS, describeBox, MISSING_SIZE_MESSAGE } from '../closet.messages';
+import { createDefaultValues, type PairFormValues } from '../pairForm';
 import { useAddPair } from '../useClosetMutations';
 import { ShoeHeading } from './ShoeHeading';
 import { SizeScroller } from './SizeScroller';
 import { WillingnessField } from './WillingnessField';
 
-/** The choices that the full form starts with. */
-export interface PairPreset {
-  shoeId: string;
+interface QuickAddChoices {
   sizeUS?: number;
   willingness?: Willingness;
 }
 
-interface QuickAddSheetProps {
-  controller: SheetController<Shoe>;
-  /** Replaces the member's own size. */
-  initialSizeUS?: number | null;
-  onAdded?(item: ClosetItem): void;
-  onOpenFullForm(preset: PairPreset): void;
+/** The choices that the full form starts with. */
+export interface PairPreset extends QuickAddChoices {
+  shoeId: string;
 }
 
-function QuickAddForm({
-  shoe,
-  controller,
-  initialSizeUS,
-  onAdded,
-  onOpenFullForm,
-}: QuickAddSheetProps & { shoe: Shoe }): ReactElement {
-  const defaultValues = createDefaultValues(useCurrentUser(), shoe);
-  const addPair = useAddPair();
-  const form = useForm({
-    initialValues: { ...defaultValues, sizeUS: initialSizeUS ?? defaultValues.sizeUS },
-    schema: pairFormSchema,
-    async onSubmit(fields) {
-      const item = await addPair.mutateAsync({ ...fields, shoeId: shoe.id, photoUrls: [] });
-      await controller.closeSheet();
-      onAdded?.(item);
-    },
-  });
-  const { sizeUS, willingness, condition, hasBox } = form.values;
+interface QuickAddFieldsProps {
+  shoe: Shoe;
+  values: PairFormValues;
+  onChange(choices: QuickAddChoices): void;
+}
 
-  async function openFullForm(): Promise<void> {
-    await controller.closeSheet();
-    onOpenFullForm({ shoeId: shoe.id, sizeUS: sizeUS ?? undefined, willingness });
-  }
-
+function QuickAddFields({ shoe, values, onChange }: QuickAddFieldsProps): ReactElement {
+  const fixedLabels = [
+    CONDITION_LABELS[values.condition],
+    describeBox(values.hasBox),
+    'Stock photo',
+  ];
   return (
     <>
       <ShoeHeading shoe={shoe} overline="Quick add" />
       <Section title={`Size · ${SIZE_SCALE_LABELS[shoe.sizeCategory]}`} gap={8}>
         <SizeScroller
           sizeCategory={shoe.sizeCategory}
-          value={sizeUS}
-          onChange={size => form.setValue('sizeUS', size)}
+          value={values.sizeUS}
+          onChange={sizeUS => onChange({ sizeUS })}
         />
-        <FieldMessage error={form.getFieldError('sizeUS')} />
+        {values.sizeUS === null && <FieldMessage hint={MISSING_SIZE_MESSAGE} />}
       </Section>
       <WillingnessField
-        value={willingness}
-        onChange={value => form.setValue('willingness', value)}
+        value={values.willingness}
+        onChange={willingness => onChange({ willingness })}
       />
       <Row wraps gap={8}>
-        {[CONDITION_LABELS[condition], describeBox(hasBox), 'Stock photo'].map(label => (
+        {fixedLabels.map(label => (
           <Pill key={label} icon="check" label={label} />
         ))}
       </Row>
-      <Column gap={6}>
-        <ErrorNotice error={form.submitError} />
-        <OfflineNote action="add this pair" />
-        <Button
-          label="Add to Closet"
-          isLoading={form.isSubmitting}
-          requiresNetwork
-          onPress={form.submitForm}
-        />
-        <Button label="Add photos or change details" variant="plain" onPress={openFullForm} />
-      </Column>
     </>
   );
 }
 
+interface QuickAddSheetProps {
+  controller: SheetController<Shoe>;
+  /** Replaces the member's own size. */
+  initialSizeUS?: number;
+  onAdded?(item: ClosetItem): void;
+  onOpenFullForm(preset: PairPreset): void;
+}
+
 /** Adds a deadstock pair of the shoe that `controller` opened with. Every field is pre-filled. */
-export function QuickAddSheet(props: QuickAddSheetProps): ReactElement {
-  const shoe = props.controller.value;
+export function QuickAddSheet({
+  controller,
+  initialSizeUS,
+  onAdded,
+  onOpenFullForm,
+}: QuickAddSheetProps): ReactElement {
+  const user = useCurrentUser();
+  const [choices, setChoices] = useState<QuickAddChoices>({});
+  const addPair = useAddPair(item => controller.closeSheet().then(() => onAdded?.(item)));
+  const shoe = controller.value;
+
+  function resetSheet(): void {
+    setChoices({});
+    if (addPair.error) {
+      addPair.reset();
+    }
+  }
+
+  if (!shoe) {
+    return <Sheet controller={controller} />;
+  }
+  const values = createDefaultValues(user, shoe, { sizeUS: initialSizeUS, ...choices });
+  const { sizeUS, willingness } = values;
+  const preset = { shoeId: shoe.id, sizeUS: sizeUS ?? undefined, willingness };
+
+  const actions = (
+    <>
+      <ErrorNotice error={addPair.error} />
+      <OfflineNote action="add this pair" />
+      <Button
+        label="Add to Closet"
+        disabled={sizeUS === null}
+        isLoading={addPair.isPending}
+        requiresNetwork
+        onPress={() =>
+          sizeUS && addPair.mutate({ ...values, sizeUS, shoeId: shoe.id, photoUrls: [] })
+        }
+      />
+      <Button
+        label="Add photos or change details"
+        variant="plain"
+        disabled={addPair.isPending}
+        onPress={() => controller.closeSheet().then(() => onOpenFullForm(preset))}
+      />
+    </>
+  );
   return (
-    <Sheet controller={props.controller}>
-      {shoe && <QuickAddForm key={shoe.id} shoe={shoe} {...props} />}
+    <Sheet controller={controller} footer={actions} onClose={resetSheet}>
+      <QuickAddFields
+        shoe={shoe}
+        values={values}
+        onChange={changes => setChoices({ ...choices, ...changes })}
+      />
     </Sheet>
   );
 }

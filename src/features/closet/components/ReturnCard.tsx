@@ -33,7 +33,7 @@ export function ReturnCard({ pair, onOpenTrade }: ReturnCardProps): ReactElement
   }
   return (
     <Card>
-      <Row gap={8} justify="space-between">
+      <Row wraps gap={8} justify="space-between">
         <Pill
           tone="danger"
           icon="keyboard-return"

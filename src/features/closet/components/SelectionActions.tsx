@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_BULK_PAIR_COUNT, WILLINGNESS } from '../../../core/api/generated/constants';
 import type { ClosetBulkResult, ClosetItem, Willingness } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
-import { Column, Row } from '../../../ui/components/Layout';
+import { Row } from '../../../ui/components/Layout';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { Footer } from '../../../ui/components/Screen';
 import { useSheet, type SheetController } from '../../../ui/components/Sheet';
 import { useToast } from '../../../ui/components/Toast';
 import { formatCount } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useDeletePairs, useSetWillingnessOfPairs } from '../useClosetMutations';
 import type { PairSelection } from '../usePairSelection';
 import { SkippedPairsSheet } from './SkippedPairsSheet';
@@ -22,6 +24,7 @@ interface SelectionActionsProps {
 /** The footer of selection mode. Keep it mounted, because its report outlives the selection. */
 export function SelectionActions({ selection, onOpenPair }: SelectionActionsProps): ReactElement {
   const showToast = useToast();
+  const isNarrow = useIsNarrowLayout();
   const [willingness, setWillingness] = useState<Willingness>(WILLINGNESS.open);
   const updatePairs = useSetWillingnessOfPairs();
   const deletePairs = useDeletePairs();
@@ -57,23 +60,24 @@ export function SelectionActions({ selection, onOpenPair }: SelectionActionsProp
           {isOverLimit && (
             <Notice message={`Select up to ${MAX_BULK_PAIR_COUNT} pairs at a time.`} />
           )}
-          <Row gap={10}>
+          <Row wraps gap={8}>
             <Button
               label="Delete"
-              icon="trash-can-outline"
+              icon={isNarrow ? undefined : 'trash-can-outline'}
               variant="secondary"
               disabled={isDisabled}
               requiresNetwork
               onPress={deleteSheet.openSheet}
+              style={styles.action}
             />
-            <Column flex={1}>
-              <Button
-                label="Set willingness"
-                disabled={isDisabled}
-                requiresNetwork
-                onPress={willingnessSheet.openSheet}
-              />
-            </Column>
+
+            <Button
+              label="Set willingness"
+              disabled={isDisabled}
+              requiresNetwork
+              onPress={willingnessSheet.openSheet}
+              style={styles.action}
+            />
           </Row>
         </Footer>
       )}
@@ -115,3 +119,7 @@ export function SelectionActions({ selection, onOpenPair }: SelectionActionsProp
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -7,6 +7,7 @@ import { SizeButton } from '../../catalogue/components/SizeGrid';
 
 const VISIBLE_COUNT = 5;
 const GAP = 8;
+const MIN_WIDTH = 48;
 const MIN_WIDTH_WITH_DETAIL = 68;
 
 interface SizeScrollerProps {
@@ -24,15 +25,16 @@ export function SizeScroller({
   onChange,
   getDetail,
 }: SizeScrollerProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const sizes: readonly number[] = SIZES_BY_CATEGORY[sizeCategory];
   const [initialIndex] = useState(() => sizes.findIndex(size => size === value));
   const stride = Math.max(
     (width - 2 * GUTTER + GAP) / VISIBLE_COUNT,
-    getDetail ? MIN_WIDTH_WITH_DETAIL + GAP : 0,
+    (getDetail ? MIN_WIDTH_WITH_DETAIL : MIN_WIDTH) * fontScale + GAP,
   );
-  const initialOffset = Math.max(0, initialIndex - Math.floor(VISIBLE_COUNT / 2)) * stride;
+  const buttonWidth = stride - GAP;
+  const initialOffset = Math.max(0, GUTTER + initialIndex * stride - (width - buttonWidth) / 2);
 
   return (
     <ScrollView
@@ -46,7 +48,7 @@ export function SizeScroller({
       contentContainerStyle={styles.content}
     >
       {sizes.map(sizeUS => (
-        <View key={sizeUS} style={{ width: stride - GAP }}>
+        <View key={sizeUS} style={{ width: buttonWidth }}>
           <SizeButton
             sizeUS={sizeUS}
             sizeCategory={sizeCategory}

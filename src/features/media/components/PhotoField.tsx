@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Button } from '../../../ui/components/Button';
 import { Icon } from '../../../ui/components/Icon';
 import { Row, Section } from '../../../ui/components/Layout';
-import { ListRow } from '../../../ui/components/ListRow';
 import { Notice } from '../../../ui/components/Notice';
-import { Sheet, useSheet } from '../../../ui/components/Sheet';
+import { useSheet } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
 import { FieldMessage } from '../../../ui/components/TextField';
 import { Touchable } from '../../../ui/components/Touchable';
@@ -13,6 +12,7 @@ import { formatCount } from '../../../ui/format/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import type { PhotoUploads } from '../usePhotoUploads';
+import { PhotoMenu, type PhotoMenuTarget } from './PhotoMenu';
 import { PhotoPermissionNotice } from './PhotoPermissionNotice';
 import { UploadTile } from './UploadTile';
 
@@ -65,18 +65,7 @@ export function PhotoField({
 }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const { photos, maxCount, deniedSource } = uploads;
-  const menu = useSheet<{ id: string; index: number; isLast: boolean }>();
-  const { id = '', index = 0, isLast = true } = menu.value ?? {};
-  const moves = [
-    {
-      title: 'Make it the cover',
-      icon: 'star-outline',
-      toIndex: 0,
-      isShown: hasCover && index > 0,
-    },
-    { title: 'Move earlier', icon: 'arrow-left', toIndex: index - 1, isShown: index > 0 },
-    { title: 'Move later', icon: 'arrow-right', toIndex: index + 1, isShown: !isLast },
-  ] as const;
+  const menu = useSheet<PhotoMenuTarget>();
 
   return (
     <Section
@@ -85,68 +74,45 @@ export function PhotoField({
     >
       {deniedSource && <PhotoPermissionNotice source={deniedSource} message={deniedMessage} />}
       <FailedUploadsNotice uploads={uploads} />
-      <View style={styles.grid}>
-        {photos.map((photo, photoIndex) => (
-          <View key={photo.id} style={styles.cell}>
-            <UploadTile
-              photo={photo}
-              index={photoIndex}
-              isCover={hasCover && photoIndex === 0}
-              onPress={() =>
-                menu.openSheet({
-                  id: photo.id,
-                  index: photoIndex,
-                  isLast: photoIndex === photos.length - 1,
-                })
-              }
-            />
-          </View>
-        ))}
-        {photos.length < maxCount &&
-          SOURCE_BUTTONS.map(button => (
-            <View key={button.source} style={styles.cell}>
-              <Touchable
-                aria-label={button.label}
-                onPress={() => uploads.addPhotos(button.source)}
-                style={styles.sourceButton}
-              >
-                <Icon name={button.icon} size={24} />
-                <Text variant="badge" align="center" maxFontSizeMultiplier={1.3}>
-                  {button.label}
-                </Text>
-              </Touchable>
+      {photos.length > 0 && (
+        <View style={styles.grid}>
+          {photos.map((photo, photoIndex) => (
+            <View key={photo.id} style={styles.cell}>
+              <UploadTile
+                photo={photo}
+                index={photoIndex}
+                isCover={hasCover && photoIndex === 0}
+                onPress={() =>
+                  menu.openSheet({
+                    id: photo.id,
+                    index: photoIndex,
+                    isLast: photoIndex === photos.length - 1,
+                  })
+                }
+              />
             </View>
           ))}
-      </View>
-      <FieldMessage error={error} hint={hint} />
-      <Sheet controller={menu} title={`Photo ${index + 1}`}>
-        <View>
-          {moves
-            .filter(move => move.isShown)
-            .map(move => (
-              <ListRow
-                key={move.title}
-                title={move.title}
-                icon={move.icon}
-                trailing={null}
-                onPress={() => {
-                  uploads.movePhoto(id, move.toIndex);
-                  menu.closeSheet();
-                }}
-              />
-            ))}
-          <ListRow
-            title="Remove photo"
-            icon="trash-can-outline"
-            isDestructive
-            trailing={null}
-            onPress={() => {
-              uploads.removePhoto(id);
-              menu.closeSheet();
-            }}
-          />
         </View>
-      </Sheet>
+      )}
+      {photos.length < maxCount && (
+        <Row gap={8} align="stretch">
+          {SOURCE_BUTTONS.map(button => (
+            <Touchable
+              key={button.source}
+              aria-label={button.label}
+              onPress={() => uploads.addPhotos(button.source)}
+              style={styles.sourceButton}
+            >
+              <Icon name={button.icon} size={24} colour="accentText" />
+              <Text variant="captionStrong" align="center">
+                {button.label}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      )}
+      <FieldMessage error={error} hint={hint} />
+      <PhotoMenu controller={menu} uploads={uploads} hasCover={hasCover} />
     </Section>
   );
 }
@@ -155,9 +121,10 @@ const useStyles = createThemedStyles(colours => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
   cell: { width: '33.33%', padding: 4 },
   sourceButton: {
-    aspectRatio: 1,
-    gap: 6,
-    padding: 4,
+    flex: 1,
+    gap: 4,
+    paddingHorizontal: 6,
+    paddingVertical: 14,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

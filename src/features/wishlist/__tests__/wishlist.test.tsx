@@ -11,7 +11,6 @@ import {
   pressControl,
   renderApp,
 } from '../../../../test/renderApp';
-import { describeMatches } from '../wishlist.messages';
 
 let member, shoe;
 
@@ -108,7 +107,12 @@ it('shows the cached Wishlist after an offline cold start, with writes disabled'
   expect(await screen.findByRole('button', { name: 'Remove from Wishlist' })).toBeDisabled();
 });
 
-it('marks a capped owner count as a lower bound', () => {
-  const pill = describeMatches({ mutualOwnerCount: 3, isMutualOwnerCountCapped: true });
-  expect(pill.label).toBe('3+ owners want a pair of yours');
+it('searches the cached Wishlist offline', async () => {
+  await saveEntry();
+  const device = await renderWishlist();
+  await screen.findByText(shoe.name);
+  await pressControl('Open search');
+  device.setOnline(false);
+  await enterText('Search your Wishlist', 'zzz');
+  expect(await screen.findByText('Not on your Wishlist')).toBeOnTheScreen();
 });

@@ -8,30 +8,30 @@ import { Divider } from '../../../ui/components/Layout';
 import { PagedList } from '../../../ui/components/PagedList';
 import { useSheet } from '../../../ui/components/Sheet';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
-import { formatNumber } from '../../../ui/format/text';
-import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
-import { useWishlistItems } from '../useWishlist';
+import { formatCount } from '../../../ui/format/text';
+import { PartialListNotice } from '../../closet/components/PartialListNotice';
+import { useWishlistItems, useWishlistSummary } from '../useWishlist';
 import type { WishlistTarget } from '../useWishlistEditor';
 import { describeMatches } from '../wishlist.messages';
 import { WISHLIST_IMAGE_SIZE, WishlistRow } from './WishlistRow';
 import { WishlistSheet } from './WishlistSheet';
 
 interface WishlistListProps {
-  /** The search text as typed. */
-  query: string;
+  /** Trimmed and debounced. */
+  searchText: string;
   onAddShoe(): void;
   onOpenShoe(shoeId: string): void;
   onSeeOwners(shoeId: string, sizes: number[]): void;
 }
 
 export function WishlistList({
-  query,
+  searchText,
   onAddShoe,
   onOpenShoe,
   onSeeOwners,
 }: WishlistListProps): ReactElement {
-  const searchText = useDebouncedValue(query.trim());
-  const itemsQuery = useWishlistItems(searchText);
+  const { offlineCount, ...itemsQuery } = useWishlistItems(searchText);
+  const totalCount = useWishlistSummary().data?.itemCount ?? 0;
   const sheet = useSheet<WishlistTarget>();
   const { openSheet } = sheet;
 
@@ -42,7 +42,7 @@ export function WishlistList({
         <WishlistRow
           item={item}
           extraDetail={
-            mutualOwnerCount > 0 ? `${formatNumber(availableCount)}\u00A0available` : undefined
+            mutualOwnerCount > 0 ? `${formatCount(availableCount, 'pair')} available` : undefined
           }
           pill={shoe.status === 'approved' ? describeMatches(item) : undefined}
           onPress={() => (availableCount > 0 ? onSeeOwners(shoe.id, sizes) : onOpenShoe(shoe.id))}
@@ -65,7 +65,7 @@ export function WishlistList({
 
   const emptyState = searchText ? (
     <EmptyState
-      icon="magnify"
+      isCompact
       title="Not on your Wishlist"
       message={`Nothing you’ve saved matches “${searchText}”.`}
     >
@@ -86,6 +86,9 @@ export function WishlistList({
         query={itemsQuery}
         renderItem={renderItem}
         getKey={item => item.id}
+        header={
+          <PartialListNotice offlineCount={offlineCount} totalCount={totalCount} noun="shoe" />
+        }
         Separator={Divider}
         skeleton={<ListSkeleton imageSize={WISHLIST_IMAGE_SIZE} />}
         emptyState={emptyState}

@@ -15,7 +15,7 @@ const MAX_IMAGE_WIDTH_FRACTION = 0.22;
 interface WishlistRowProps {
   item: Pick<WishlistItem, 'shoe' | 'sizes' | 'estimatedValueCents'>;
   onPress(): void;
-  /** Follows the sizes and the estimate. */
+  /** A line under the sizes and the estimate. */
   extraDetail?: string;
   pill?: PillProps;
   action?: ReactNode;
@@ -26,9 +26,15 @@ export function WishlistRow({ item, extraDetail, ...rowProps }: WishlistRowProps
   const { shoe, sizes, estimatedValueCents } = item;
   const detail = joinDetails(
     formatSizeList(sizes, shoe.sizeCategory),
-    shoe.status === 'approved' && `about ${formatEstimate(estimatedValueCents)}`,
-    extraDetail,
+    shoe.status === 'approved' && `about\u00A0${formatEstimate(estimatedValueCents)}`,
   );
   const imageSize = Math.min(WISHLIST_IMAGE_SIZE, width * MAX_IMAGE_WIDTH_FRACTION);
-  return <ShoeRow shoe={shoe} detail={detail} imageSize={imageSize} {...rowProps} />;
+  return (
+    <ShoeRow
+      shoe={shoe}
+      detail={extraDetail ? `${detail}\n${extraDetail}` : detail}
+      imageSize={imageSize}
+      {...rowProps}
+    />
+  );
 }
