@@ -10,7 +10,7 @@ import { choosePhotos, openUsedPairForm } from '../support/closet';
 import { expect, getVisibleText, openTab, pressControl, test } from '../support/fixtures';
 import { denyPermissions } from '../support/permissions';
 
-const LONGEST_NAME_SKU = 'M7650/M7650C';
+const LONGEST_NAME_SKU = '555088-005';
 
 const captureWithText = createTextCapturer('closet');
 

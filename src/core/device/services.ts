@@ -72,9 +72,15 @@ export interface PasskeyService {
   getCredential(options: Record<string, unknown>): Promise<Record<string, unknown> | null>;
 }
 
+export interface AppleCredential {
+  identityToken: string;
+  /** The server exchanges it for the token that it revokes when the account is deleted. */
+  authorizationCode: string | null;
+}
+
 export interface AppleSignInService {
   /** The token's `nonce` claim is the SHA-256 hex digest of `nonce`. Null if the member cancels. */
-  requestIdentityToken(nonce: string): Promise<string | null>;
+  requestCredential(nonce: string): Promise<AppleCredential | null>;
   SignInButton: ComponentType<{ onPress(): void }>;
 }
 

@@ -28,6 +28,6 @@ export async function signInWithApple(
   apple: AppleSignInService,
 ): Promise<Session | null> {
   const { nonce } = await api.post('/auth/apple/nonce');
-  const identityToken = await apple.requestIdentityToken(nonce);
-  return identityToken ? api.post('/auth/apple', { body: { identityToken, nonce } }) : null;
+  const credential = await apple.requestCredential(nonce);
+  return credential && api.post('/auth/apple', { body: { ...credential, nonce } });
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsDarkTheme } from '../../../ui/theme';
 import { CONTROL_HEIGHT, radii } from '../../../ui/tokens';
-import type { AppleSignInService } from '../services';
+import type { AppleCredential, AppleSignInService } from '../services';
 
 function SignInButton({ onPress }: { onPress(): void }): ReactElement {
   const buttonStyle = useIsDarkTheme() ? AppleButton.Style.WHITE : AppleButton.Style.WHITE_OUTLINE;
@@ -19,14 +19,14 @@ function SignInButton({ onPress }: { onPress(): void }): ReactElement {
 }
 
 /** The library hashes `nonce` with SHA-256 before it sends it to Apple. */
-async function requestIdentityToken(nonce: string): Promise<string | null> {
+async function requestCredential(nonce: string): Promise<AppleCredential | null> {
   try {
-    const response = await appleAuth.performRequest({
+    const { identityToken, authorizationCode } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [appleAuth.Scope.EMAIL],
       nonce,
     });
-    return response.identityToken;
+    return identityToken === null ? null : { identityToken, authorizationCode };
   } catch (error) {
     if ((error as { code?: string }).code === appleAuth.Error.CANCELED) {
       return null;
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
 });
 
 export const nativeAppleSignIn: AppleSignInService | null = appleAuth.isSupported
-  ? { requestIdentityToken, SignInButton }
+  ? { requestCredential, SignInButton }
   : null;
