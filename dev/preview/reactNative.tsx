@@ -1,6 +1,6 @@
-// The preview's `react-native`: react-native-web plus the system text size, which a browser lacks.
-import type { ComponentType, ReactElement } from 'react';
-import type { ScaledSize, TextProps } from 'react-native';
+// The preview's `react-native`: react-native-web, with a phone's text scaling and layout events.
+import { useLayoutEffect, useRef, type ComponentType, type ReactElement } from 'react';
+import type { ScaledSize, TextProps, ViewProps } from 'react-native';
 import * as web from 'react-native-web';
 
 export * from 'react-native-web';
@@ -35,4 +35,17 @@ export const TextInput = Object.assign(addFontScaling(web.TextInput), {
 
 export function useWindowDimensions(): ScaledSize {
   return { ...web.useWindowDimensions(), fontScale };
+}
+
+/**
+ * react-native-web calls, one timer tick later, the `onLayout` that a view had when it was resized.
+ * By then FlashList may have recycled the cell, and the old handler throws for its removed index.
+ * A phone calls the current handler, and so does this.
+ */
+export function View({ onLayout, ...props }: ViewProps): ReactElement {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+  }, [onLayout]);
+  return <web.View {...props} onLayout={onLayout && (event => currentHandler.current?.(event))} />;
 }

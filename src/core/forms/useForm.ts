@@ -54,9 +54,14 @@ export function useForm<Values extends FormikValues, Output>({
       ),
     async onSubmit(values) {
       setServerError(null);
-      await onSubmit(schema.parse(values)).catch(error => setServerError(toAppError(error)));
+      await onSubmit(schema.parse(values)).catch(error => showServerError(toAppError(error)));
     },
   });
+
+  function showServerError(error: AppError): void {
+    setServerError(error);
+    inputsByName.get(error.field ?? '')?.focus();
+  }
 
   function setValue(name: string, value: unknown): void {
     setServerError(null);

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createThemedStyles, useIsDarkTheme } from '../theme';
@@ -121,7 +121,7 @@ export function TabScreen({
   );
 }
 
-interface ScrollBodyProps {
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'onScroll'> {
   gap?: number;
   /** Enables pull to refresh. */
   onRefresh?(): Promise<unknown>;
@@ -132,6 +132,7 @@ interface ScrollBodyProps {
 export function ScrollBody({
   gap = 16,
   onRefresh,
+  onScroll,
   ref,
   children,
 }: PropsWithChildren<ScrollBodyProps>): ReactElement {
@@ -140,6 +141,8 @@ export function ScrollBody({
   return (
     <ScrollView
       ref={ref}
+      onScroll={onScroll}
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={styles.fill}

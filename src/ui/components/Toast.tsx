@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { createRequiredContext } from '../createRequiredContext';
 import { createThemedStyles } from '../theme';
@@ -79,44 +79,51 @@ export function ToastView({ bottomOffset }: { bottomOffset: number }): ReactElem
     <Animated.View
       role="status"
       entering={FadeIn.duration(150)}
-      style={[styles.toast, styles[tone], !action && styles.inert, { bottom: bottomOffset }]}
+      style={[styles.overlay, !action && styles.inert, { bottom: bottomOffset }]}
     >
-      <Icon
-        name={tone === 'success' ? 'check-circle' : 'alert-circle'}
-        size={18}
-        colour="inverseText"
-      />
-      <Text variant="captionStrong" colour="inverseText" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="bodyStrong" colour="inverseText" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={[styles.toast, styles[tone]]}>
+        <Icon
+          name={tone === 'success' ? 'check-circle' : 'alert-circle'}
+          size={18}
+          colour="inverseText"
+        />
+        <Text variant="captionStrong" colour="inverseText" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="bodyStrong" colour="inverseText" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(colours => ({
-  toast: {
+  overlay: {
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    marginBottom: 10,
+    marginBottom: 12,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 14,
-    borderRadius: radii.control,
+    paddingHorizontal: 16,
+    borderRadius: radii.sheet,
     boxShadow: `0 8px 20px -8px ${colours.scrim}`,
   },
   inert: { pointerEvents: 'none' },
   success: { backgroundColor: colours.text },
   danger: { backgroundColor: colours.danger },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flexShrink: 1, paddingVertical: 12 },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -11,11 +11,13 @@ import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { QueryView } from '../../../ui/components/QueryView';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
-import { ListSkeleton } from '../../../ui/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
 import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
 import { usePasskeys, useRegisterPasskey, useRemovePasskey } from '../usePasskeys';
+
+const EXPLANATION = 'A passkey signs you in with your face, fingerprint or screen lock.';
 
 function PasskeyCard({ passkey }: { passkey: Passkey }): ReactElement {
   const sheet = useSheet();
@@ -56,19 +58,25 @@ export function PasskeyList(): ReactElement {
   const { isSupported } = useServices().passkeys;
   const passkeysQuery = usePasskeys();
   const registration = useRegisterPasskey();
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={60} />
+      <SkeletonBlock height={74} />
+    </Skeleton>
+  );
 
   return (
     <>
-      <QueryView query={passkeysQuery} skeleton={<ListSkeleton imageSize={44} isImageRound />}>
+      <QueryView query={passkeysQuery} skeleton={skeleton}>
         {passkeys =>
           passkeys.length === 0 ? (
-            <EmptyState
-              icon="key-variant"
-              title="Skip the e-mail code"
-              message="A passkey signs you in with your face, fingerprint or screen lock."
-            />
+            <EmptyState icon="key-variant" title="Skip the e-mail code" message={EXPLANATION} />
           ) : (
             <ScrollBody gap={10} onRefresh={passkeysQuery.refetch}>
+              <Notice
+                icon="fingerprint"
+                message={`${EXPLANATION} An e-mail code still works too.`}
+              />
               {passkeys.map(passkey => (
                 <PasskeyCard key={passkey.id} passkey={passkey} />
               ))}

@@ -43,7 +43,7 @@ export function EditPairForm({
   return (
     <>
       <PairForm
-        shoe={pair.shoe}
+        shoe={{ ...pair.shoe, estimatedValueCents: pair.estimatedValueCents }}
         state={state}
         mutation={{ isPending, error: editor.mutation.error }}
         submitLabel={needsCorrection && !isDirty ? 'Confirm it as listed' : 'Save changes'}

@@ -1,9 +1,13 @@
-import { downloadFile, readFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, readFile, unlink } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { nativeDocuments } from '../nativeDocuments';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  exists: async () => true,
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
   stat: async () => ({ size: 3 }),
   readFile: jest.fn(),
   downloadFile: jest.fn(),
@@ -32,4 +36,11 @@ it('does not open a PDF whose download was refused', async () => {
   downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 404 }) });
   await expect(nativeDocuments.openPdf({ fileName: 'label.pdf' })).rejects.toThrow('404');
   expect(viewDocument).not.toHaveBeenCalled();
+});
+
+it('deletes the directory that holds downloaded PDFs', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200 }) });
+  await nativeDocuments.openPdf({ fileName: 'label.pdf' });
+  await nativeDocuments.deleteDownloads();
+  expect(downloadFile.mock.lastCall[0].toFile).toBe(`${unlink.mock.lastCall[0]}/label.pdf`);
 });
