@@ -1,5 +1,11 @@
-// The preview's `react-native`: react-native-web, with a phone's text scaling and layout events.
-import { useLayoutEffect, useRef, type ComponentType, type ReactElement } from 'react';
+// The preview's `react-native`: react-native-web, adapted where it behaves unlike a phone.
+import {
+  useLayoutEffect,
+  useRef,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import type { ScaledSize, TextProps, ViewProps } from 'react-native';
 import * as web from 'react-native-web';
 
@@ -48,4 +54,18 @@ export function View({ onLayout, ...props }: ViewProps): ReactElement {
     currentHandler.current = onLayout;
   }, [onLayout]);
   return <web.View {...props} onLayout={onLayout && (event => currentHandler.current?.(event))} />;
+}
+
+const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
+let isDarkScheme = darkSchemeQuery.matches;
+darkSchemeQuery.addEventListener('change', event => (isDarkScheme = event.matches));
+
+function subscribeToScheme(onChange: () => void): () => void {
+  darkSchemeQuery.addEventListener('change', onChange);
+  return () => darkSchemeQuery.removeEventListener('change', onChange);
+}
+
+/** react-native-web's hook can miss a change of scheme that coincides with a render. */
+export function useColorScheme(): 'dark' | 'light' {
+  return useSyncExternalStore(subscribeToScheme, () => (isDarkScheme ? 'dark' : 'light'));
 }

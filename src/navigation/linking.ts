@@ -14,7 +14,7 @@ export const TRADER_LINKS: Links<TraderStackParams> = {
       OfferDetail: 'app/offers/:offerId',
       Support: 'app/support/:tradeId',
       PairDetail: 'app/pairs/:itemId',
-      ShoeDetail: 'app/shoes/:shoeId',
+      ShoeDetail: { path: 'app/shoes/:shoeId', parse: { sizeUS: Number } },
       MemberProfile: 'app/members/:userId',
     },
   },

@@ -5,10 +5,11 @@ import type { TraderScreenProps } from './routes';
 
 export function AddToWishlistScreen({
   navigation,
+  route,
 }: TraderScreenProps<'AddToWishlist'>): ReactElement {
   return (
     <Screen title="Add to Wishlist" onBack={navigation.goBack}>
-      <WishlistShoeSearch />
+      <WishlistShoeSearch initialSearchText={route.params?.query} />
     </Screen>
   );
 }

@@ -34,7 +34,10 @@ export function ClosetScreen({ navigation, route }: TraderTabProps<'Closet'>): R
     (item: ClosetItem) => navigation.navigate('PairDetail', { itemId: item.id }),
     [navigation],
   );
-  const openAddScreen = (): void => navigation.navigate(isCloset ? 'AddToCloset' : 'AddToWishlist');
+  const openAddScreen = (): void =>
+    isCloset
+      ? navigation.navigate('AddToCloset')
+      : navigation.navigate('AddToWishlist', { query: view.searchQuery });
   const openImport = (): void => navigation.navigate('ImportPairs');
 
   return (

@@ -25,7 +25,7 @@ export function PairDetailScreen({
 
   function renderPair(pair: PairDetail): ReactElement {
     const { shoeId, ownerId } = pair;
-    const openShoe = (): void => navigation.push('ShoeDetail', { shoeId });
+    const openShoe = (): void => navigation.push('ShoeDetail', { shoeId, sizeUS: pair.sizeUS });
     return ownerId === user.id ? (
       <OwnPairDetail
         pair={pair}

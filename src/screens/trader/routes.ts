@@ -19,7 +19,7 @@ export type TraderStackParams = {
   PairDetail: { itemId: string };
   AddUnlistedShoe: { query?: string } | undefined;
   ImportPairs: undefined;
-  AddToWishlist: undefined;
+  AddToWishlist: { query?: string } | undefined;
 
   /** `sizeUS` is the selected size. The default is my size. */
   ShoeDetail: { shoeId: string; sizeUS?: number };

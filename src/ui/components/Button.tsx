@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(colours => ({
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16, borderRadius: radii.round, gap: 6 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colours.text },
-  secondary: { borderWidth: 1, borderColor: colours.border },
+  secondary: { borderWidth: 1, borderColor: colours.border, backgroundColor: colours.background },
   muted: { backgroundColor: colours.surface },
   danger: { backgroundColor: colours.danger },
   plain: { minHeight: MIN_TOUCH_SIZE },

@@ -116,3 +116,12 @@ it('searches the cached Wishlist offline', async () => {
   await enterText('Search your Wishlist', 'zzz');
   expect(await screen.findByText('Not on your Wishlist')).toBeOnTheScreen();
 });
+
+it('carries a search without results over to the catalogue', async () => {
+  await saveEntry();
+  await renderWishlist();
+  await pressControl('Open search');
+  await enterText('Search your Wishlist', SKUS.panda);
+  await pressControl('Add a shoe');
+  expect(await screen.findByLabelText('Search shoes')).toHaveDisplayValue(SKUS.panda);
+});

@@ -16,7 +16,11 @@ import type { WishlistTarget } from '../useWishlistEditor';
 import { WishlistSheet } from './WishlistSheet';
 
 /** Catalogue search with a heart on each row, filled for the shoes already on the Wishlist. */
-export function WishlistShoeSearch(): ReactElement {
+export function WishlistShoeSearch({
+  initialSearchText,
+}: {
+  initialSearchText?: string;
+}): ReactElement {
   const user = useCurrentUser();
   const summaryQuery = useWishlistSummary();
   const wishlistSheet = useSheet<WishlistTarget>();
@@ -66,6 +70,7 @@ export function WishlistShoeSearch(): ReactElement {
       <QueryView query={summaryQuery} skeleton={<ListSkeleton />}>
         {() => (
           <ShoeSearchList
+            initialSearchText={initialSearchText}
             renderAction={renderHeart}
             onOpenShoe={openSizes}
             onAddUnlistedShoe={openUnlistedShoeSheet}
