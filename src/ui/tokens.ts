@@ -102,3 +102,5 @@ export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
 export const REGULAR_PHONE_WIDTH = 375;
 export const MAX_FONT_SCALE = 1.6;
+/** Titles are large already, so they grow less than body text, as the system's own do. */
+export const MAX_TITLE_FONT_SCALE = 1.3;

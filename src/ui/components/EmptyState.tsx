@@ -7,8 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-/** In a shorter window the picture shrinks, so that the action stays in view. */
+// In a shorter window the picture shrinks and then goes, so that the action stays in view.
 const MIN_REGULAR_HEIGHT = 700;
+const MIN_HEIGHT_FOR_PICTURE = 500;
 
 interface EmptyStateProps {
   title: string;
@@ -30,9 +31,10 @@ export function EmptyState({
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = height / fontScale < MIN_REGULAR_HEIGHT;
+  const hasPicture = !isCompact && height / fontScale >= MIN_HEIGHT_FOR_PICTURE;
   return (
     <View style={[styles.container, isShortWindow && styles.short, isCompact && styles.compact]}>
-      {!isCompact && (
+      {hasPicture && (
         <View style={[styles.circle, (icon || isShortWindow) && styles.smallCircle]}>
           {icon ? (
             <Icon name={icon} size={42} colour="onTile" />

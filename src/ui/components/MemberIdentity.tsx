@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatUsername, joinDetails } from '../format/text';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -25,6 +26,7 @@ export function MemberIdentity({
   detail = formatCount(member.completedTrades, 'trade'),
   onPress,
 }: MemberIdentityProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const username = formatUsername(member.username);
   const label = joinDetails(username, member.trusted && 'Trusted Trader', detail);
   const content = (
@@ -32,7 +34,7 @@ export function MemberIdentity({
       <Avatar member={member} />
       <Column flex={1}>
         <Row gap={4}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.username}>
+          <Text variant="bodyStrong" numberOfLines={isNarrow ? 2 : 1} style={styles.username}>
             {username}
           </Text>
           {member.trusted && <Icon name="check-decagram" size={16} colour="accent" />}

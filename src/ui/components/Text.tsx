@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useColours } from '../theme';
-import { MAX_FONT_SCALE, typography, type ColourName } from '../tokens';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  typography,
+  type ColourName,
+} from '../tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -17,9 +23,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colours = useColours();
+  const isTitle = typography[variant].fontFamily === fonts.serif;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[variantStyles[variant], { color: colours[colour], textAlign: align }, style]}
       {...props}
     />

@@ -4,6 +4,7 @@ import { Column, Row } from '../../../ui/components/Layout';
 import { Logo } from '../../../ui/components/Logo';
 import { Text } from '../../../ui/components/Text';
 import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import basketballMidImage from '../assets/basketball-mid.png';
@@ -20,6 +21,7 @@ const IMAGE_ROWS = [
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const rows = useIsNarrowLayout() ? IMAGE_ROWS.slice(0, 1) : IMAGE_ROWS;
   return (
     <View style={styles.hero}>
       <Row gap={8}>
@@ -28,7 +30,7 @@ export function WelcomeHero(): ReactElement {
       </Row>
       <View aria-hidden style={styles.grid}>
         {!isKeyboardVisible &&
-          IMAGE_ROWS.map((images, rowIndex) => (
+          rows.map((images, rowIndex) => (
             <View key={rowIndex} style={styles.gridRow}>
               {images.map((source, columnIndex) => (
                 <View key={columnIndex} style={styles.tile}>
@@ -39,7 +41,7 @@ export function WelcomeHero(): ReactElement {
           ))}
       </View>
       <Column gap={8}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.1}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
           Trade the pair.{'\n'}Skip the resale.
         </Text>
         <Text colour="secondaryText">

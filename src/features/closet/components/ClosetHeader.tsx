@@ -77,7 +77,7 @@ function ClosetTotals({ summary }: { summary: ClosetSummary }): ReactElement {
         value={formatNumber(openToTradeCount)}
       />
       <Stat
-        label="Wanted by"
+        label={isNarrow ? 'Wanted' : 'Wanted by'}
         value={formatNumber(wantedByCount) + (wantedByCount === MAX_WANTED_BY_COUNT ? '+' : '')}
       />
     </Row>

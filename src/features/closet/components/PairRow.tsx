@@ -32,9 +32,7 @@ export function PairRow({
     <Row gap={14}>
       <ShoeTile url={pair.coverUrl} size={imageSize} />
       <Column flex={1} gap={3}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {pair.shoe.name}
-        </Text>
+        <Text variant="bodyStrong">{pair.shoe.name}</Text>
         <Text variant="caption" colour="secondaryText">
           {details}
         </Text>

@@ -28,7 +28,7 @@ function StatusBadge({ status }: { status: PairStatus }): ReactElement {
       <Text
         variant="badge"
         colour={hasIcon ? 'tileBadge' : 'onTile'}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         style={styles.badgeLabel}
       >
         {status.label}
@@ -81,7 +81,7 @@ function PairTileContent({ item, onPress, onLongPress, isSelected }: PairTilePro
         )}
       </ShoeTile>
       <Column gap={2}>
-        <Text variant="captionStrong" numberOfLines={3}>
+        <Text variant="captionStrong" numberOfLines={4}>
           {item.shoe.name}
         </Text>
         <Row wraps gap={4} justify="space-between" style={styles.details}>
