@@ -1,4 +1,4 @@
-import type { Offer, PairSnapshot } from '../../core/api/generated/types';
+import type { CashTerms, Offer, PairSnapshot } from '../../core/api/generated/types';
 import type { OfferDraft } from './offers.service';
 
 export function getViewerPairs(offer: Offer): Record<'give' | 'get', PairSnapshot[]> {
@@ -13,6 +13,10 @@ export function getItemIds(pairs: PairSnapshot[]): string[] {
 
 export function sumEstimates(pairs: PairSnapshot[]): number {
   return pairs.reduce((totalCents, pair) => totalCents + pair.estimatedValueCents, 0);
+}
+
+export function isSameCash(first: CashTerms, second: CashTerms): boolean {
+  return first.cashCents === second.cashCents && first.cashPayer === second.cashPayer;
 }
 
 /** Keeps the position of a pair's first occurrence and the data of its last. */

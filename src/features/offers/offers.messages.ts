@@ -29,6 +29,11 @@ export function describePairValue(pair: PairSnapshot): string {
   );
 }
 
+/** "Your offer" or "Their counter". */
+export function describeOfferKind(viewerSide: OfferSide, isCounter: boolean): string {
+  return `${viewerSide === 'from' ? 'Your' : 'Their'} ${isCounter ? 'counter' : 'offer'}`;
+}
+
 export function describeCash(cashCents: number, isViewerPayer: boolean): string {
   return cashCents === 0
     ? 'No cash'

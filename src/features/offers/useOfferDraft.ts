@@ -19,7 +19,7 @@ import {
 import { offerKeys } from './offers.keys';
 import { describeDraftCost } from './offers.messages';
 import type { OfferDraft } from './offers.service';
-import { getItemIds } from './offerTerms';
+import { getItemIds, isSameCash } from './offerTerms';
 import { readCachedCandidates } from './useCandidatePairs';
 import { useOfferQuote, useSendOffer } from './useOffers';
 import { usePairSelection, type PairSelection } from './usePairSelection';
@@ -38,10 +38,6 @@ export interface OfferDraftEditor {
   setCash(cash: CashTerms): void;
   setCashPayer(cashPayer: CashPayer): void;
   setCashText(cashText: string): void;
-}
-
-export function isSameCash(first: CashTerms, second: CashTerms): boolean {
-  return first.cashCents === second.cashCents && first.cashPayer === second.cashPayer;
 }
 
 function readCachedDraftPairs(

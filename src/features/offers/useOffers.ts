@@ -2,10 +2,13 @@ import {
   keepPreviousData,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../../core/api/ApiContext';
 import type { Offer, OfferDetail, OfferQuote, Trade } from '../../core/api/generated/types';
+import type { Page } from '../../core/api/operations';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { usePagedQuery } from '../../core/queries/usePagedQuery';
 import type { PagedQuery } from '../../ui/components/PagedList';
@@ -29,9 +32,24 @@ export function useOfferList(segment: OfferSegment): PagedQuery<Offer> {
   });
 }
 
+/** A listed offer has all of the detail except its versions. */
+function readListedOffer(queryClient: QueryClient, offerId: string): OfferDetail | undefined {
+  const offer = queryClient
+    .getQueriesData<InfiniteData<Page<Offer>>>({ queryKey: offerKeys.lists })
+    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
+    .find(({ id }) => id === offerId);
+  return offer && { ...offer, versions: [] };
+}
+
 export function useOffer(offerId: string): UseQueryResult<OfferDetail> {
   const api = useApi();
-  return useQuery({ queryKey: offerKeys.detail(offerId), queryFn: () => fetchOffer(api, offerId) });
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: offerKeys.detail(offerId),
+    queryFn: () => fetchOffer(api, offerId),
+    initialData: () => readListedOffer(queryClient, offerId),
+    initialDataUpdatedAt: 0,
+  });
 }
 
 /** While a new selection is priced, `data` is the previous quote and `isPlaceholderData` is true. */

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { CheckoutSkeleton } from '../../features/checkout/components/CheckoutSkeleton';
 import { CheckoutView } from '../../features/checkout/components/CheckoutView';
-import { TradeQueryView } from '../../features/trades/components/TradeQueryView';
+import { ParticipantQueryView } from '../../features/offers/components/ParticipantQueryView';
 import { useTrade } from '../../features/trades/useTrade';
 import { Screen } from '../../ui/components/Screen';
 import type { TraderScreenProps } from './routes';
@@ -28,7 +28,7 @@ export function CheckoutScreen({ navigation, route }: TraderScreenProps<'Checkou
 
   return (
     <Screen title="Checkout" onBack={navigation.goBack}>
-      <TradeQueryView query={query} skeleton={<CheckoutSkeleton />}>
+      <ParticipantQueryView subject="trade" query={query} skeleton={<CheckoutSkeleton />}>
         {trade => (
           <CheckoutView
             trade={trade}
@@ -36,7 +36,7 @@ export function CheckoutScreen({ navigation, route }: TraderScreenProps<'Checkou
             onOpenTrade={openTrade}
           />
         )}
-      </TradeQueryView>
+      </ParticipantQueryView>
     </Screen>
   );
 }

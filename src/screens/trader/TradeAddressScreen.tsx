@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { ParticipantQueryView } from '../../features/offers/components/ParticipantQueryView';
 import {
   TradeAddressForm,
   TradeAddressSkeleton,
 } from '../../features/trades/components/TradeAddressForm';
-import { TradeQueryView } from '../../features/trades/components/TradeQueryView';
 import { useTrade } from '../../features/trades/useTrade';
 import { Screen } from '../../ui/components/Screen';
 import type { TraderScreenProps } from './routes';
@@ -15,9 +15,9 @@ export function TradeAddressScreen({
   const query = useTrade(route.params.tradeId);
   return (
     <Screen title="Shipping address" onBack={navigation.goBack}>
-      <TradeQueryView query={query} skeleton={<TradeAddressSkeleton />}>
+      <ParticipantQueryView subject="trade" query={query} skeleton={<TradeAddressSkeleton />}>
         {trade => <TradeAddressForm trade={trade} onSaved={navigation.goBack} />}
-      </TradeQueryView>
+      </ParticipantQueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { ParticipantQueryView } from '../../features/offers/components/ParticipantQueryView';
 import { TradeDetail } from '../../features/trades/components/TradeDetail';
-import { TradeQueryView } from '../../features/trades/components/TradeQueryView';
 import { TradeSkeleton } from '../../features/trades/components/TradeSkeleton';
 import { useTrade } from '../../features/trades/useTrade';
 import { IconButton } from '../../ui/components/IconButton';
@@ -25,7 +25,7 @@ export function TradeDetailScreen({
         )
       }
     >
-      <TradeQueryView query={query} skeleton={<TradeSkeleton />}>
+      <ParticipantQueryView subject="trade" query={query} skeleton={<TradeSkeleton />}>
         {trade => (
           <TradeDetail
             key={tradeId}
@@ -45,7 +45,7 @@ export function TradeDetailScreen({
             onOpenOffer={() => navigation.navigate('OfferDetail', { offerId: trade.offerId })}
           />
         )}
-      </TradeQueryView>
+      </ParticipantQueryView>
     </Screen>
   );
 }

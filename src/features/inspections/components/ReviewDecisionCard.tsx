@@ -10,7 +10,7 @@ import { Card, Column, Row, Section } from '../../../ui/components/Layout';
 import { useSheet } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
-import { StatusHeading } from '../../trades/components/StatusHeading';
+import { CardHeading } from '../../trades/components/CardHeading';
 import { decideReview, type ReviewDecision } from '../inspections.service';
 import type { SideProps } from '../inspectionSides';
 import { useInspectionMutation } from '../useInspection';
@@ -57,7 +57,7 @@ export function ReviewDecisionCard({
   return (
     <>
       <Card gap={10}>
-        <StatusHeading title="Second opinion" statusPill={review.statusPill} />
+        <CardHeading title="Second opinion" statusPill={review.statusPill} />
         <Text>
           {review.message === null ? 'The sender left no message.' : `“${review.message}”`}
         </Text>

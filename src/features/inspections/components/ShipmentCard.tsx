@@ -6,7 +6,7 @@ import { Notice } from '../../../ui/components/Notice';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
 import { AddressLines } from '../../trades/components/AddressLines';
-import { StatusHeading } from '../../trades/components/StatusHeading';
+import { CardHeading } from '../../trades/components/CardHeading';
 import { TrackingNumber } from '../../trades/components/TrackingNumber';
 import { describeParcelRoute } from '../inspections.messages';
 import type { ShipmentResolution } from '../inspections.service';
@@ -29,7 +29,7 @@ export function ShipmentCard({
   const outcomes: Outcome[] = parcel.kind === 'inbound' ? ['lost'] : ['delivered', 'lost'];
   return (
     <Card gap={10}>
-      <StatusHeading title={describeParcelRoute(parcel)} statusPill={parcel.statusPill} />
+      <CardHeading title={describeParcelRoute(parcel)} statusPill={parcel.statusPill} />
       {isStalled && (
         <Notice
           tone="accent"
@@ -45,12 +45,7 @@ export function ShipmentCard({
         />
       )}
       {parcel.canSetAddress && (
-        <Button
-          label="Enter address"
-          icon="map-marker-outline"
-
-          onPress={onEnterAddress}
-        />
+        <Button label="Enter address" icon="map-marker-outline" onPress={onEnterAddress} />
       )}
       {parcel.canResolve && (
         <Row wraps gap={8}>

@@ -10,7 +10,8 @@ import { ResolutionSheet, type ParcelResolution } from './ResolutionSheet';
 import { ReviewDecisionCard } from './ReviewDecisionCard';
 import { ShipmentCard } from './ShipmentCard';
 import { SideFooter, type SideFooterCallbacks } from './SideFooter';
-import { TransferCard, TransferSheet } from './TransferCard';
+import { TransferCard } from './TransferCard';
+import { TransferSheet } from './TransferSheet';
 
 export interface InspectionCallbacks extends SideFooterCallbacks {
   onRefresh(): Promise<unknown>;

@@ -1,21 +1,10 @@
 import type { ReactElement } from 'react';
-import type {
-  Inspection,
-  InspectionSide,
-  InspectionTransfer,
-} from '../../../core/api/generated/types';
+import type { InspectionSide, InspectionTransfer } from '../../../core/api/generated/types';
 import { AmountRow } from '../../../ui/components/AmountRow';
 import { Button } from '../../../ui/components/Button';
-import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
 import { Card } from '../../../ui/components/Layout';
-import type { SheetController } from '../../../ui/components/Sheet';
-import { useToast } from '../../../ui/components/Toast';
-import { formatAmount } from '../../../ui/format/money';
 import { formatUsername } from '../../../ui/format/text';
-import { StatusHeading } from '../../trades/components/StatusHeading';
-import { confirmPayout, retryRefund } from '../inspections.service';
-import type { SideProps } from '../inspectionSides';
-import { useInspectionMutation } from '../useInspection';
+import { CardHeading } from '../../trades/components/CardHeading';
 
 function getActionLabel({ allowedAction, status }: InspectionTransfer): string {
   if (allowedAction === 'retry_refund') {
@@ -34,7 +23,7 @@ interface TransferCardProps {
 export function TransferCard({ side, transfer, onSend }: TransferCardProps): ReactElement {
   return (
     <Card gap={10}>
-      <StatusHeading
+      <CardHeading
         title={`Money to ${formatUsername(side.member.username)}`}
         statusPill={transfer.statusPill}
       />
@@ -43,44 +32,5 @@ export function TransferCard({ side, transfer, onSend }: TransferCardProps): Rea
         <Button label={getActionLabel(transfer)} requiresNetwork onPress={() => onSend(transfer)} />
       )}
     </Card>
-  );
-}
-
-export function TransferSheet({
-  controller,
-  inspection,
-  side,
-}: SideProps & { controller: SheetController<InspectionTransfer> }): ReactElement {
-  const showToast = useToast();
-  const transfer = controller.value;
-  const amount = formatAmount(transfer?.amountCents ?? 0);
-  const sendTransfer = useInspectionMutation({
-    mutationFn: (api, { id, allowedAction }: InspectionTransfer) =>
-      allowedAction === 'retry_refund'
-        ? retryRefund(api, inspection.id, id)
-        : confirmPayout(api, inspection.id, id),
-    errorDisplay: 'inline',
-  });
-
-  /** The request succeeds even if the provider refuses the transfer. */
-  function reportOutcome({ sides }: Inspection, { id }: InspectionTransfer): void {
-    const result = sides.flatMap(({ transfers }) => transfers).find(updated => updated.id === id);
-    controller.closeSheet();
-    if (result?.allowedAction) {
-      showToast('It hasn’t gone through yet. Check again later.', 'danger');
-    } else {
-      showToast(`${amount} sent`);
-    }
-  }
-
-  return (
-    <ConfirmSheet
-      controller={controller}
-      title={`Send ${amount} to ${formatUsername(side.member.username)}?`}
-      message="It’s paid once, even if you retry, and can’t be taken back."
-      confirmLabel={`Send ${amount}`}
-      mutation={sendTransfer}
-      onConfirm={() => transfer && sendTransfer.mutate(transfer, { onSuccess: reportOutcome })}
-    />
   );
 }

@@ -9,7 +9,8 @@ import { TextField } from '../../../ui/components/TextField';
 import { Touchable } from '../../../ui/components/Touchable';
 import { MIN_TOUCH_SIZE, typography } from '../../../ui/tokens';
 import { describeCash } from '../offers.messages';
-import { isSameCash, type OfferDraftEditor } from '../useOfferDraft';
+import { isSameCash } from '../offerTerms';
+import type { OfferDraftEditor } from '../useOfferDraft';
 
 const CASH_PAYER_SEGMENTS: Segment<CashPayer>[] = [
   { value: 'from', label: 'I add cash' },

@@ -1,24 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import type { OfferDetail, Trade } from '../../../core/api/generated/types';
-import { Button } from '../../../ui/components/Button';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
-import { Row } from '../../../ui/components/Layout';
-import { OfflineNote } from '../../../ui/components/Notice';
-import { Footer } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
 import { formatUsername } from '../../../ui/format/text';
-import type { OfferDraft } from '../offers.service';
-import { createDraftFromOffer } from '../offerTerms';
 import { useAcceptOffer, useCloseOffer } from '../useOffers';
 import { OfferCostCard } from './OfferCostCard';
+import { OfferFooter, type OfferFooterCallbacks } from './OfferFooter';
 
-export interface OfferActionCallbacks {
+export interface OfferActionCallbacks extends OfferFooterCallbacks {
   onAccepted(trade: Trade): void;
-  onCounter(): void;
-  onOpenTrade(tradeId: string): void;
-  onOpenVersion(offerId: string): void;
-  onStartOffer(draft: OfferDraft): void;
 }
 
 const CLOSING_VERBS = { decline: 'Decline', cancel: 'Cancel' };
@@ -26,12 +16,8 @@ const CLOSING_VERBS = { decline: 'Decline', cancel: 'Cancel' };
 export function OfferActions({
   offer,
   onAccepted,
-  onCounter,
-  onOpenTrade,
-  onOpenVersion,
-  onStartOffer,
+  ...callbacks
 }: OfferActionCallbacks & { offer: OfferDetail }): ReactElement {
-  const { allowedActions, tradeId, counterparty } = offer;
   const closingAction = offer.viewerSide === 'from' ? 'cancel' : 'decline';
   const acceptSheet = useSheet();
   const closingSheet = useSheet();
@@ -41,74 +27,15 @@ export function OfferActions({
   });
   const closeOffer = useCloseOffer(offer.id, closingAction, closingSheet.closeSheet);
 
-  function renderButtons(): ReactNode {
-    const latestVersionId = offer.versions.at(-1)?.id ?? offer.id;
-    if (allowedActions.includes('accept')) {
-      return (
-        <>
-          <OfflineNote action="answer this offer" />
-          <Row gap={8} wraps>
-            <Button
-              label="Decline"
-              variant="secondary"
-              requiresNetwork
-              onPress={closingSheet.openSheet}
-              style={styles.secondaryAction}
-            />
-            <Button
-              label="Counter"
-              variant="secondary"
-              onPress={onCounter}
-              style={styles.secondaryAction}
-            />
-            <Button
-              label="Accept"
-              requiresNetwork
-              onPress={acceptSheet.openSheet}
-              style={styles.primaryAction}
-            />
-          </Row>
-        </>
-      );
-    }
-    if (allowedActions.includes('cancel')) {
-      return (
-        <>
-          <OfflineNote action="cancel this offer" />
-          <Button
-            label="Cancel offer"
-            variant="secondary"
-            requiresNetwork
-            onPress={closingSheet.openSheet}
-          />
-        </>
-      );
-    }
-    if (tradeId) {
-      return <Button label="View trade" onPress={() => onOpenTrade(tradeId)} />;
-    }
-    if (latestVersionId !== offer.id) {
-      return (
-        <Button label="See the latest version" onPress={() => onOpenVersion(latestVersionId)} />
-      );
-    }
-    const isCounterpartyAvailable =
-      counterparty.username !== null && offer.expiryReason !== 'member_unavailable';
-    return (
-      isCounterpartyAvailable && (
-        <Button
-          label="Make a new offer"
-          onPress={() => onStartOffer(createDraftFromOffer(offer))}
-        />
-      )
-    );
-  }
-
-  const buttons = renderButtons();
   // The sheets stay mounted in every status, because a socket event can change it while one is open.
   return (
     <>
-      {buttons && <Footer>{buttons}</Footer>}
+      <OfferFooter
+        offer={offer}
+        onAccept={acceptSheet.openSheet}
+        onClose={closingSheet.openSheet}
+        {...callbacks}
+      />
       <ConfirmSheet
         controller={acceptSheet}
         title="Accept this offer?"
@@ -122,7 +49,7 @@ export function OfferActions({
       <ConfirmSheet
         controller={closingSheet}
         title={`${CLOSING_VERBS[closingAction]} this offer?`}
-        message={`We’ll let ${formatUsername(counterparty.username)} know. It can’t be accepted afterwards.`}
+        message={`We’ll let ${formatUsername(offer.counterparty.username)} know. It can’t be accepted afterwards.`}
         confirmLabel={`Yes, ${closingAction} it`}
         cancelLabel="Keep it"
         isDestructive
@@ -132,8 +59,3 @@ export function OfferActions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  secondaryAction: { flexGrow: 1 },
-  primaryAction: { flexGrow: 4 },
-});

@@ -9,7 +9,7 @@ import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDateTime } from '../../../ui/format/time';
 import { createThemedStyles } from '../../../ui/theme';
-import { OFFER_STATUS_PILLS } from '../offers.messages';
+import { describeOfferKind, OFFER_STATUS_PILLS } from '../offers.messages';
 
 const CHANGE_ICONS: Record<OfferChange['type'], IconName> = {
   pair_added: 'plus-circle-outline',
@@ -27,7 +27,7 @@ interface VersionCardProps {
 function VersionCard({ version, isCounter, isDisplayed, onPress }: VersionCardProps): ReactElement {
   const styles = useStyles();
   const pill = OFFER_STATUS_PILLS[version.status];
-  const title = `${version.viewerSide === 'from' ? 'Your' : 'Their'} ${isCounter ? 'counter' : 'offer'}`;
+  const title = describeOfferKind(version.viewerSide, isCounter);
   const sentTime = formatDateTime(version.createdAt);
   const label = joinDetails(
     title,

@@ -5,7 +5,7 @@ import type { PillProps } from '../../../ui/components/Pill';
 import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { joinDetails } from '../../../ui/format/text';
 import { OfferPreview } from '../../offers/components/OfferPreview';
-import { describeCash, OFFER_STATUS_PILLS } from '../../offers/offers.messages';
+import { describeCash, describeOfferKind, OFFER_STATUS_PILLS } from '../../offers/offers.messages';
 import type { OfferSegment } from '../../offers/offers.service';
 import { getViewerPairs } from '../../offers/offerTerms';
 import { useOfferList } from '../../offers/useOffers';
@@ -16,11 +16,6 @@ function getOfferPill(offer: Offer): PillProps {
     return OFFER_STATUS_PILLS[offer.status];
   }
   return offer.viewerSide === 'to' ? { label: 'Your move', tone: 'accent' } : { label: 'Pending' };
-}
-
-function describeOfferKind({ parentOfferId, viewerSide, isSizeSwap }: Offer): string {
-  const kind = `${viewerSide === 'from' ? 'Your' : 'Their'} ${parentOfferId ? 'counter' : 'offer'}`;
-  return joinDetails(kind, isSizeSwap && 'Size swap');
 }
 
 interface OfferCardProps {
@@ -39,7 +34,10 @@ const OfferCard = memo(function OfferCardContent({
   return (
     <SummaryCard
       member={offer.counterparty}
-      subtitle={describeOfferKind(offer)}
+      subtitle={joinDetails(
+        describeOfferKind(offer.viewerSide, offer.parentOfferId !== null),
+        offer.isSizeSwap && 'Size swap',
+      )}
       pill={getOfferPill(offer)}
       pairsLabel={`You give ${giveNames} and get ${getNames}`}
       cashLabel={describeCash(offer.cashCents, offer.cashPayer === offer.viewerSide)}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Trade, TradePair, TradeSide } from '../../../core/api/generated/types';
-import { Card, Divider, Row } from '../../../ui/components/Layout';
-import { MemberIdentity } from '../../../ui/components/MemberIdentity';
+import { Card, Divider } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { formatAmount } from '../../../ui/format/money';
+import { CounterpartyRow } from '../../offers/components/CounterpartyRow';
 import { getTradeSides } from '../tradeSides';
-import { StatusHeading } from './StatusHeading';
+import { CardHeading } from './CardHeading';
 import { TradePairList } from './TradePairRow';
 
 interface CounterpartyCardProps {
@@ -26,14 +26,9 @@ export function CounterpartyCard({
   const cashPayerName = trade.cashPayerId === member.id ? 'them' : 'you';
   return (
     <Card>
-      <Row>
-        <MemberIdentity
-          member={member}
-          onPress={member.username === null ? undefined : () => onOpenMember(member.id)}
-        />
-      </Row>
+      <CounterpartyRow member={member} onOpenMember={onOpenMember} />
       <Divider />
-      <StatusHeading title={side.isMine ? 'You gave' : 'Their side'} statusPill={side.statusPill} />
+      <CardHeading title={side.isMine ? 'You gave' : 'Their side'} statusPill={side.statusPill} />
       <TradePairList pairs={side.pairs} onOpenPair={onOpenPair} />
       {trade.cashCents > 0 && (
         <Text variant="caption" colour="secondaryText">

@@ -4,7 +4,7 @@ import { AmountRow } from '../../../ui/components/AmountRow';
 import { Card, Divider } from '../../../ui/components/Layout';
 import { Notice } from '../../../ui/components/Notice';
 import { describeChargeTotal, describeRefundLine, describeRefundTotal } from '../trades.messages';
-import { StatusHeading } from './StatusHeading';
+import { CardHeading } from './CardHeading';
 
 export function ChargeCard({ charge }: { charge: Charge }): ReactElement {
   return (
@@ -43,7 +43,7 @@ export function RefundCard({ refund }: { refund: Refund }): ReactElement {
 export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
   return (
     <Card gap={6}>
-      <StatusHeading title="Your payout" statusPill={payout.statusPill} />
+      <CardHeading title="Your payout" statusPill={payout.statusPill} />
       <AmountRow label={payout.label} amountCents={payout.amountCents} isTotal />
     </Card>
   );

@@ -4,7 +4,7 @@ import { Card, Divider, Section } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
-import { StatusHeading } from './StatusHeading';
+import { CardHeading } from './CardHeading';
 
 interface ReviewNoteProps {
   title: string;
@@ -26,7 +26,7 @@ function ReviewNote({ title, text, at }: ReviewNoteProps): ReactElement | null {
 export function ReviewCard({ review }: { review: Review }): ReactElement {
   return (
     <Card gap={10}>
-      <StatusHeading title="Second opinion" statusPill={review.statusPill} />
+      <CardHeading title="Second opinion" statusPill={review.statusPill} />
       <Text variant="bodyStrong">{review.explanation}</Text>
       <ReviewNote title="You wrote" text={review.message} at={review.requestedAt} />
       <ReviewNote title="The reviewer wrote" text={review.decisionNote} at={review.decidedAt} />

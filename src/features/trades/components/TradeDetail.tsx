@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PairSnapshot, Trade } from '../../../core/api/generated/types';
-import { Card, Column, Divider, Row, Section } from '../../../ui/components/Layout';
+import { Card, Divider, Section } from '../../../ui/components/Layout';
 import { ListRow } from '../../../ui/components/ListRow';
-import { Pill } from '../../../ui/components/Pill';
 import { ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
-import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { TrustedProgress } from '../../account/components/TrustedProgress';
 import { PairSheet } from '../../offers/components/PairSheet';
+import { StatusHeadline } from '../../offers/components/StatusHeadline';
 import { getTradeSides } from '../tradeSides';
 import { AddressCard } from './AddressCard';
 import { CounterpartyCard } from './CounterpartyCard';
@@ -22,18 +21,6 @@ import { ReviewRequest } from './ReviewRequest';
 import { Timeline } from './Timeline';
 import { TradeFooter, type TradeFooterCallbacks } from './TradeFooter';
 import { TradePairRow } from './TradePairRow';
-
-function TradeHeadline({ trade }: { trade: Trade }): ReactElement {
-  return (
-    <Column gap={10} aria-live="polite">
-      <Row gap={8} wraps>
-        <Pill {...trade.statusPill} />
-        {trade.isSizeSwap && <Pill label="Size swap" />}
-      </Row>
-      <TitleBlock title={trade.headline} message={trade.explanation} />
-    </Column>
-  );
-}
 
 /** A charge that was never made has no receipt, and a full refund lists the same lines. */
 function isChargeVisible({ charge, refund, amountDueCents }: Trade): boolean {
@@ -75,7 +62,12 @@ export function TradeDetail({
   return (
     <>
       <ScrollBody gap={12} onRefresh={onRefresh}>
-        <TradeHeadline trade={trade} />
+        <StatusHeadline
+          pill={trade.statusPill}
+          isSizeSwap={trade.isSizeSwap}
+          title={trade.headline}
+          message={trade.explanation}
+        />
         <DeadlineBanner deadline={trade.deadline} />
         {isComplete && <NewPairsShowcase pairs={otherSide.pairs} onOpenPair={openPair} />}
         {allowedActions.includes('view_label') && inboundParcel && (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Trade, TradeAction, TradePair } from '../../../core/api/generated/types';
 import { Button, type ButtonProps } from '../../../ui/components/Button';
-import { OfflineNote } from '../../../ui/components/Notice';
 import { Footer } from '../../../ui/components/Screen';
 import { formatAmount } from '../../../ui/format/money';
 import { getTradeSides } from '../tradeSides';
-import { useOpenClaimLink, useOpenLabel } from '../useTradeLinks';
+import { ClaimPayoutButton, LabelButton } from './LinkButtons';
 import { PairActionButton } from './PairActionButton';
 
 export interface TradeFooterCallbacks {
@@ -28,10 +27,7 @@ function ActionButton({
   trade,
   ...callbacks
 }: TradeFooterProps & Pick<ButtonProps, 'variant'> & { action: TradeAction }): ReactElement | null {
-  const openLabel = useOpenLabel(trade.code);
-  const openClaimLink = useOpenClaimLink();
   const { ownSide, otherSide } = getTradeSides(trade);
-  const claimUrl = trade.payouts.find(payout => payout.claimUrl)?.claimUrl;
 
   switch (action) {
     case 'pay':
@@ -43,19 +39,7 @@ function ActionButton({
         />
       );
     case 'view_label':
-      return (
-        <>
-          <OfflineNote action="open your label" />
-          <Button
-            label="Open prepaid label"
-            icon="printer-outline"
-            variant={variant}
-            isLoading={openLabel.isPending}
-            requiresNetwork
-            onPress={() => trade.labelUrl && openLabel.mutate(trade.labelUrl)}
-          />
-        </>
-      );
+      return <LabelButton trade={trade} variant={variant} />;
     case 'confirm_address':
       return (
         <Button
@@ -65,18 +49,7 @@ function ActionButton({
         />
       );
     case 'claim_payout':
-      return (
-        <>
-          <OfflineNote action="claim your payout" />
-          <Button
-            label="Claim your payout"
-            icon="open-in-new"
-            variant={variant}
-            requiresNetwork
-            onPress={() => claimUrl && openClaimLink.mutate(claimUrl)}
-          />
-        </>
-      );
+      return <ClaimPayoutButton trade={trade} variant={variant} />;
     case 'correct_listing':
       return (
         <PairActionButton

@@ -4,12 +4,12 @@ import { Row } from '../../../ui/components/Layout';
 import { Pill } from '../../../ui/components/Pill';
 import { Text } from '../../../ui/components/Text';
 
-interface StatusHeadingProps {
+interface CardHeadingProps {
   title: string;
   statusPill: StatusPill;
 }
 
-export function StatusHeading({ title, statusPill }: StatusHeadingProps): ReactElement {
+export function CardHeading({ title, statusPill }: CardHeadingProps): ReactElement {
   return (
     <Row wraps gap={10} justify="space-between">
       <Text role="heading" variant="overline" colour="secondaryText">

@@ -1,21 +1,24 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import type { Trade } from '../../../core/api/generated/types';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { QueryView } from '../../../ui/components/QueryView';
 
-interface TradeQueryViewProps {
-  query: UseQueryResult<Trade>;
+interface ParticipantQueryViewProps<Data> {
+  subject: 'offer' | 'trade';
+  query: UseQueryResult<Data>;
   skeleton: ReactNode;
-  children(trade: Trade): ReactNode;
+  children(data: Data): ReactNode;
 }
 
-/** A link to another member's trade gets a 404, which a retry cannot fix. */
-export function TradeQueryView(props: TradeQueryViewProps): ReactElement {
+/** A link to other members' offer or trade gets a 404, which a retry cannot fix. */
+export function ParticipantQueryView<Data>({
+  subject,
+  ...props
+}: ParticipantQueryViewProps<Data>): ReactElement {
   return props.query.error?.status === 404 ? (
     <EmptyState
       icon="swap-horizontal"
-      title="We can’t find this trade"
+      title={`We can’t find this ${subject}`}
       message="Only its two traders can open it. Check that you’re signed in to the right account."
     />
   ) : (
