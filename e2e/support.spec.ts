@@ -32,8 +32,19 @@ test('a failed message survives a restart and can be sent again', async ({ openA
   await expect(getVisibleText(page, QUESTION)).toHaveCount(1);
 });
 
+test('a message whose response is lost shows once, as sent', async ({ openApp }) => {
+  const page = await openEmptyConversation(openApp);
+  await dropNextResponse(page, '**/support/messages');
+  await pressControl(page, 'Send');
+  await expect(getVisibleText(page, /^You · /)).toBeVisible();
+  await expect(getVisibleText(page, QUESTION)).toHaveCount(1);
+});
+
 test('a retry after a lost response stores the message once', async ({ openApp }) => {
   const page = await openEmptyConversation(openApp);
+  await page.route('**/support/messages', route =>
+    route.request().method() === 'GET' ? route.abort() : route.fallback(),
+  );
   await dropNextResponse(page, '**/support/messages');
   await pressControl(page, 'Send');
   await pressControl(page, 'Send again');

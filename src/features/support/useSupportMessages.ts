@@ -6,15 +6,9 @@ import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutat
 import { usePagedQuery } from '../../core/queries/usePagedQuery';
 import type { PagedQuery } from '../../ui/components/PagedList';
 import { supportKeys } from './support.keys';
-import { fetchSupportMessagePage, sendSupportMessage } from './support.service';
+import { fetchSupportMessagePage, sendSupportMessage, type UnsentMessage } from './support.service';
 
 type MessagePages = InfiniteData<Page<SupportMessage>>;
-
-export interface UnsentMessage {
-  /** Reused by every retry, so a message whose response was lost is stored once. */
-  idempotencyKey: string;
-  text: string;
-}
 
 /** Newest first. */
 export function useSupportMessages(tradeId: string): PagedQuery<SupportMessage> {
@@ -38,8 +32,8 @@ function prependMessage(data: MessagePages, message: SupportMessage): MessagePag
 export function useSendSupportMessage(tradeId: string): ApiMutation<SupportMessage, UnsentMessage> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (api, { idempotencyKey, text }: UnsentMessage) =>
-      sendSupportMessage(api.withIdempotencyKey(idempotencyKey), tradeId, text),
+    mutationFn: (api, message: UnsentMessage) =>
+      sendSupportMessage(api.withIdempotencyKey(message.clientId), tradeId, message),
     invalidates: ['support'],
     errorDisplay: 'inline',
     onSuccess: message =>

@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
+import type { SupportMessage } from '../../core/api/generated/types';
 import { createLocalId } from '../../core/createLocalId';
 import { toAppError } from '../../core/errors/AppError';
 import { useDraft } from '../../stores/drafts.store';
-import { useSendSupportMessage, type UnsentMessage } from './useSupportMessages';
+import type { UnsentMessage } from './support.service';
+import { useSendSupportMessage } from './useSupportMessages';
 
 /** A message restored from storage has no attempt, and counts as failed. */
 interface SendAttempt {
@@ -12,7 +14,7 @@ interface SendAttempt {
 
 export type OutboxMessage = UnsentMessage & SendAttempt;
 
-export interface SupportOutbox {
+interface SupportOutbox {
   isRestoring: boolean;
   /** Oldest first. */
   messages: OutboxMessage[];
@@ -21,14 +23,18 @@ export interface SupportOutbox {
   removeMessage(message: UnsentMessage): void;
 }
 
-/** Keeps each message in a draft until the server has stored it. */
-export function useSupportOutbox(tradeId: string): SupportOutbox {
+/** Keeps each message in a draft until its response arrives or it appears in `storedMessages`. */
+export function useSupportOutbox(
+  tradeId: string,
+  storedMessages: SupportMessage[] = [],
+): SupportOutbox {
   const { isRestoring, draft, saveDraft, clearDraft } = useDraft<UnsentMessage[]>(
     `support-outbox:${tradeId}`,
   );
   const sendMutation = useSendSupportMessage(tradeId);
   const [attempts, setAttempts] = useState<Record<string, SendAttempt>>({});
-  const messages = draft?.values ?? [];
+  const storedClientIds = new Set(storedMessages.map(message => message.clientId));
+  const messages = (draft?.values ?? []).filter(({ clientId }) => !storedClientIds.has(clientId));
   // A request can finish after later sends, or after the screen closes, when `messages` is stale.
   const latestMessages = useRef<UnsentMessage[] | null>(null);
 
@@ -41,13 +47,13 @@ export function useSupportOutbox(tradeId: string): SupportOutbox {
     }
   }
 
-  function removeMessage({ idempotencyKey }: UnsentMessage): void {
-    updateMessages(current => current.filter(message => message.idempotencyKey !== idempotencyKey));
+  function removeMessage({ clientId }: UnsentMessage): void {
+    updateMessages(current => current.filter(message => message.clientId !== clientId));
   }
 
   async function sendMessage(message: UnsentMessage): Promise<void> {
     const recordAttempt = (attempt: SendAttempt): void =>
-      setAttempts(current => ({ ...current, [message.idempotencyKey]: attempt }));
+      setAttempts(current => ({ ...current, [message.clientId]: attempt }));
     recordAttempt({ isSending: true });
     try {
       await sendMutation.mutateAsync(message);
@@ -59,9 +65,9 @@ export function useSupportOutbox(tradeId: string): SupportOutbox {
 
   return {
     isRestoring,
-    messages: messages.map(message => ({ ...message, ...attempts[message.idempotencyKey] })),
+    messages: messages.map(message => ({ ...message, ...attempts[message.clientId] })),
     sendText(text) {
-      const message = { idempotencyKey: createLocalId(), text };
+      const message = { clientId: createLocalId(), text };
       updateMessages(current => [...current, message]);
       sendMessage(message);
     },

@@ -4,7 +4,8 @@ import type { SupportMessage } from '../../../core/api/generated/types';
 import { useDraft } from '../../../stores/drafts.store';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { QueryView } from '../../../ui/components/QueryView';
-import { useSupportMessages, type UnsentMessage } from '../useSupportMessages';
+import type { UnsentMessage } from '../support.service';
+import { useSupportMessages } from '../useSupportMessages';
 import { useSupportOutbox } from '../useSupportOutbox';
 import { OutboxBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
@@ -13,7 +14,7 @@ import { TradeContextBar } from './TradeContextBar';
 
 export function SupportConversation({ tradeId }: { tradeId: string }): ReactElement {
   const query = useSupportMessages(tradeId);
-  const outbox = useSupportOutbox(tradeId);
+  const outbox = useSupportOutbox(tradeId, query.data);
   const composer = useDraft<string>(`support-text:${tradeId}`);
   const listRef = useRef<FlatList<SupportMessage>>(null);
   const composerText = composer.draft?.values ?? '';
@@ -34,7 +35,7 @@ export function SupportConversation({ tradeId }: { tradeId: string }): ReactElem
   }
   const outboxBubbles = outbox.messages.map(message => (
     <OutboxBubble
-      key={message.idempotencyKey}
+      key={message.clientId}
       message={message}
       onRetry={() => outbox.retryMessage(message)}
       onEdit={() => editMessage(message)}
