@@ -12,7 +12,9 @@ import type { Page } from '../../core/api/operations';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { usePagedQuery } from '../../core/queries/usePagedQuery';
 import type { PagedQuery } from '../../ui/components/PagedList';
-import { offerKeys } from './offers.keys';
+import { feedKeys } from '../feed/feed.keys';
+import { tradeKeys } from '../trades/trades.keys';
+import { OFFER_SCOPES, offerKeys } from './offers.keys';
 import {
   acceptOffer,
   closeOffer,
@@ -73,7 +75,7 @@ export function useOfferQuote(draft: OfferDraft): UseQueryResult<OfferQuote> {
 export function useSendOffer(successMessage: string): ApiMutation<Offer, OfferDraft> {
   return useApiMutation({
     mutationFn: sendOffer,
-    invalidates: ['offers', 'trades', 'closet', 'feed'],
+    invalidates: [...OFFER_SCOPES, feedKeys.forYou],
     errorDisplay: 'inline',
     successMessage,
   });
@@ -83,11 +85,15 @@ export function useAcceptOffer(
   offerId: string,
   onSuccess: (trade: Trade) => Promise<void>,
 ): ApiMutation<Trade> {
+  const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: api => acceptOffer(api, offerId),
     invalidates: ['offers', 'trades', 'closet', 'market', 'feed'],
     errorDisplay: 'inline',
-    onSuccess,
+    onSuccess(trade) {
+      queryClient.setQueryData(tradeKeys.detail(trade.id), trade);
+      return onSuccess(trade);
+    },
   });
 }
 
@@ -99,7 +105,7 @@ export function useCloseOffer(
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: api => closeOffer(api, offerId, action),
-    invalidates: ['offers', 'trades', 'closet'],
+    invalidates: OFFER_SCOPES,
     errorDisplay: 'inline',
     onSuccess(offer) {
       queryClient.setQueryData<OfferDetail>(

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useApi } from '../../core/api/ApiContext';
 import type { ApiClient } from '../../core/api/client';
 import type { AddressInput, Trade } from '../../core/api/generated/types';
+import type { QueryScope } from '../../core/queries/queryRoots';
 import { useApiMutation, type ApiMutation } from '../../core/queries/useApiMutation';
 import { tradeKeys } from './trades.keys';
 import { changeTradeAddress, confirmReceipt, fetchTrade, requestReview } from './trades.service';
@@ -15,12 +16,13 @@ export function useTrade(tradeId: string): UseQueryResult<Trade> {
 export function useTradeMutation<Variables = void>(
   mutationFn: (api: ApiClient, variables: Variables) => Promise<Trade>,
   successMessage: string,
+  extraScopes: QueryScope[] = [],
 ): ApiMutation<Trade, Variables> {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
     successMessage,
-    invalidates: ['trades', 'closet', 'account'],
+    invalidates: ['trades', ...extraScopes],
     errorDisplay: 'inline',
     onSuccess: trade => queryClient.setQueryData(tradeKeys.detail(trade.id), trade),
   });
@@ -34,7 +36,10 @@ export function useChangeTradeAddress(tradeId: string): ApiMutation<Trade, Addre
 }
 
 export function useConfirmReceipt(tradeId: string): ApiMutation<Trade> {
-  return useTradeMutation(api => confirmReceipt(api, tradeId), 'Marked as delivered');
+  return useTradeMutation(api => confirmReceipt(api, tradeId), 'Marked as delivered', [
+    'closet',
+    'account',
+  ]);
 }
 
 export function useRequestReview(tradeId: string): ApiMutation<Trade, string> {
