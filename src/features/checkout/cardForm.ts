@@ -59,7 +59,3 @@ export const cardSchema = z.pipe(
     securityCode,
   })),
 );
-
-export function findFirstInvalidField(values: CardValues): PropertyKey | undefined {
-  return cardSchema.safeParse(values).error?.issues[0]?.path[0];
-}

@@ -4,7 +4,7 @@ import type {
   PairsPreview,
   QueueName,
 } from '../../core/api/generated/types';
-import { formatUsername } from '../../ui/format/text';
+import { formatUsername, joinDetails } from '../../ui/format/text';
 
 export const QUEUE_MESSAGES: Record<
   QueueName,
@@ -21,7 +21,7 @@ export const QUEUE_MESSAGES: Record<
     emptyMessage: 'Scan a parcel and mark it received to start.',
   },
   toShipOnward: {
-    label: 'To ship onward',
+    label: 'To ship',
     emptyTitle: 'Nothing to ship',
     emptyMessage: 'Parcels show here once both sides have passed.',
   },
@@ -65,7 +65,16 @@ export function describeDispatch(side: InspectionSide, parcel: InspectionParcel)
     : `${subject} to ${formatUsername(parcel.trader.username)}.`;
 }
 
-/** "Dunk Low Panda + 2 more". */
+/** "5 pairs in this parcel · 2 inspected". */
+export function describeInspectionProgress({ pairs }: InspectionSide): string {
+  const inspectedCount = pairs.filter(pair => pair.authResult !== 'pending').length;
+  return joinDetails(
+    `${pairs.length} pairs in this parcel`,
+    inspectedCount > 0 && `${inspectedCount} inspected`,
+  );
+}
+
+/** "3 pairs · Dunk Low Panda". The count is first, because a long name is truncated. */
 export function describePairsPreview({ shoeName, pairCount }: PairsPreview): string {
-  return pairCount > 1 ? `${shoeName} + ${pairCount - 1} more` : shoeName;
+  return joinDetails(pairCount > 1 && `${pairCount} pairs`, shoeName);
 }

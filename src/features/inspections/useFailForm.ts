@@ -24,6 +24,8 @@ interface FailFormState {
   /** Why the draft cannot be submitted. Missing evidence is reported after the first attempt. */
   blockingMessage: string | undefined;
   getFieldError(name: keyof FailDraft): string | undefined;
+  /** The first field that is missing, in the order of the form. */
+  firstInvalidField: PropertyKey | undefined;
   submitForm(): void;
 }
 
@@ -49,6 +51,7 @@ export function useFailForm({ draft, onChange, onSubmit }: FailFormOptions): Fai
       uploads.unfinishedMessage ??
       (visibleIssues.length > 0 ? 'A fail needs a reason, a note and a photo.' : undefined),
     getFieldError: name => visibleIssues.find(issue => issue.path[0] === name)?.message,
+    firstInvalidField: issues[0]?.path[0],
     submitForm() {
       setHasSubmitted(true);
       if (issues.length === 0 && uploads.unfinishedMessage === undefined) {

@@ -26,15 +26,13 @@ export function useQueue(queue: QueueName): PagedQuery<QueueEntry> {
   });
 }
 
-/** Counts the first page of unlisted shoes that await review. */
-export function useSubmissionCount(): UseQueryResult<{ count: number; hasMore: boolean }> {
+/** The number of unlisted shoes that await review. It is zero until it loads. */
+export function useSubmissionCount(): number {
   const api = useApi();
-  return useQuery({
+  const { data = 0 } = useQuery({
     ...usePollingOptions(),
     queryKey: inspectionKeys.submissionCount,
-    async queryFn() {
-      const { items, nextCursor } = await fetchShoeSubmissions(api, undefined);
-      return { count: items.length, hasMore: nextCursor !== null };
-    },
+    queryFn: async () => (await fetchShoeSubmissions(api, undefined)).totalCount,
   });
+  return data;
 }

@@ -40,6 +40,18 @@ export function describeCash(cashCents: number, isViewerPayer: boolean): string 
     : `${isViewerPayer ? 'You' : 'They'} add ${formatAmount(cashCents)}`;
 }
 
+export function describeTerms(
+  giveNames: string,
+  getNames: string,
+  cashCents: number,
+  isViewerPayer: boolean,
+): string {
+  return joinDetails(
+    `You give ${giveNames} and get ${getNames}`,
+    describeCash(cashCents, isViewerPayer),
+  );
+}
+
 export function describeDraftCost(cashCents: number, feeCents: number): string {
   const fee = formatAmount(feeCents);
   return cashCents === 0

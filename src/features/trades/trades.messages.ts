@@ -3,6 +3,7 @@ import type {
   Charge,
   Parcel,
   Refund,
+  Trade,
   TradePair,
   TradeSide,
 } from '../../core/api/generated/types';
@@ -31,6 +32,25 @@ export function describeFailedPair({ sizeUS, shoe, condition }: TradePair): stri
     formatSizeWithScale(sizeUS, shoe.sizeCategory),
     `listed as ${CONDITION_LABELS[condition]}`,
   );
+}
+
+/** What keeps a failed pair from being offered again, if anything does. */
+export function describeRelisting(
+  { review, outboundParcel, correctableItemIds }: Trade,
+  pair: TradePair,
+): string | undefined {
+  if (review?.status === 'overturned' || outboundParcel?.status === 'lost') {
+    return undefined;
+  }
+  if (pair.evidence?.reason === 'not_authentic') {
+    return 'It stays yours, but can’t be offered on Crosslace.';
+  }
+  if (outboundParcel?.status !== 'delivered') {
+    return 'Once it’s back, correct the listing to offer it again.';
+  }
+  return correctableItemIds.includes(pair.itemId)
+    ? 'Correct the listing to offer it again.'
+    : undefined;
 }
 
 /** "Visa ···· 4242", with non-breaking spaces. */

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import type { ParcelLookup } from '../../core/api/generated/types';
 import { SignOutSheet } from '../../features/auth/components/SignOutRows';
+import { CatalogueReviewButton } from '../../features/inspections/components/CatalogueReviewButton';
 import { ConsoleHome } from '../../features/inspections/components/ConsoleHome';
 import { IconButton } from '../../ui/components/IconButton';
 import { TabScreen } from '../../ui/components/Screen';
@@ -17,19 +18,18 @@ export function ConsoleScreen({ navigation }: AuthenticatorScreenProps<'Console'
     <TabScreen
       title="Console"
       actions={
-        <IconButton
-          icon="logout"
-          label="Sign out"
-          variant="header"
-          onPress={signOutSheet.openSheet}
-        />
+        <>
+          <CatalogueReviewButton onPress={() => navigation.navigate('CatalogueReview')} />
+          <IconButton
+            icon="logout"
+            label="Sign out"
+            variant="header"
+            onPress={signOutSheet.openSheet}
+          />
+        </>
       }
     >
-      <ConsoleHome
-        onOpenParcel={openParcel}
-        onScan={() => navigation.navigate('Scanner')}
-        onOpenCatalogueReview={() => navigation.navigate('CatalogueReview')}
-      />
+      <ConsoleHome onOpenParcel={openParcel} onScan={() => navigation.navigate('Scanner')} />
       <SignOutSheet controller={signOutSheet} />
     </TabScreen>
   );

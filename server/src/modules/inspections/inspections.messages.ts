@@ -16,6 +16,7 @@ import {
   type SideState,
   type TradeState,
 } from '../trades/tradeState.rules.js';
+import { joinSentences } from '../trades/wording.js';
 import { canDecideReview, hasPassed, hasPendingReview } from './verdicts.rules.js';
 
 function describeReturns(state: TradeState, side: SideState): string {
@@ -67,12 +68,13 @@ function describeUnreceived({ trade }: TradeState, side: SideState): string {
 }
 
 export function getGuidance(state: TradeState, side: SideState, authenticatorId: string): string {
-  if (hasPendingReview(side)) {
-    return canDecideReview(side, authenticatorId)
-      ? 'The sender asked for a review. Uphold or overturn the result.'
-      : 'The sender asked for a review of your verdict, so a different authenticator decides it.';
-  }
   const outbound = findOutboundFrom(side);
+  if (hasPendingReview(side)) {
+    return joinSentences(
+      canDecideReview(side, authenticatorId) ? 'Uphold or overturn the result.' : 'Your verdict is in review, and a different authenticator decides it.',
+      outbound?.status === 'pending' && 'The return can ship before that.',
+    );
+  }
   if (outbound) {
     return describeOutbound(state, outbound);
   }

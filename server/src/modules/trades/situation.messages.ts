@@ -75,8 +75,8 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
   }),
   awaiting_other_payment: ({ otherName }) => ({
     statusPill: { label: 'Waiting for their payment', tone: 'neutral' },
-    headline: `Waiting for ${otherName} to pay`,
-    nextStep: 'If they don’t pay in time, the trade is cancelled and you’re refunded in full.',
+    headline: 'You’ve paid, so it’s their turn',
+    nextStep: `If ${otherName} doesn’t pay in time, the trade is cancelled and you’re refunded in full.`,
   }),
   shipment_due: ({ side, mine }) => ({
     statusPill: { label: 'Ready to ship', tone: 'accent' },
@@ -93,7 +93,7 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
     nextStep:
       findInbound(side)?.status === 'undeliverable'
         ? 'The carrier couldn’t deliver your parcel to us. Our staff are following it up.'
-        : 'We’ll tell you when we scan your parcel in.',
+        : 'We’ll tell you as soon as your parcel arrives.',
   }),
   in_inspection: ({ mine }) => ({
     statusPill: { label: 'At our centre', tone: 'neutral' },
@@ -134,7 +134,7 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
         }
       : {
           headline: `This trade is off, so keep your ${mine.pair}`,
-          nextStep: `You can offer ${mine.it} again.`,
+          nextStep: `You can offer your ${mine.pair} again.`,
         },
   return_on_arrival: ({ mine }) => ({
     headline: `We’ll send your ${mine.pair} straight back`,
@@ -147,7 +147,7 @@ const TEMPLATES: Record<Situation, (input: TemplateInput) => TemplateOutput> = {
   }),
   return_pending: input => ({
     headline: getReturnHeadline(input, `We’re sending your ${input.mine.pair} back to you`),
-    nextStep: 'You can change your address until it ships.',
+    nextStep: 'You can change your address until the parcel ships.',
   }),
   return_in_transit: input => {
     const { pair, is, its } = input.mine;

@@ -1,7 +1,11 @@
-import { cardSchema, findFirstInvalidField, formatExpiry } from '../cardForm';
+import { cardSchema, formatExpiry } from '../cardForm';
 import { formatCardNumber, getCardFormat } from '../cardNumber';
 
 const VALID_VALUES = { number: '4242 4242 4242 4242', expiry: '12/49', securityCode: '123' };
+
+function findFirstInvalidField(values) {
+  return cardSchema.safeParse(values).error?.issues[0].path[0];
+}
 
 afterEach(() => jest.useRealTimers());
 

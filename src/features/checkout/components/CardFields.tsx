@@ -1,45 +1,27 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement } from 'react';
 import type { Form } from '../../../core/forms/useForm';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { TextField, type TextFieldProps } from '../../../ui/components/TextField';
-import { findFirstInvalidField, formatExpiry, type CardValues } from '../cardForm';
+import { formatExpiry, type CardValues } from '../cardForm';
 import { extractDigits, formatCardNumber, getCardFormat } from '../cardNumber';
-
-export interface CardFieldsHandle {
-  /** Focusing scrolls the field, and so its error, into view. */
-  focusFirstInvalidField(): void;
-}
-
-interface CardFieldsProps {
-  form: Form<CardValues>;
-  ref: Ref<CardFieldsHandle>;
-}
 
 const MAX_SECURITY_CODE_LENGTH = 4;
 
-export function CardFields({ form, ref }: CardFieldsProps): ReactElement {
-  const inputs = useRef(new Map<unknown, TextInput | null>());
+export function CardFields({ form }: { form: Form<CardValues> }): ReactElement {
   const { brand, securityCodeLength } = getCardFormat(form.values.number);
-
-  useImperativeHandle(ref, () => ({
-    focusFirstInvalidField: () => inputs.current.get(findFirstInvalidField(form.values))?.focus(),
-  }));
 
   function bindCardField(
     name: keyof CardValues,
     formatText: (text: string) => string,
+    nextName?: keyof CardValues,
   ): Omit<TextFieldProps, 'label'> {
     return {
-      ...form.bindTextField(name),
+      ...form.bindTextField(name, nextName),
       onChangeText: text => form.setValue(name, formatText(text)),
       inputMode: 'numeric',
       autoCorrect: false,
-      ref(input) {
-        inputs.current.set(name, input);
-      },
     };
   }
 
@@ -55,7 +37,7 @@ export function CardFields({ form, ref }: CardFieldsProps): ReactElement {
             <Icon name="credit-card-outline" colour="secondaryText" />
           )
         }
-        {...bindCardField('number', formatCardNumber)}
+        {...bindCardField('number', formatCardNumber, 'expiry')}
       />
       <Row align="flex-start" gap={10}>
         <Column flex={1}>
@@ -63,7 +45,7 @@ export function CardFields({ form, ref }: CardFieldsProps): ReactElement {
             label="Expiry"
             placeholder="MM/YY"
             autoComplete="cc-exp"
-            {...bindCardField('expiry', formatExpiry)}
+            {...bindCardField('expiry', formatExpiry, 'securityCode')}
           />
         </Column>
         <Column flex={1}>

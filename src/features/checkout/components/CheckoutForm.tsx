@@ -4,20 +4,17 @@ import type { Trade } from '../../../core/api/generated/types';
 import type { Form } from '../../../core/forms/useForm';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { Section } from '../../../ui/components/Layout';
 import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
-import { Text } from '../../../ui/components/Text';
-import { formatAmount, formatExactAmount } from '../../../ui/format/money';
+import { formatExactAmount } from '../../../ui/format/money';
 import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
 import { useCurrentUser } from '../../account/useAccount';
-import { PairRow } from '../../closet/components/PairRow';
 import { AddressCard } from '../../trades/components/AddressCard';
 import { DeadlineBanner } from '../../trades/components/DeadlineBanner';
 import { ChargeCard } from '../../trades/components/MoneyCards';
-import { getTradeSides } from '../../trades/tradeSides';
 import type { CardValues } from '../cardForm';
-import { CardFields, type CardFieldsHandle } from './CardFields';
+import { CardFields } from './CardFields';
+import { CheckoutSummary } from './CheckoutSummary';
 
 interface CheckoutFormProps {
   trade: Trade;
@@ -27,8 +24,6 @@ interface CheckoutFormProps {
 
 export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps): ReactElement {
   const { address } = useCurrentUser();
-  const cardFields = useRef<CardFieldsHandle>(null);
-  const { otherSide } = getTradeSides(trade);
   const scrollView = useRef<ScrollView>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -39,25 +34,11 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
     }
   }, [isKeyboardVisible]);
 
-  function submitPayment(): void {
-    cardFields.current?.focusFirstInvalidField();
-    form.submitForm();
-  }
-
   return (
     <>
       <ScrollBody ref={scrollView} gap={12}>
         <DeadlineBanner deadline={trade.deadline} />
-        <Section title="You get" gap={8}>
-          {otherSide.pairs.map(pair => (
-            <PairRow key={pair.itemId} pair={pair} imageSize={60} />
-          ))}
-          {trade.cashPayerId === otherSide.userId && (
-            <Text variant="caption" colour="secondaryText">
-              Plus {formatAmount(trade.cashCents)} cash, paid to you when the trade completes.
-            </Text>
-          )}
-        </Section>
+        <CheckoutSummary trade={trade} />
         <ChargeCard charge={trade.charge} />
         {address ? (
           <AddressCard address={address} onChange={onEditAddress} />
@@ -68,7 +49,7 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
             message="It goes on your prepaid label. The other trader never sees it."
           />
         )}
-        <CardFields ref={cardFields} form={form} />
+        <CardFields form={form} />
         {!isKeyboardVisible && (
           <Notice
             icon="shield-check-outline"
@@ -85,7 +66,7 @@ export function CheckoutForm({ trade, form, onEditAddress }: CheckoutFormProps):
             icon="lock-outline"
             isLoading={form.isSubmitting}
             requiresNetwork
-            onPress={submitPayment}
+            onPress={form.submitForm}
           />
         ) : (
           <Button label="Add shipping address" onPress={onEditAddress} />

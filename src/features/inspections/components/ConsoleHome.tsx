@@ -4,32 +4,25 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { QueueEntry, QueueName } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
 import { Column, Divider, Section } from '../../../ui/components/Layout';
-import { ListRow } from '../../../ui/components/ListRow';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { PagedList } from '../../../ui/components/PagedList';
 import { Footer, Toolbar } from '../../../ui/components/Screen';
 import { ListSkeleton } from '../../../ui/components/Skeleton';
 import { GUTTER } from '../../../ui/tokens';
 import { QUEUE_MESSAGES } from '../inspections.messages';
-import { useQueue, useQueueCounts, useSubmissionCount } from '../useQueues';
+import { useQueue, useQueueCounts } from '../useQueues';
 import { CodeField, type LookupProps } from './CodeField';
 import { QueueRow } from './QueueRow';
 import { QueueTabs } from './QueueTabs';
 
 interface ConsoleHomeProps extends LookupProps {
   onScan(): void;
-  onOpenCatalogueReview(): void;
 }
 
-export function ConsoleHome({
-  onOpenParcel,
-  onScan,
-  onOpenCatalogueReview,
-}: ConsoleHomeProps): ReactElement {
+export function ConsoleHome({ onOpenParcel, onScan }: ConsoleHomeProps): ReactElement {
   const [queue, setQueue] = useState<QueueName>('toInspect');
   const entries = useQueue(queue);
   const counts = useQueueCounts();
-  const { data: submissions, refetch: refetchSubmissions } = useSubmissionCount();
   const { label, emptyTitle, emptyMessage } = QUEUE_MESSAGES[queue];
   const renderEntry = useCallback(
     (entry: QueueEntry) => <QueueRow entry={entry} onOpenParcel={onOpenParcel} />,
@@ -37,22 +30,12 @@ export function ConsoleHome({
   );
 
   function refetchAll(): Promise<unknown> {
-    return Promise.all([entries.refetch(), counts.refetch(), refetchSubmissions()]);
+    return Promise.all([entries.refetch(), counts.refetch()]);
   }
 
   const header = (
     <Column gap={4}>
       <QueueTabs counts={counts.data} value={queue} onChange={setQueue} />
-      <ListRow
-        icon="shoe-sneaker"
-        title="Unlisted shoes"
-        detail={
-          submissions &&
-          `${submissions.count}${submissions.hasMore ? '+' : ''} to review for the catalogue`
-        }
-        onPress={onOpenCatalogueReview}
-      />
-      <Divider />
       <Section title={`${label} · oldest first`} style={styles.queueTitle} />
     </Column>
   );

@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { TRACKING_NUMBER_RULE } from '../../../core/api/generated/constants';
 import { useForm } from '../../../core/forms/useForm';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { Card, Divider, Section } from '../../../ui/components/Layout';
+import { Card, Divider, Row, Section } from '../../../ui/components/Layout';
 import { ErrorNotice, Notice } from '../../../ui/components/Notice';
 import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { TextField } from '../../../ui/components/TextField';
 import { TitleBlock } from '../../../ui/components/TitleBlock';
 import { PairRow } from '../../closet/components/PairRow';
+import { FooterMessage } from '../../offers/components/FooterMessage';
 import { AddressLines } from '../../trades/components/AddressLines';
 import { useOpenLabel } from '../../trades/useTradeLinks';
-import { describeDispatch, describeParcelRoute } from '../inspections.messages';
+import { describeDispatch } from '../inspections.messages';
 import { dispatchParcel } from '../inspections.service';
 import { useInspectionMutation } from '../useInspection';
-import { FooterMessage } from './FooterMessage';
 import type { OutboundParcelProps } from './InspectionQueryView';
 
 const dispatchSchema = z.object({
@@ -63,8 +64,19 @@ export function DispatchForm({
 
   return (
     <>
-      <ScrollBody>
-        <TitleBlock title={describeParcelRoute(parcel)} message={describeDispatch(side, parcel)} />
+      <ScrollBody gap={12}>
+        <TitleBlock
+          title={parcel.kind === 'return' ? 'Return to sender' : 'Ship onward'}
+          message={describeDispatch(side, parcel)}
+        />
+        {hasNewLabel && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title="This parcel has a new label"
+            message="Open and print it, and remove any earlier label from the box."
+          />
+        )}
         <Card>
           <Section title={`Trade ${inspection.code}`} />
           {side.pairs.map(pair => (
@@ -77,24 +89,6 @@ export function DispatchForm({
             </>
           )}
         </Card>
-        {hasNewLabel && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title="This parcel has a new label"
-            message="Open and print it, and remove any earlier label from the box."
-          />
-        )}
-        {labelUrl !== null && (
-          <Button
-            label="Open label"
-            icon="printer-outline"
-            variant="secondary"
-            isLoading={openLabel.isPending}
-            requiresNetwork
-            onPress={() => openLabel.mutate(labelUrl, { onSuccess: handleLabelOpened })}
-          />
-        )}
         {labelUrl === null && canDispatch && (
           <Notice
             tone="accent"
@@ -115,17 +109,36 @@ export function DispatchForm({
       <Footer>
         <ErrorNotice error={form.submitError} />
         <FooterMessage
+          offlineAction="dispatch"
           message={canDispatch ? 'Dispatch once the label is on the box.' : side.guidance}
         />
-        <Button
-          label="Mark dispatched"
-          isLoading={form.isSubmitting}
-          disabled={!canDispatch}
-          requiresNetwork
-          onPress={form.submitForm}
-        />
+        <Row gap={8} align="stretch">
+          {labelUrl !== null && (
+            <Button
+              label="Open label"
+              variant={hasNewLabel ? 'primary' : 'secondary'}
+              isLoading={openLabel.isPending}
+              requiresNetwork
+              style={styles.action}
+              onPress={() => openLabel.mutate(labelUrl, { onSuccess: handleLabelOpened })}
+            />
+          )}
+          <Button
+            label="Mark dispatched"
+            variant={hasNewLabel ? 'secondary' : 'primary'}
+            isLoading={form.isSubmitting}
+            disabled={!canDispatch}
+            requiresNetwork
+            style={styles.action}
+            onPress={form.submitForm}
+          />
+        </Row>
       </Footer>
       <DiscardGuard hasUnsavedChanges={isEdited && !form.isSubmitting} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { FAIL_REASONS, MAX_INSPECTION_NOTE_LENGTH } from '../../../core/api/generated/constants';
 import type { InspectionPair } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
@@ -10,8 +10,8 @@ import { Footer, ScrollBody } from '../../../ui/components/Screen';
 import { FieldMessage, TextField } from '../../../ui/components/TextField';
 import { CONTROL_HEIGHT } from '../../../ui/tokens';
 import { PhotoField } from '../../media/components/PhotoField';
+import { FooterMessage } from '../../offers/components/FooterMessage';
 import { useFailForm, type FailFormOptions } from '../useFailForm';
-import { FooterMessage } from './FooterMessage';
 import { InspectionHeader, type SideSelectionProps } from './InspectionHeader';
 import { ListedPairCard } from './ListedPairCard';
 import { VerdictButtons } from './VerdictButtons';
@@ -31,17 +31,28 @@ export function FailForm({
   onClose,
   ...selection
 }: FailFormProps): ReactElement {
-  const { uploads, blockingMessage, getFieldError, submitForm } = useFailForm({
+  const { uploads, blockingMessage, getFieldError, firstInvalidField, submitForm } = useFailForm({
     draft,
     onChange,
     onSubmit,
   });
   // The draft holds finished uploads only, so closing the form would lose the others.
   const hasUnfinishedUploads = uploads.unfinishedMessage !== undefined;
+  const scrollView = useRef<ScrollView>(null);
+  const reasonOffset = useRef(0);
+
+  function submitOrShowError(): void {
+    submitForm();
+    if (firstInvalidField === 'reason') {
+      scrollView.current?.scrollTo({ y: reasonOffset.current });
+    } else if (firstInvalidField !== undefined) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
 
   return (
     <>
-      <ScrollBody gap={10}>
+      <ScrollBody ref={scrollView} gap={10}>
         <InspectionHeader {...selection} disabled={hasUnfinishedUploads} />
         <ListedPairCard pair={pair}>
           <VerdictButtons
@@ -52,7 +63,13 @@ export function FailForm({
             onFail={onClose}
           />
         </ListedPairCard>
-        <Section title="Reason" gap={8}>
+        <Section
+          title="Reason"
+          gap={8}
+          onLayout={({ nativeEvent }) => {
+            reasonOffset.current = nativeEvent.layout.y;
+          }}
+        >
           <Row role="radiogroup" aria-label="Reason" wraps gap={6}>
             {FAIL_REASONS.map(({ value, label }) => (
               <Chip
@@ -92,6 +109,7 @@ export function FailForm({
       </ScrollBody>
       <Footer>
         <FooterMessage
+          offlineAction="record this fail"
           message={blockingMessage ?? selection.side.failConsequences.join(' ')}
           isError={blockingMessage !== undefined && !hasUnfinishedUploads}
         />
@@ -99,7 +117,7 @@ export function FailForm({
           label="Review and confirm"
           disabled={hasUnfinishedUploads}
           requiresNetwork
-          onPress={submitForm}
+          onPress={submitOrShowError}
         />
       </Footer>
       <DiscardGuard hasUnsavedChanges={hasUnfinishedUploads} />

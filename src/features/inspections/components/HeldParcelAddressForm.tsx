@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { AddressInput } from '../../../core/api/generated/types';
 import { TitleBlock } from '../../../ui/components/TitleBlock';
+import { formatUsername } from '../../../ui/format/text';
 import { AddressForm } from '../../account/components/AddressForm';
-import { describeParcelRoute } from '../inspections.messages';
 import { addressHeldParcel } from '../inspections.service';
 import { useInspectionMutation } from '../useInspection';
 import type { OutboundParcelProps } from './InspectionQueryView';
@@ -25,8 +25,8 @@ export function HeldParcelAddressForm({
       onSubmit={address => saveAddress.mutateAsync(address).then(() => onSaved())}
     >
       <TitleBlock
-        title={describeParcelRoute(parcel)}
-        message="Enter an address only if the trader gave it to support. They can also confirm one in the app."
+        title="Where should it go?"
+        message={`Enter an address only if ${formatUsername(parcel.trader.username)} gave it to support. They can also confirm one in the app.`}
       />
     </AddressForm>
   );

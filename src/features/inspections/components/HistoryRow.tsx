@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import type { Inspection, InspectionEvent } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Column } from '../../../ui/components/Layout';
+import { Column, Divider } from '../../../ui/components/Layout';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Sheet, useSheet } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
@@ -23,11 +23,13 @@ function EventEntry({
       </Text>
       {event.note !== null && <Text variant="caption">{event.note}</Text>}
       <Text variant="caption" colour="secondaryText">
-        {joinDetails(
-          formatDateTime(event.at),
-          event.authenticatorName && `by ${event.authenticatorName}`,
-        )}
+        {formatDateTime(event.at)}
       </Text>
+      {event.authenticatorName !== null && (
+        <Text variant="caption" colour="secondaryText">
+          By {event.authenticatorName}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -48,9 +50,14 @@ export function HistoryRow({ inspection }: { inspection: Inspection }): ReactEle
         title="History"
         footer={<Button label="Close" variant="secondary" onPress={sheet.closeSheet} />}
       >
-        {inspection.events
-          .map(event => <EventEntry key={event.id} inspection={inspection} event={event} />)
-          .reverse()}
+        <Column gap={10}>
+          {[...inspection.events].reverse().map((event, index) => (
+            <Fragment key={event.id}>
+              {index > 0 && <Divider />}
+              <EventEntry inspection={inspection} event={event} />
+            </Fragment>
+          ))}
+        </Column>
       </Sheet>
     </>
   );

@@ -2,21 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Inspection, InspectionParcel } from '../../../core/api/generated/types';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import { QueryView } from '../../../ui/components/QueryView';
-import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
-import { CONTROL_HEIGHT, radii } from '../../../ui/tokens';
 import type { SideProps } from '../inspectionSides';
 import { useInspection } from '../useInspection';
-
-export function InspectionSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock width="50%" height={30} />
-      <SkeletonBlock height={CONTROL_HEIGHT} />
-      <SkeletonBlock height={176} radius={radii.card} />
-      <SkeletonBlock height={110} radius={radii.card} />
-    </Skeleton>
-  );
-}
+import { InspectionSkeleton } from './InspectionSkeleton';
 
 interface InspectionQueryViewProps {
   tradeId: string;

@@ -9,7 +9,7 @@ import { useInspectionMutation } from '../useInspection';
 import { FailForm } from './FailForm';
 import { FailSheet, type UnconfirmedFail } from './FailSheet';
 import type { SideSelectionProps } from './InspectionHeader';
-import { InspectionSkeleton } from './InspectionQueryView';
+import { InspectionSkeleton } from './InspectionSkeleton';
 import { SideOverview, type InspectionCallbacks } from './SideOverview';
 
 interface SideInspectionProps extends SideSelectionProps {

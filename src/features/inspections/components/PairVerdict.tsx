@@ -32,7 +32,7 @@ export function PairVerdict({
       <>
         <Divider />
         <Pill label="Did not pass" tone="danger" icon="close" />
-        <EvidenceDetails evidence={pair.evidence} />
+        <EvidenceDetails evidence={pair.evidence} review={side.review} />
       </>
     );
   }
@@ -41,7 +41,7 @@ export function PairVerdict({
       <Row wraps gap={8} justify="space-between">
         <Pill label="Passed" tone="success" icon="check-decagram" />
         {canFailPair(side, pair) && (
-          <Button label="Change to fail" variant="secondary" onPress={() => onFail(pair)} />
+          <Button label="Change to fail" variant="muted" isCompact onPress={() => onFail(pair)} />
         )}
       </Row>
     );

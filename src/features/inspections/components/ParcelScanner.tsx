@@ -47,7 +47,7 @@ export function ParcelScanner({ onOpenParcel }: LookupProps): ReactElement {
       <Toolbar>
         {error && (
           <Notice tone="danger" icon="alert-circle-outline" message={error.message}>
-            <Row>
+            <Row style={styles.retry}>
               <Button label="Scan again" isCompact onPress={resetScans} />
             </Row>
           </Notice>
@@ -60,6 +60,7 @@ export function ParcelScanner({ onOpenParcel }: LookupProps): ReactElement {
 
 const useStyles = createThemedStyles(colours => ({
   denial: { flexGrow: 1 },
+  retry: { marginTop: 4 },
   camera: {
     flex: 1,
     marginHorizontal: GUTTER,

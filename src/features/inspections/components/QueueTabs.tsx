@@ -5,9 +5,12 @@ import { Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { formatNumber, joinDetails } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import { QUEUE_MESSAGES } from '../inspections.messages';
+
+const THREE_COLUMN_MIN_WIDTH = 290;
 
 interface QueueTabsProps {
   counts: QueueCounts | undefined;
@@ -17,6 +20,7 @@ interface QueueTabsProps {
 
 export function QueueTabs({ counts, value, onChange }: QueueTabsProps): ReactElement {
   const styles = useStyles();
+  const hasTwoColumns = useIsNarrowLayout(THREE_COLUMN_MIN_WIDTH);
   return (
     <Row role="tablist" aria-label="Queues" wraps align="stretch" gap={8}>
       {QUEUE_NAMES.map(queue => {
@@ -31,20 +35,12 @@ export function QueueTabs({ counts, value, onChange }: QueueTabsProps): ReactEle
             aria-label={joinDetails(label, countLabel)}
             aria-selected={isSelected}
             onPress={() => onChange(queue)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, hasTwoColumns && styles.halfWidth, isSelected && styles.selected]}
           >
-            <Text
-              variant="heading"
-              colour={isSelected ? 'inverseText' : countColour}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant="heading" colour={isSelected ? 'inverseText' : countColour}>
               {countLabel ?? '–'}
             </Text>
-            <Text
-              variant="badge"
-              colour={isSelected ? 'inverseText' : 'secondaryText'}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant="badge" colour={isSelected ? 'inverseText' : 'secondaryText'}>
               {label}
             </Text>
           </Touchable>
@@ -63,5 +59,6 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.control,
     backgroundColor: colours.surface,
   },
+  halfWidth: { flexBasis: '45%' },
   selected: { backgroundColor: colours.text },
 }));

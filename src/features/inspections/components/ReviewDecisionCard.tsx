@@ -3,14 +3,14 @@ import * as z from 'zod/mini';
 import { MAX_INSPECTION_NOTE_LENGTH } from '../../../core/api/generated/constants';
 import type { Review } from '../../../core/api/generated/types';
 import { useForm } from '../../../core/forms/useForm';
-import { Button } from '../../../ui/components/Button';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { ConfirmSheet } from '../../../ui/components/ConfirmSheet';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
-import { Card, Column, Row, Section } from '../../../ui/components/Layout';
+import { Card } from '../../../ui/components/Layout';
 import { useSheet } from '../../../ui/components/Sheet';
-import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
 import { CardHeading } from '../../trades/components/CardHeading';
+import { ReviewNotes } from '../../trades/components/ReviewNotes';
 import { decideReview, type ReviewDecision } from '../inspections.service';
 import type { SideProps } from '../inspectionSides';
 import { useInspectionMutation } from '../useInspection';
@@ -58,27 +58,19 @@ export function ReviewDecisionCard({
     <>
       <Card gap={10}>
         <CardHeading title="Second opinion" statusPill={review.statusPill} />
-        <Text>
-          {review.message === null ? 'The sender left no message.' : `“${review.message}”`}
-        </Text>
-        {review.decisionNote !== null && (
-          <Section title="The reviewer wrote" gap={3}>
-            <Text>{review.decisionNote}</Text>
-          </Section>
-        )}
+        <ReviewNotes review={review} senderName="The sender" />
         {canDecide && (
-          <Row gap={8}>
+          <ButtonRow>
             {OUTCOMES.map(option => (
-              <Column key={option.value} flex={1}>
-                <Button
-                  label={option.verb}
-                  variant="muted"
-                  requiresNetwork
-                  onPress={() => sheet.openSheet(option)}
-                />
-              </Column>
+              <Button
+                key={option.value}
+                label={option.verb}
+                variant="muted"
+                requiresNetwork
+                onPress={() => sheet.openSheet(option)}
+              />
             ))}
-          </Row>
+          </ButtonRow>
         )}
       </Card>
       <ConfirmSheet

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../ui/components/Button';
 import { Footer } from '../../../ui/components/Screen';
 import { formatUsername } from '../../../ui/format/text';
+import { FooterMessage } from '../../offers/components/FooterMessage';
 import { receiveParcel } from '../inspections.service';
 import { useInspectionMutation } from '../useInspection';
-import { FooterMessage } from './FooterMessage';
 import type { SideSelectionProps } from './InspectionHeader';
 
 export interface SideFooterCallbacks {
@@ -75,7 +75,7 @@ function NextActions({
 export function SideFooter(props: SideFooterProps): ReactElement {
   return (
     <Footer>
-      <FooterMessage message={props.side.guidance} />
+      <FooterMessage offlineAction="update this parcel" message={props.side.guidance} />
       <NextActions {...props} />
     </Footer>
   );

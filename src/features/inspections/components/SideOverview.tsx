@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import type { InspectionParcel, InspectionTransfer } from '../../../core/api/generated/types';
+import { Section } from '../../../ui/components/Layout';
 import { ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
+import { describeInspectionProgress } from '../inspections.messages';
 import { HistoryRow } from './HistoryRow';
 import { InspectionHeader, type SideSelectionProps } from './InspectionHeader';
 import { ListedPairCard } from './ListedPairCard';
@@ -69,6 +71,7 @@ export function SideOverview({
         )}
         {parcels.filter(isParcelException).map(renderParcel)}
         {side.transfers.filter(transfer => transfer.allowedAction).map(renderTransfer)}
+        {side.pairs.length > 1 && <Section title={describeInspectionProgress(side)} />}
         {side.pairs.map(pair => (
           <ListedPairCard key={pair.itemId} pair={pair}>
             <PairVerdict side={side} pair={pair} {...verdictActions} />

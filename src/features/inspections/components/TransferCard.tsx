@@ -3,6 +3,7 @@ import type { InspectionSide, InspectionTransfer } from '../../../core/api/gener
 import { AmountRow } from '../../../ui/components/AmountRow';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Layout';
+import { Text } from '../../../ui/components/Text';
 import { formatUsername } from '../../../ui/format/text';
 import { CardHeading } from '../../trades/components/CardHeading';
 
@@ -28,6 +29,11 @@ export function TransferCard({ side, transfer, onSend }: TransferCardProps): Rea
         statusPill={transfer.statusPill}
       />
       <AmountRow label={transfer.label} amountCents={transfer.amountCents} isTotal />
+      {transfer.allowedAction && transfer.status !== 'awaiting_confirmation' && (
+        <Text variant="caption" colour="secondaryText">
+          The payment provider hasn’t completed this yet.
+        </Text>
+      )}
       {transfer.allowedAction && (
         <Button label={getActionLabel(transfer)} requiresNetwork onPress={() => onSend(transfer)} />
       )}

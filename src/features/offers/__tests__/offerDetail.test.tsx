@@ -6,7 +6,7 @@ import {
   SKUS,
 } from '../../../../test/offerFixtures';
 import { API_URL, pressControl } from '../../../../test/renderApp';
-import { renderOfferDetail } from '../../../../test/renderTrades';
+import { renderOfferDetail, renderTradesSegment } from '../../../../test/renderTrades';
 
 let sender, recipient, offer;
 
@@ -50,11 +50,19 @@ it('shows what a counter changed', async () => {
     cashPayer: 'to',
   });
   await renderOfferDetail(sender, 'Received');
-  expect(screen.getByText('You add $40 (before: no cash)')).toBeOnTheScreen();
+  expect(await screen.findByText('You add $40 (before: no cash)')).toBeOnTheScreen();
 });
 
 it('disables Accept offline', async () => {
   const device = await renderOfferDetail(recipient, 'Received');
   device.setOnline(false);
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+});
+
+it('opens offline from its row in the list', async () => {
+  const device = await renderTradesSegment(recipient, 'Received');
+  await screen.findByText('Their offer');
+  device.setOnline(false);
+  await pressControl(/You give .* and get/);
+  expect(await screen.findByLabelText('You pay if accepted: $35.00')).toBeOnTheScreen();
 });

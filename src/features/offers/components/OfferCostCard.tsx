@@ -4,10 +4,10 @@ import { AmountRow } from '../../../ui/components/AmountRow';
 import { Card, Divider } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 
-/** The offer's cash and, while it is pending, what the viewer would pay. */
+/** What the viewer would pay. Only a pending offer has a cost. */
 export function OfferCostCard({ offer }: { offer: Offer }): ReactElement | null {
   const { cashCents, cashPayer, viewerSide, viewerCost } = offer;
-  if (cashCents === 0 && !viewerCost) {
+  if (!viewerCost) {
     return null;
   }
   const isViewerPayer = cashPayer === viewerSide;
@@ -19,20 +19,16 @@ export function OfferCostCard({ offer }: { offer: Offer }): ReactElement | null 
           amountCents={cashCents}
         />
       )}
-      {viewerCost && (
+      {cashCents > 0 && !isViewerPayer && (
         <>
-          {cashCents > 0 && !isViewerPayer && (
-            <>
-              <Text variant="caption" colour="secondaryText">
-                Paid to you when the trade completes.
-              </Text>
-              <Divider />
-            </>
-          )}
-          <AmountRow label="Authentication and shipping" amountCents={viewerCost.feeCents} />
-          <AmountRow label="You pay if accepted" amountCents={viewerCost.totalCents} isTotal />
+          <Text variant="caption" colour="secondaryText">
+            Paid to you when the trade completes.
+          </Text>
+          <Divider />
         </>
       )}
+      <AmountRow label="Authentication and shipping" amountCents={viewerCost.feeCents} />
+      <AmountRow label="You pay if accepted" amountCents={viewerCost.totalCents} isTotal />
     </Card>
   );
 }

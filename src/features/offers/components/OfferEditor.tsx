@@ -4,11 +4,10 @@ import type { OfferQuote, OfferSide, PairSnapshot } from '../../../core/api/gene
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/components/DiscardGuard';
 import { Row } from '../../../ui/components/Layout';
-import { ErrorNotice, Notice, OfflineNote } from '../../../ui/components/Notice';
+import { ErrorNotice, Notice } from '../../../ui/components/Notice';
 import { Footer } from '../../../ui/components/Screen';
 import { SearchField } from '../../../ui/components/SearchField';
 import { useSheet } from '../../../ui/components/Sheet';
-import { Text } from '../../../ui/components/Text';
 import { formatCount } from '../../../ui/format/text';
 import { useDebouncedValue } from '../../../ui/hooks/useDebouncedValue';
 import { useIsKeyboardVisible } from '../../../ui/hooks/useIsKeyboardVisible';
@@ -18,6 +17,7 @@ import type { OfferDraft } from '../offers.service';
 import { useOfferDraft } from '../useOfferDraft';
 import { CandidateColumn } from './CandidateColumn';
 import { CashFields } from './CashFields';
+import { FooterMessage } from './FooterMessage';
 import { PairSheet } from './PairSheet';
 import { SelectionHeader } from './SelectionHeader';
 
@@ -111,12 +111,7 @@ export function OfferEditor({
           <Footer>
             <CashFields editor={editor} />
             <ErrorNotice error={form.submitError} />
-            {editor.summary !== undefined && (
-              <Text variant="caption" colour="secondaryText" align="center">
-                {editor.summary}
-              </Text>
-            )}
-            <OfflineNote action="send this offer" />
+            <FooterMessage message={editor.summary} offlineAction="send this offer" />
             <Button
               label={initialDraft.parentOfferId ? 'Send counter' : 'Send offer'}
               requiresNetwork

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import type { Offer, PairSnapshot } from '../../../core/api/generated/types';
+import { Column } from '../../../ui/components/Layout';
 import { SwapPreview, type SwapSide } from '../../../ui/components/SwapPreview';
 import { formatEstimate } from '../../../ui/format/money';
 import { formatCount, joinDetails } from '../../../ui/format/text';
 import { describePairValue } from '../offers.messages';
 import { getViewerPairs, sumEstimates } from '../offerTerms';
+import { SwapCash } from './SwapCash';
 
 interface OfferPreviewProps {
   offer: Offer;
   onOpenPair?(pair: PairSnapshot): void;
 }
 
-/** The first pair of each side, with the side's value. */
+/** The first pair of each side, with the side's value and cash. */
 export function OfferPreview({ offer, onOpenPair }: OfferPreviewProps): ReactElement {
   function toSwapSide(pairs: PairSnapshot[]): SwapSide {
     const [firstPair] = pairs;
@@ -31,5 +33,10 @@ export function OfferPreview({ offer, onOpenPair }: OfferPreviewProps): ReactEle
   }
 
   const { give, get } = getViewerPairs(offer);
-  return <SwapPreview give={toSwapSide(give)} get={toSwapSide(get)} />;
+  return (
+    <Column gap={8}>
+      <SwapPreview give={toSwapSide(give)} get={toSwapSide(get)} />
+      <SwapCash cashCents={offer.cashCents} isViewerPayer={offer.cashPayer === offer.viewerSide} />
+    </Column>
+  );
 }

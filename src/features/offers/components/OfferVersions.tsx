@@ -38,15 +38,15 @@ function VersionCard({ version, isCounter, isDisplayed, onPress }: VersionCardPr
   );
   const card = (
     <Card gap={8} style={isDisplayed && styles.displayedCard}>
-      <Row gap={8} align="flex-start">
-        <Column flex={1}>
+      <Column>
+        <Row gap={8} justify="space-between" wraps>
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" colour="secondaryText">
-            {joinDetails(sentTime, isDisplayed && 'Shown above')}
-          </Text>
-        </Column>
-        <Pill {...pill} />
-      </Row>
+          <Pill {...pill} />
+        </Row>
+        <Text variant="caption" colour="secondaryText">
+          {joinDetails(sentTime, isDisplayed && 'Shown above')}
+        </Text>
+      </Column>
       {version.changes.length === 0 && <Text variant="caption">{version.summary}</Text>}
       {version.changes.map((change, index) => (
         <Row key={index} gap={8} align="flex-start">

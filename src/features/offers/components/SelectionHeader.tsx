@@ -11,11 +11,15 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { formatEstimate } from '../../../ui/format/money';
 import { formatCount, joinDetails } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { MIN_TOUCH_SIZE } from '../../../ui/tokens';
 import { PairRow } from '../../closet/components/PairRow';
 import { DRAFT_SIDE_LABELS } from '../offers.messages';
 import { sumEstimates } from '../offerTerms';
 import type { PairSelection } from '../usePairSelection';
+
+/** "$9,999" is the longest value that fits beside the search button on a small phone. */
+const MAX_HEADING_LENGTH = 6;
 
 interface SelectionHeaderProps {
   side: OfferSide;
@@ -32,6 +36,7 @@ export function SelectionHeader({
   onToggleSearch,
 }: SelectionHeaderProps): ReactElement {
   const sheet = useSheet();
+  const isNarrowLayout = useIsNarrowLayout();
   const { title, closet } = DRAFT_SIDE_LABELS[side];
   const pairCount = selection.pairs.length;
   const value = formatEstimate(sumEstimates(selection.pairs));
@@ -47,8 +52,10 @@ export function SelectionHeader({
         <Text variant="overline" colour="secondaryText">
           {joinDetails(title, pairCount > 1 && `${pairCount}/${MAX_PAIRS_PER_SIDE}`)}
         </Text>
-        <Row>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Row wraps>
+          <Text
+            variant={isNarrowLayout || value.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
+          >
             {value}
           </Text>
           {pairCount > 0 && <Icon name="chevron-down" size={18} colour="secondaryText" />}
@@ -66,7 +73,8 @@ export function SelectionHeader({
         footer={<Button label="Done" onPress={sheet.closeSheet} />}
       >
         <Text colour="secondaryText">
-          {summary}. Each side can have up to {MAX_PAIRS_PER_SIDE} pairs.
+          {pairCount > 0 ? summary : 'Nothing picked yet'}. Each side can have up to{' '}
+          {MAX_PAIRS_PER_SIDE} pairs.
         </Text>
         {selection.pairs.map(pair => (
           <PairRow
@@ -91,5 +99,4 @@ export function SelectionHeader({
 
 const styles = StyleSheet.create({
   total: { flex: 1, minHeight: MIN_TOUCH_SIZE, gap: 2 },
-  value: { flexShrink: 1 },
 });

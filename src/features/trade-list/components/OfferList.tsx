@@ -1,21 +1,25 @@
 import { memo, type ReactElement } from 'react';
-import type { Offer } from '../../../core/api/generated/types';
+import type { Offer, PairSnapshot } from '../../../core/api/generated/types';
 import { PagedList } from '../../../ui/components/PagedList';
 import type { PillProps } from '../../../ui/components/Pill';
-import { SwapCardsSkeleton } from '../../../ui/components/SwapPreview';
 import { joinDetails } from '../../../ui/format/text';
 import { OfferPreview } from '../../offers/components/OfferPreview';
-import { describeCash, describeOfferKind, OFFER_STATUS_PILLS } from '../../offers/offers.messages';
+import { describeOfferKind, describeTerms, OFFER_STATUS_PILLS } from '../../offers/offers.messages';
 import type { OfferSegment } from '../../offers/offers.service';
 import { getViewerPairs } from '../../offers/offerTerms';
 import { useOfferList } from '../../offers/useOffers';
 import { SummaryCard } from './SummaryCard';
+import { SummaryCardsSkeleton } from './SummaryCardsSkeleton';
 
 function getOfferPill(offer: Offer): PillProps {
   if (offer.status !== 'pending') {
     return OFFER_STATUS_PILLS[offer.status];
   }
   return offer.viewerSide === 'to' ? { label: 'Your move', tone: 'accent' } : { label: 'Pending' };
+}
+
+function joinShoeNames(pairs: PairSnapshot[]): string {
+  return pairs.map(pair => pair.shoe.name).join(', ');
 }
 
 interface OfferCardProps {
@@ -28,9 +32,6 @@ const OfferCard = memo(function OfferCardContent({
   onOpenOffer,
 }: OfferCardProps): ReactElement {
   const { give, get } = getViewerPairs(offer);
-  const [giveNames, getNames] = [give, get].map(pairs =>
-    pairs.map(pair => pair.shoe.name).join(', '),
-  );
   return (
     <SummaryCard
       member={offer.counterparty}
@@ -39,9 +40,13 @@ const OfferCard = memo(function OfferCardContent({
         offer.isSizeSwap && 'Size swap',
       )}
       pill={getOfferPill(offer)}
-      pairsLabel={`You give ${giveNames} and get ${getNames}`}
-      cashLabel={describeCash(offer.cashCents, offer.cashPayer === offer.viewerSide)}
-      note={offer.expiryMessage}
+      termsLabel={describeTerms(
+        joinShoeNames(give),
+        joinShoeNames(get),
+        offer.cashCents,
+        offer.cashPayer === offer.viewerSide,
+      )}
+      headline={offer.expiryMessage}
       deadline={offer.status === 'pending' ? offer.expiresAt : null}
       updatedAt={offer.updatedAt}
       onPress={() => onOpenOffer(offer.id)}
@@ -63,7 +68,7 @@ export function OfferList({ segment, emptyState, onOpenOffer }: OfferListProps):
       query={query}
       getKey={offer => offer.id}
       renderItem={offer => <OfferCard offer={offer} onOpenOffer={onOpenOffer} />}
-      skeleton={<SwapCardsSkeleton />}
+      skeleton={<SummaryCardsSkeleton />}
       emptyState={emptyState}
     />
   );

@@ -16,22 +16,20 @@ interface SummaryCardProps {
   subtitle: string;
   pill: PillProps;
   /** Describes `children` for screen readers. */
-  pairsLabel: string;
-  cashLabel: string;
-  note?: string | null;
+  termsLabel: string;
+  headline: string | null;
   deadline: string | null;
   updatedAt: string;
   onPress(): void;
 }
 
-/** The frame that offer and trade cards share. Children are the pairs. */
+/** The frame that offer and trade cards share. Children are the pairs and the cash. */
 export function SummaryCard({
   member,
   subtitle,
   pill,
-  pairsLabel,
-  cashLabel,
-  note,
+  termsLabel,
+  headline,
   deadline,
   updatedAt,
   onPress,
@@ -41,24 +39,15 @@ export function SummaryCard({
     formatUsername(member.username),
     subtitle,
     pill.label,
-    pairsLabel,
-    cashLabel,
-    note,
+    termsLabel,
+    headline,
     deadline && `Until ${formatDateTime(deadline)}`,
   );
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.card}>
       <Card>
-        <Row gap={8} wraps>
-          <Row style={styles.identity}>
-            <MemberIdentity member={member} detail={subtitle} />
-          </Row>
-          <Pill {...pill} />
-        </Row>
-        {children}
-        <Divider />
         <Row gap={8} justify="space-between" wraps>
-          <Text variant="bodyStrong">{cashLabel}</Text>
+          <Pill {...pill} />
           {deadline ? (
             <TimeLeft deadline={deadline} />
           ) : (
@@ -67,11 +56,12 @@ export function SummaryCard({
             </Text>
           )}
         </Row>
-        {note ? (
-          <Text variant="caption" colour="secondaryText">
-            {note}
-          </Text>
-        ) : null}
+        {headline !== null && <Text variant="bodyStrong">{headline}</Text>}
+        {children}
+        <Divider />
+        <Row>
+          <MemberIdentity member={member} detail={subtitle} />
+        </Row>
       </Card>
     </Touchable>
   );
@@ -79,5 +69,4 @@ export function SummaryCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: 12 },
-  identity: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTraderWithPairs, SKUS } from '../../../../test/offerFixtures';
 import { addPair } from '../../../../test/pairFixtures';
-import { API_URL, enterText, pressControl } from '../../../../test/renderApp';
+import { API_URL, enterText, pressControl, renderApp } from '../../../../test/renderApp';
 import { renderTradeDetail } from '../../../../test/renderTradeDetail';
 import {
   FAIL_NOTE,
@@ -47,6 +47,19 @@ describe('after a fail', () => {
     expect(screen.getByLabelText('Authentication and shipping: $35.00')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Refunded to Visa.*4242: \$75.00/)).toBeOnTheScreen();
     expect(screen.queryByText(FAIL_NOTE)).toBeNull();
+  });
+
+  test('the return shows from the saved cache after an offline restart', async () => {
+    const device = await renderTradeDetail(trade.accepter);
+    await waitFor(() => expect([...device.storedValues.values()].join()).toContain(FAIL_NOTE));
+    screen.unmount();
+    device.setOnline(false);
+
+    renderApp(device);
+    await pressControl(/^Trades/, 'tab');
+    await pressControl(/^Active/, 'tab');
+    await pressControl(/You give .* and get/);
+    expect(await screen.findByText(FAIL_NOTE)).toBeOnTheScreen();
   });
 
   test('the return tracking number is copied without its display spaces', async () => {
@@ -104,6 +117,16 @@ describe('after a fail', () => {
     expect(screen.getByText('I have the receipt.')).toBeOnTheScreen();
     expect(await screen.findByLabelText(/^Refunded to Visa.*\$35.00/)).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['not_authentic', 'It stays yours, but can’t be offered on Crosslace.'],
+  ['wrong_size', 'Once it’s back, correct the listing to offer it again.'],
+])('a pair failed as %s says whether it can be offered again', async (reason, expectedText) => {
+  const trade = await startTrade(API_URL, { status: 'received' });
+  await trade.failSide(trade.accepter, { reason });
+  await renderTradeDetail(trade.accepter);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('Find another owner asks which pair, then lists its owners in that size', async () => {

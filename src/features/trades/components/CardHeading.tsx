@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { StatusPill } from '../../../core/api/generated/types';
 import { Row } from '../../../ui/components/Layout';
 import { Pill } from '../../../ui/components/Pill';
@@ -11,11 +12,15 @@ interface CardHeadingProps {
 
 export function CardHeading({ title, statusPill }: CardHeadingProps): ReactElement {
   return (
-    <Row wraps gap={10} justify="space-between">
-      <Text role="heading" variant="overline" colour="secondaryText">
+    <Row wraps gap={8} justify="space-between">
+      <Text role="heading" variant="overline" colour="secondaryText" style={styles.title}>
         {title}
       </Text>
       <Pill {...statusPill} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

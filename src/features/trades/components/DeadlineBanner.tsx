@@ -11,15 +11,17 @@ export function DeadlineBanner({ deadline }: Pick<Trade, 'deadline'>): ReactElem
   const styles = useStyles();
   return (
     deadline && (
-      <Row accessible gap={10} style={[styles.banner, deadline.isMine && styles.ownDeadline]}>
-        <Column flex={1}>
-          <Text variant="caption" colour="secondaryText">
-            {deadline.label}
+      <Column accessible style={[styles.banner, deadline.isMine && styles.ownDeadline]}>
+        <Text variant="caption" colour="secondaryText">
+          {deadline.label}
+        </Text>
+        <Row wraps justify="space-between">
+          <Text variant="bodyStrong" style={styles.date}>
+            {formatDateTime(deadline.at)}
           </Text>
-          <Text variant="bodyStrong">{formatDateTime(deadline.at)}</Text>
-        </Column>
-        <TimeLeft deadline={deadline.at} />
-      </Row>
+          <TimeLeft deadline={deadline.at} />
+        </Row>
+      </Column>
     )
   );
 }
@@ -31,5 +33,6 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.control,
     backgroundColor: colours.surface,
   },
+  date: { marginRight: 10 },
   ownDeadline: { backgroundColor: colours.accentSurface },
 }));

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import type { FailEvidence } from '../../../core/api/generated/types';
+import type { FailEvidence, Review } from '../../../core/api/generated/types';
 import { Column, Section } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 
 interface EvidenceDetailsProps {
   evidence: FailEvidence;
-  isOverturned?: boolean;
+  review: Review | null;
 }
 
-export function EvidenceDetails({ evidence, isOverturned }: EvidenceDetailsProps): ReactElement {
+export function EvidenceDetails({ evidence, review }: EvidenceDetailsProps): ReactElement {
+  const isOverturned = review?.status === 'overturned';
   return (
     <Column gap={10}>
       <Section title={isOverturned ? 'First result, now overturned' : 'Reason'} gap={3}>

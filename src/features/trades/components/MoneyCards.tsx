@@ -30,11 +30,7 @@ export function RefundCard({ refund }: { refund: Refund }): ReactElement {
       <Divider />
       <AmountRow label={describeRefundTotal(refund)} amountCents={refund.amountCents} isTotal />
       {refund.status === 'pending' && (
-        <Notice
-          tone="accent"
-          icon="clock-outline"
-          message="There’s nothing you need to do. We’ll tell you when it goes through."
-        />
+        <Notice tone="accent" icon="clock-outline" message="We’ll tell you when it goes through." />
       )}
     </Card>
   );

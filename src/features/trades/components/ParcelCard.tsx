@@ -1,15 +1,33 @@
 import type { ReactElement } from 'react';
 import type { Parcel, Trade } from '../../../core/api/generated/types';
-import { Card, Divider } from '../../../ui/components/Layout';
-import { Text } from '../../../ui/components/Text';
+import { Button } from '../../../ui/components/Button';
+import { Card, Divider, Section } from '../../../ui/components/Layout';
 import { describeTracking } from '../trades.messages';
-import { ReceiptConfirmation } from './ReceiptConfirmation';
+import { getTradeSides } from '../tradeSides';
 import { Timeline } from './Timeline';
 import { TrackingNumber } from './TrackingNumber';
 import { TradePairList, type TradePairListProps } from './TradePairRow';
 
+const PARCEL_TITLES: Record<Parcel['kind'], string> = {
+  inbound: 'Your side',
+  onward: 'You get',
+  return: 'Your return',
+};
+
 function findTrackedParcel({ inboundParcel, outboundParcel }: Trade): Parcel | null {
   return outboundParcel ?? (inboundParcel?.shippedAt ? inboundParcel : null);
+}
+
+function getTitle(trade: Trade): string {
+  if (getTradeSides(trade).ownSide.authResult === 'fail') {
+    return 'Also in your parcel';
+  }
+  return PARCEL_TITLES[trade.outboundParcel?.kind ?? 'inbound'];
+}
+
+interface ParcelCardProps extends TradePairListProps {
+  trade: Trade;
+  onConfirmReceipt(): void;
 }
 
 /** The viewer's current parcel: its `pairs`, tracking number and progress. */
@@ -17,17 +35,19 @@ export function ParcelCard({
   trade,
   pairs,
   onOpenPair,
-}: TradePairListProps & { trade: Trade }): ReactElement {
+  onConfirmReceipt,
+}: ParcelCardProps): ReactElement {
   const parcel = findTrackedParcel(trade);
   return (
     <Card>
-      {!trade.outboundParcel && (
-        <Text role="heading" variant="overline" colour="secondaryText">
-          Your side
-        </Text>
+      {pairs.length > 0 && (
+        <>
+          <Section title={getTitle(trade)} gap={12}>
+            <TradePairList pairs={pairs} onOpenPair={onOpenPair} />
+          </Section>
+          <Divider />
+        </>
       )}
-      <TradePairList pairs={pairs} onOpenPair={onOpenPair} />
-      {pairs.length > 0 && <Divider />}
       {parcel?.trackingNumber ? (
         <>
           <TrackingNumber label={describeTracking(parcel)} trackingNumber={parcel.trackingNumber} />
@@ -35,7 +55,14 @@ export function ParcelCard({
         </>
       ) : null}
       <Timeline steps={trade.returnTimeline ?? trade.timeline} />
-      <ReceiptConfirmation trade={trade} />
+      {parcel?.kind === 'return' && trade.allowedActions.includes('confirm_receipt') && (
+        <Button
+          label="My parcel has arrived"
+          variant="muted"
+          isCompact
+          onPress={onConfirmReceipt}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import type { PairSnapshot, Trade } from '../../../core/api/generated/types';
-import { Card, Divider, Section } from '../../../ui/components/Layout';
+import { Card, Section } from '../../../ui/components/Layout';
 import { ListRow } from '../../../ui/components/ListRow';
 import { ScrollBody } from '../../../ui/components/Screen';
 import { useSheet } from '../../../ui/components/Sheet';
@@ -11,16 +12,16 @@ import { getTradeSides } from '../tradeSides';
 import { AddressCard } from './AddressCard';
 import { CounterpartyCard } from './CounterpartyCard';
 import { DeadlineBanner } from './DeadlineBanner';
-import { EvidenceDetails } from './EvidenceDetails';
+import { FailedPairCard } from './FailedPairCard';
 import { LabelCard } from './LabelCard';
 import { ChargeCard, PayoutCard, RefundCard } from './MoneyCards';
 import { NewPairsShowcase } from './NewPairsShowcase';
 import { ParcelCard } from './ParcelCard';
+import { ReceiptSheet } from './ReceiptSheet';
 import { ReviewCard } from './ReviewCard';
 import { ReviewRequest } from './ReviewRequest';
 import { Timeline } from './Timeline';
 import { TradeFooter, type TradeFooterCallbacks } from './TradeFooter';
-import { TradePairRow } from './TradePairRow';
 
 /** A charge that was never made has no receipt, and a full refund lists the same lines. */
 function isChargeVisible({ charge, refund, amountDueCents }: Trade): boolean {
@@ -44,10 +45,13 @@ export function TradeDetail({
   ...callbacks
 }: TradeDetailProps): ReactElement {
   const pairSheet = useSheet<PairSnapshot>();
+  const receiptSheet = useSheet();
+  const scrollView = useRef<ScrollView>(null);
   const openPair = pairSheet.openSheet;
   const { allowedActions, inboundParcel, address } = trade;
   const { ownSide, otherSide } = getTradeSides(trade);
   const canChangeAddress = allowedActions.includes('change_address');
+  const isParcelHeld = allowedActions.includes('confirm_address');
   const isComplete = trade.situation === 'complete';
   // Once the pairs ship onward, the viewer's parcel holds the other side's pairs.
   const [parcelSide, counterpartySide] =
@@ -59,9 +63,14 @@ export function TradeDetail({
     />
   );
 
+  // Receipt and review are requested far down the screen, and their outcome appears at the top.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0 });
+  }, [trade.situation, trade.review?.status]);
+
   return (
     <>
-      <ScrollBody gap={12} onRefresh={onRefresh}>
+      <ScrollBody ref={scrollView} gap={12} onRefresh={onRefresh}>
         <StatusHeadline
           pill={trade.statusPill}
           isSizeSwap={trade.isSizeSwap}
@@ -69,6 +78,7 @@ export function TradeDetail({
           message={trade.explanation}
         />
         <DeadlineBanner deadline={trade.deadline} />
+        {isParcelHeld && addressCard}
         {isComplete && <NewPairsShowcase pairs={otherSide.pairs} onOpenPair={openPair} />}
         {allowedActions.includes('view_label') && inboundParcel && (
           <LabelCard parcel={inboundParcel} side={ownSide} />
@@ -77,14 +87,13 @@ export function TradeDetail({
         {ownSide.pairs.map(
           pair =>
             pair.evidence && (
-              <Card key={pair.itemId}>
-                <TradePairRow pair={pair} onOpenPair={openPair} />
-                <Divider />
-                <EvidenceDetails
-                  evidence={pair.evidence}
-                  isOverturned={trade.review?.status === 'overturned'}
-                />
-              </Card>
+              <FailedPairCard
+                key={pair.itemId}
+                trade={trade}
+                pair={pair}
+                evidence={pair.evidence}
+                onOpenPair={openPair}
+              />
             ),
         )}
         {trade.payouts.map(payout => (
@@ -96,9 +105,10 @@ export function TradeDetail({
           trade={trade}
           pairs={isComplete ? [] : parcelSide.pairs.filter(pair => !pair.evidence)}
           onOpenPair={openPair}
+          onConfirmReceipt={receiptSheet.openSheet}
         />
+        {trade.outboundParcel && !isParcelHeld && addressCard}
         <ReviewRequest trade={trade} />
-        {trade.outboundParcel && addressCard}
         <CounterpartyCard
           trade={trade}
           side={counterpartySide}
@@ -116,7 +126,8 @@ export function TradeDetail({
         )}
         <ListRow title="See the accepted offer" icon="history" onPress={onOpenOffer} />
       </ScrollBody>
-      <TradeFooter trade={trade} {...callbacks} />
+      <TradeFooter trade={trade} onConfirmReceipt={receiptSheet.openSheet} {...callbacks} />
+      <ReceiptSheet controller={receiptSheet} tradeId={trade.id} />
       <PairSheet controller={pairSheet} />
     </>
   );

@@ -16,7 +16,7 @@ export interface TradeFooterCallbacks {
   onGetHelp(): void;
 }
 
-type TradeFooterProps = TradeFooterCallbacks & { trade: Trade };
+type TradeFooterProps = TradeFooterCallbacks & { trade: Trade; onConfirmReceipt(): void };
 
 /** These render in the card that they concern. */
 const INLINE_ACTIONS: TradeAction[] = ['confirm_receipt', 'request_review', 'change_address'];
@@ -75,7 +75,7 @@ function ActionButton({
 
 /** The allowed actions in the server's order, or else the natural next step of an outcome. */
 export function TradeFooter(props: TradeFooterProps): ReactElement | null {
-  const { trade, onGetHelp, onOpenCloset } = props;
+  const { trade, onGetHelp, onOpenCloset, onConfirmReceipt } = props;
   const actions = trade.allowedActions.filter(action => !INLINE_ACTIONS.includes(action));
 
   if (actions.length > 0) {
@@ -89,6 +89,13 @@ export function TradeFooter(props: TradeFooterProps): ReactElement | null {
             {...props}
           />
         ))}
+      </Footer>
+    );
+  }
+  if (trade.situation === 'onward_in_transit') {
+    return (
+      <Footer>
+        <Button label="My parcel has arrived" variant="secondary" onPress={onConfirmReceipt} />
       </Footer>
     );
   }

@@ -3,15 +3,23 @@ import { OfflineNote } from '../../../ui/components/Notice';
 import { Text } from '../../../ui/components/Text';
 import { useIsOnline } from '../../../ui/hooks/useIsOnline';
 
+interface FooterMessageProps {
+  message: string | undefined;
+  /** Completes "Reconnect to …". */
+  offlineAction: string;
+  isError?: boolean;
+}
+
 /** The sentence above a footer's button. Offline, it says why the button is disabled instead. */
 export function FooterMessage({
   message,
+  offlineAction,
   isError,
-}: {
-  message: string;
-  isError?: boolean;
-}): ReactElement {
-  return useIsOnline() ? (
+}: FooterMessageProps): ReactElement | null {
+  if (!useIsOnline()) {
+    return <OfflineNote action={offlineAction} />;
+  }
+  return message === undefined ? null : (
     <Text
       aria-live="polite"
       variant="caption"
@@ -20,7 +28,5 @@ export function FooterMessage({
     >
       {message}
     </Text>
-  ) : (
-    <OfflineNote action="update this parcel" />
   );
 }
