@@ -8,6 +8,7 @@ import { SKUS } from '../../test/offerFixtures';
 import { addPair, PHOTO_PATH, uploadPhoto } from '../../test/pairFixtures';
 import { advanceClock, REVIEW_NOTE, startFailedTrade, startTrade } from '../../test/tradeFixtures';
 import { API_URL } from '../support/addresses';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import {
   confirmFail,
   dispatchParcel,
@@ -19,7 +20,9 @@ import {
 } from '../support/console';
 import { pressControl, test } from '../support/fixtures';
 import { denyPermissions } from '../support/permissions';
-import { captureAtHeight, captureState, holdRequests } from '../support/tradeCaptures';
+import { captureAtHeight } from '../support/tradeCaptures';
+
+const captureWithText = createTextCapturer('console');
 
 function openSide(openApp, trade, trader, authenticator = trade.authenticator) {
   return openApp(authenticator, `/app/inspections/${trade.id}?userId=${trader.id}`);
@@ -32,22 +35,23 @@ test('the console and scanner', async ({ openApp }) => {
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
   await pressControl(page, /^Reviews/, 'tab');
-  await captureState(page, 'No reviews waiting', 'console-home-empty');
-  const failRequests = await holdRequests(page, '**/inspection-queues/toReturn*');
-  await pressControl(page, /^To return/, 'tab');
-  await captureState(page, 'To return · oldest first', 'console-home-loading');
-  failRequests();
-  await captureState(page, 'That didn’t load', 'console-home-error');
+  await captureWithText(page, 'No reviews waiting', 'home-empty');
+  await captureRequestStates(page, '**/inspection-queues/toReturn*', 'console-home', () =>
+    pressControl(page, /^To return/, 'tab'),
+  );
+  await page.getByLabel('Trade code or tracking number').fill('0000-0000');
+  await pressControl(page, 'Find parcel');
+  await captureWithText(page, 'No trade has that code', 'home-unknown');
 
   await pressControl(page, 'Scan a parcel');
-  await captureState(page, 'Point at the label', 'console-scanner');
+  await captureWithText(page, 'Point at the label', 'scanner');
   await page.getByLabel('Simulated scan').fill('unknown');
   await page.getByLabel('Simulated scan').press('Enter');
-  await captureState(page, 'No trade has that code', 'console-scanner-unknown');
+  await captureWithText(page, 'No trade has that code', 'scanner-unknown');
   await pressControl(page, 'Back');
   await denyPermissions(page);
   await pressControl(page, 'Scan a parcel');
-  await captureState(page, 'can’t use your camera', 'console-scanner-denied');
+  await captureWithText(page, 'can’t use your camera', 'scanner-denied');
 });
 
 test('a parcel is received, failed and returned', async ({ openApp }) => {
@@ -55,45 +59,51 @@ test('a parcel is received, failed and returned', async ({ openApp }) => {
   const { sender, accepter, authenticator } = trade;
   const page = await openApp(authenticator);
   await openInspection(page, trade.code);
-  await captureState(page, 'Mark received', 'console-receive');
+  await captureWithText(page, 'Mark received', 'receive');
   await receiveParcel(page, sender);
-  await captureState(page, 'Check each pair', 'console-inspect');
+  await captureWithText(page, 'Check each pair', 'inspect');
   await passSide(page, sender);
-  await captureState(page, 'Change to fail', 'console-passed');
+  await captureWithText(page, 'Change to fail', 'passed');
 
   await receiveParcel(page, accepter);
   await pressControl(page, /^Fail /);
   await pressControl(page, 'Review and confirm');
-  await captureState(page, 'A fail needs', 'console-fail-incomplete');
+  await captureWithText(page, 'A fail needs', 'fail-incomplete');
+  await pressControl(page, 'Defect', 'radio');
+  await pressControl(page, 'Review and confirm');
+  await captureWithText(page, 'Add a photo for the sender', 'fail-no-evidence');
   await pressControl(page, 'Decide later');
   await fillFailForm(page, [PHOTO_PATH, PHOTO_PATH]);
   await page.getByRole('heading', { name: trade.code }).scrollIntoViewIfNeeded();
-  await captureState(page, 'Both boxes go back', 'console-fail');
+  await captureWithText(page, 'Both boxes go back', 'fail');
   await captureAtHeight(page, 'console-fail-full', 1100);
   await pressControl(page, 'Review and confirm');
-  await captureState(page, 'Fail this pair?', 'console-fail-confirm');
+  await captureWithText(page, 'Fail this pair?', 'fail-confirm');
   await confirmFail(page);
-  await captureState(page, 'Prepare return', 'console-failed');
+  await captureWithText(page, 'Prepare return', 'failed');
 
   await pressControl(page, 'Prepare return');
-  await captureState(page, 'Open label', 'console-dispatch-return');
+  await captureWithText(page, 'Open label', 'dispatch-return');
   await pressControl(page, 'Back');
   await dispatchParcel(page, accepter);
-  await captureState(page, 'Continue with', 'console-dispatched');
+  await captureWithText(page, 'Continue with', 'dispatched');
   await pressControl(page, /^History/);
-  await captureState(page, 'Trade agreed', 'console-history');
+  await captureWithText(page, 'Trade agreed', 'history');
 });
 
 test('an onward parcel gets a new label', async ({ openApp }) => {
   const trade = await startTrade(API_URL, { status: 'passed' });
   const page = await openSide(openApp, trade, trade.sender);
   await pressControl(page, 'Prepare shipment');
-  await captureState(page, 'Open label', 'console-dispatch-onward');
+  await captureWithText(page, 'Open label', 'dispatch-onward');
   await trade.accepter.api.put(`/trades/${trade.id}/address`, {
     ...ADDRESS,
     line1: '9 Birch Lane',
   });
-  await captureState(page, 'This parcel has a new label', 'console-dispatch-new-label');
+  await captureWithText(page, 'This parcel has a new label', 'dispatch-new-label');
+  await page.getByLabel('Tracking number', { exact: true }).fill('12');
+  await pressControl(page, 'Mark dispatched');
+  await captureWithText(page, 'Enter the tracking number', 'dispatch-invalid');
 });
 
 test('five pairs, a long username and an earlier verdict', async ({ openApp }) => {
@@ -119,22 +129,22 @@ test('five pairs, a long username and an earlier verdict', async ({ openApp }) =
   const trade = await startTrade(API_URL, { status: 'received', sender: { ...trader, pairs } });
   await trade.passSide(trade.sender, pairs.slice(1, 3));
   const page = await openSide(openApp, trade, trader);
-  await captureState(page, 'Listed flaws', 'console-five-pairs');
+  await captureWithText(page, 'Listed flaws', 'five-pairs');
   await captureAtHeight(page, 'console-five-pairs-full');
   await page.context().setOffline(true);
-  await captureState(page, 'You’re offline', 'console-inspect-offline');
+  await captureWithText(page, 'You’re offline', 'inspect-offline');
 });
 
 test('a review', async ({ openApp }) => {
   const trade = await startFailedTrade(API_URL);
   await trade.requestReview(trade.accepter, 'I only tried them on indoors. Please look again.');
   const page = await openSide(openApp, trade, trade.accepter, await createAuthenticator(API_URL));
-  await captureState(page, 'Overturn', 'console-review');
+  await captureWithText(page, 'Overturn', 'review');
   await pressControl(page, 'Overturn');
   await page.getByLabel('Note for the sender').fill(REVIEW_NOTE);
-  await captureState(page, 'Overturn this result?', 'console-review-confirm');
+  await captureWithText(page, 'Overturn this result?', 'review-confirm');
   await pressControl(page, 'Overturn result');
-  await captureState(page, 'Result overturned', 'console-review-decided');
+  await captureWithText(page, 'Result overturned', 'review-decided');
 });
 
 test('a failed refund and an undeliverable parcel', async ({ openApp }) => {
@@ -147,16 +157,16 @@ test('a failed refund and an undeliverable parcel', async ({ openApp }) => {
   await trade.failSide(trade.accepter);
   await trade.deliverParcelTo(trade.accepter, 'undeliverable');
   const page = await openSide(openApp, trade, trade.sender);
-  await captureState(page, 'Retry refund', 'console-refund-failed');
+  await captureWithText(page, 'Retry refund', 'refund-failed');
   await pressControl(page, 'Retry refund');
   await trade.devApi.delete('/provider-faults');
   await pressControl(page, /^Send \$/);
-  await captureState(page, /^Paid$/, 'console-refund-paid');
+  await captureWithText(page, /^Paid$/, 'refund-paid');
 
   await selectSide(page, trade.accepter);
-  await captureState(page, 'Enter address', 'console-undeliverable');
+  await captureWithText(page, 'Enter address', 'undeliverable');
   await pressControl(page, 'Enter address');
-  await captureState(page, 'Save address', 'console-address');
+  await captureWithText(page, 'Save address', 'address');
 });
 
 test('queues, a stalled parcel and its compensation', async ({ openApp }) => {
@@ -166,26 +176,24 @@ test('queues, a stalled parcel and its compensation', async ({ openApp }) => {
   await advanceClock(API_URL, 19);
   await startTrade(API_URL, { status: 'received' });
   const page = await openSide(openApp, trade, trade.sender, await createAuthenticator(API_URL));
-  await captureState(page, 'No scan since', 'console-stalled');
+  await captureWithText(page, 'No scan since', 'stalled');
   await pressControl(page, 'Mark lost');
-  await captureState(page, 'Is this parcel lost?', 'console-lost-confirm');
+  await captureWithText(page, 'Is this parcel lost?', 'lost-confirm');
   await pressControl(page, 'Yes, it’s lost');
-  await captureState(page, 'Confirm compensation', 'console-compensation');
+  await captureWithText(page, 'Confirm compensation', 'compensation');
   await pressControl(page, 'Confirm compensation');
-  await captureState(page, 'It’s paid once', 'console-compensation-confirm');
+  await captureWithText(page, 'It’s paid once', 'compensation-confirm');
   await pressControl(page, 'Not now');
 
   await pressControl(page, 'Back');
-  await captureState(page, 'Ready to inspect', 'console-home');
+  await captureWithText(page, 'Ready to inspect', 'home');
   await pressControl(page, /^Exceptions/, 'tab');
-  await captureState(page, /overdue|left/, 'console-home-exceptions');
+  await captureWithText(page, /overdue|left/, 'home-exceptions');
   await pressControl(page, /^To inspect/, 'tab');
-  const failRequests = await holdRequests(page, `${API_URL}/inspections/*`);
-  await page.getByRole('button', { name: 'Ready to inspect' }).first().click();
-  await captureState(page, /^Inspect$/, 'console-inspect-loading');
-  failRequests();
-  await captureState(page, 'That didn’t load', 'console-inspect-error');
+  await captureRequestStates(page, `${API_URL}/inspections/*`, 'console-inspect', () =>
+    page.getByRole('button', { name: 'Ready to inspect' }).first().click(),
+  );
   await pressControl(page, 'Back');
   await page.context().setOffline(true);
-  await captureState(page, 'You’re offline', 'console-home-offline');
+  await captureWithText(page, 'You’re offline', 'home-offline');
 });

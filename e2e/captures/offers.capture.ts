@@ -8,14 +8,13 @@ import {
 } from '../../test/offerFixtures';
 import { addPair } from '../../test/pairFixtures';
 import { API_URL } from '../support/addresses';
-import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, pressControl, test } from '../support/fixtures';
+import { captureRequestStates, createTextCapturer } from '../support/captureStates';
+import { expect, pressControl, test } from '../support/fixtures';
 import { getMemberCard, openOfferBuilder, openTradesSegment } from '../support/offerNavigation';
+import { captureAtHeight, createTraderAtLimits } from '../support/tradeCaptures';
 
 const MY_SKUS = [SKUS.lostAndFound, SKUS.grey990, SKUS.panda, SKUS.samba, SKUS.zebra];
 const THEIR_SKUS = [SKUS.darkMocha, SKUS.bredReimagined, SKUS.samba, SKUS.panda];
-/** With its unique suffix, this makes a username of the maximum length. */
-const LONG_USERNAME_PREFIX = 'wmns_warehous';
 const KEYBOARD_HEIGHT = 236;
 const USED_PAIR = {
   condition: 'used',
@@ -23,30 +22,14 @@ const USED_PAIR = {
   flawNote: 'Light creasing on both toes and a scuff on the left heel.',
 };
 
+const captureWithText = createTextCapturer('offers');
+
 let me, tom;
 
 test.beforeEach(async () => {
   me = await createTraderWithPairs(API_URL, MY_SKUS);
   tom = await createTraderWithPairs(API_URL, THEIR_SKUS, 'tom');
 });
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `offers-${name}`);
-}
-
-/** Captures the skeleton while requests to `urlPattern` are pending, then the error once they fail. */
-async function captureLoadFailure(page, urlPattern, name, openScreen) {
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = resolve));
-  await page.route(urlPattern, route => failure.then(() => route.abort()));
-  await openScreen();
-  await captureScreen(page, `offers-${name}-loading`);
-  failRequests();
-  await captureWithText(page, 'That didn’t load', `${name}-error`);
-  await page.unroute(urlPattern);
-  await pressControl(page, 'Try again');
-}
 
 test('builder', async ({ openApp }) => {
   const usedPair = await addPair(tom, SKUS.militaryBlue, USED_PAIR);
@@ -79,13 +62,17 @@ test('builder', async ({ openApp }) => {
   await pressControl(page, /^You give 2 pairs/);
   await captureWithText(page, 'Done', 'builder-selection');
   await pressControl(page, 'Done');
+  await tom.api.patch(`/closet/${usedPair.id}`, { willingness: 3 });
+  await pressControl(page, 'Send offer');
+  await captureWithText(page, 'is marked Untouchable', 'builder-refused');
+  await pressControl(page, /^Even it/);
   await page.context().setOffline(true);
   await captureWithText(page, 'Reconnect to send', 'builder-offline');
 });
 
 test('builder states', async ({ openApp }) => {
   const page = await openApp(await createTraderWithPairs(API_URL, []), `/app/members/${tom.id}`);
-  await captureLoadFailure(page, /offers\/quote/, 'builder', () =>
+  await captureRequestStates(page, /offers\/quote/, 'offers-builder', () =>
     pressControl(page, 'Make offer'),
   );
   await captureWithText(page, 'You have no pairs to offer', 'builder-empty');
@@ -103,6 +90,9 @@ test('negotiation and trade', async ({ openApp }) => {
   await captureWithText(page, 'Size swap', 'list-sent');
   await getMemberCard(page, ana).click();
   await captureWithText(page, 'Waiting for an answer', 'detail-sent');
+  await pressControl(page, 'Cancel offer');
+  await captureWithText(page, 'Cancel this offer?', 'detail-cancel');
+  await pressControl(page, 'Keep it');
   await pressControl(page, 'Back');
 
   await openTradesSegment(page, 'Received');
@@ -111,6 +101,11 @@ test('negotiation and trade', async ({ openApp }) => {
   await captureWithText(page, 'countered your offer', 'detail-received');
   await page.getByRole('button', { name: /^Your offer/ }).scrollIntoViewIfNeeded();
   await captureWithText(page, 'Countered', 'detail-versions');
+  await captureRequestStates(page, `${API_URL}/offers/${offer.id}`, 'offers-detail', () =>
+    pressControl(page, /^Your offer/),
+  );
+  await captureWithText(page, 'This offer was countered', 'detail-countered');
+  await pressControl(page, 'See the latest version');
   await pressControl(page, 'Accept');
   await captureWithText(page, 'Accept this offer?', 'detail-accept');
 
@@ -129,11 +124,7 @@ test('negotiation and trade', async ({ openApp }) => {
 });
 
 test('largest offer', async ({ openApp }) => {
-  const collector = await createTraderWithPairs(
-    API_URL,
-    [...THEIR_SKUS, SKUS.militaryBlue],
-    LONG_USERNAME_PREFIX,
-  );
+  const collector = await createTraderAtLimits();
   const offer = await sendOffer(collector, me, collector.pairs, me.pairs, {
     cashCents: 500_000,
     cashPayer: 'from',
@@ -141,20 +132,32 @@ test('largest offer', async ({ openApp }) => {
   const page = await openApp(me);
   await openTradesSegment(page, 'Received');
   await captureWithText(page, 'They add $5,000', 'list-largest');
-  await captureLoadFailure(page, `${API_URL}/offers/${offer.id}`, 'detail', () =>
-    getMemberCard(page, collector).click(),
-  );
+  await getMemberCard(page, collector).click();
   await captureWithText(page, 'sent you an offer', 'detail-largest');
+  await captureAtHeight(page, 'offers-detail-largest-full');
   await pressControl(page, 'Counter');
-  await captureWithText(page, /^Even it/, 'builder-largest');
+  await captureWithText(page, /^Closest/, 'builder-largest');
   await pressControl(page, 'Back');
   await acceptOffer(me, offer);
   await captureWithText(page, 'View trade', 'detail-accepted');
 });
 
+test('a declined offer, and an offer of other members', async ({ openApp }) => {
+  const offer = await sendFirstPairOffer(tom, me, { cashCents: 2500, cashPayer: 'from' });
+  const page = await openApp(me, `/app/offers/${offer.id}`);
+  await pressControl(page, 'Decline');
+  await pressControl(page, 'Yes, decline it');
+  await captureWithText(page, 'You declined this offer', 'detail-declined');
+  const outsiderPage = await openApp(
+    await createTraderWithPairs(API_URL, []),
+    `/app/offers/${offer.id}`,
+  );
+  await captureWithText(outsiderPage, 'We can’t find this offer', 'detail-not-found');
+});
+
 test('list states', async ({ openApp }) => {
   const page = await openApp(me);
-  await captureLoadFailure(page, /offers\?segment/, 'list', () =>
+  await captureRequestStates(page, /offers\?segment/, 'offers-list', () =>
     openTradesSegment(page, 'Received'),
   );
   await captureWithText(page, 'No offers to answer', 'list-empty');

@@ -1,15 +1,19 @@
-import { createTraderWithPairs, SKUS } from '../../test/offerFixtures';
 import { uploadPhoto } from '../../test/pairFixtures';
 import {
   advanceClock,
+  createTraderWithoutAddress,
   injectProviderFault,
   startFailedTrade,
   startTrade,
 } from '../../test/tradeFixtures';
 import { API_URL } from '../support/addresses';
+import { createTextCapturer } from '../support/captureStates';
 import { pressControl, test } from '../support/fixtures';
-import { captureAtHeight, captureState } from '../support/tradeCaptures';
+import { openTradesSegment } from '../support/offerNavigation';
+import { captureAtHeight, createTraderAtLimits } from '../support/tradeCaptures';
 import { openTrade } from '../support/trades';
+
+const captureWithText = createTextCapturer('return');
 
 /** Uploads three close-ups of the pair's stock image. */
 async function uploadEvidence(page, authenticator, pair) {
@@ -34,21 +38,27 @@ test('my pair failed, and theirs failed', async ({ openApp, page: blankPage }) =
   });
   await trade.dispatchParcelTo(sender);
   const refundedPage = await openTrade(openApp, trade, sender);
-  await captureState(refundedPage, 'Refunded in full', 'return-theirs-failed');
+  await captureWithText(refundedPage, 'Refunded in full', 'theirs-failed');
   await captureAtHeight(refundedPage, 'return-theirs-failed-full');
+  await pressControl(refundedPage, 'Back');
+  await openTradesSegment(refundedPage, 'Active');
+  await captureWithText(refundedPage, 'Was for', 'list-active');
+  await refundedPage.close();
 
   const page = await openTrade(openApp, trade, accepter);
-  await captureState(page, 'We’re sending your pair back', 'return-pending');
+  await captureWithText(page, 'We’re sending your pair back', 'pending');
   await trade.dispatchParcelTo(accepter);
-  await captureState(page, 'on its way back to you', 'return-mine-failed');
+  await captureWithText(page, 'on its way back to you', 'mine-failed');
   await captureAtHeight(page, 'return-mine-failed-full');
   await pressControl(page, 'Inspection photo 1 of 3');
-  await captureState(page, '1 of 3', 'return-evidence');
+  await captureWithText(page, '1 of 3', 'evidence');
   await pressControl(page, 'Close photo');
   await trade.sendCarrierEvent(accepter, 'outboundParcel', 'delivered');
-  await captureState(page, 'Correct the listing', 'return-delivered');
+  await captureWithText(page, 'Correct the listing', 'delivered');
   await pressControl(page, 'Request a review');
-  await captureState(page, 'Send for review', 'return-review-request');
+  await captureWithText(page, 'Send for review', 'review-request');
+  await pressControl(page, 'Send for review');
+  await captureWithText(page, 'In review', 'review-requested');
 });
 
 test('both failed, and both reviews', async ({ openApp }) => {
@@ -60,75 +70,79 @@ test('both failed, and both reviews', async ({ openApp }) => {
   });
   await trade.failSide(accepter);
   const page = await openTrade(openApp, trade, sender);
-  await captureState(page, 'Neither side passed', 'return-both-failed');
+  await captureWithText(page, 'Neither side passed', 'both-failed');
   await trade.requestReview(sender, 'I bought them at retail and still have the receipt.');
-  await captureState(page, 'In review', 'return-review-pending');
+  await captureWithText(page, 'In review', 'review-pending');
   await trade.decideReview(sender, 'overturned');
-  await captureState(page, 'Result overturned', 'return-review-overturned');
+  await captureWithText(page, 'Result overturned', 'review-overturned');
   await trade.requestReview(accepter);
   await trade.decideReview(accepter, 'upheld');
-  await captureState(
+  await captureWithText(
     await openTrade(openApp, trade, accepter),
     'Result upheld',
-    'return-review-upheld',
+    'review-upheld',
   );
 });
 
 test('one of five failed', async ({ openApp }) => {
-  const accepter = await createTraderWithPairs(API_URL, Object.values(SKUS).slice(0, 5));
+  const accepter = await createTraderAtLimits();
   const trade = await startTrade(API_URL, { status: 'received', accepter });
   await trade.passSide(accepter, accepter.pairs.slice(1));
   await trade.failSide(accepter, { reason: 'wrong_size', note: 'The tag reads US 10.' });
   const page = await openTrade(openApp, trade, accepter);
-  await captureState(page, '1 of your 5 pairs', 'return-one-of-five');
+  await captureWithText(page, '1 of your 5 pairs', 'one-of-five');
   await captureAtHeight(page, 'return-one-of-five-full');
   const refundedPage = await openTrade(openApp, trade, trade.sender);
   await pressControl(refundedPage, 'Find another owner');
-  await captureState(refundedPage, 'Which pair?', 'return-choose-pair');
+  await captureWithText(refundedPage, 'Which pair?', 'choose-pair');
 });
 
 test('a fail before my parcel reaches the centre', async ({ openApp }) => {
   const trade = await startTrade(API_URL, { status: 'awaiting_shipment' });
   await trade.receiveParcel(trade.accepter);
   await trade.failSide(trade.accepter);
-  await captureState(
-    await openTrade(openApp, trade, trade.sender),
-    'Don’t ship',
-    'return-do-not-ship',
-  );
+  await captureWithText(await openTrade(openApp, trade, trade.sender), 'Don’t ship', 'do-not-ship');
 
   const shippedTrade = await startTrade(API_URL, { status: 'in_transit' });
   await shippedTrade.receiveParcel(shippedTrade.accepter);
   await shippedTrade.failSide(shippedTrade.accepter);
   const page = await openTrade(openApp, shippedTrade, shippedTrade.sender);
-  await captureState(page, 'straight back', 'return-on-arrival');
+  await captureWithText(page, 'straight back', 'on-arrival');
 });
 
 test('refund pending, undeliverable and lost', async ({ openApp }) => {
   await injectProviderFault(API_URL, 'refundPayment', 'pending');
   const trade = await startFailedTrade(API_URL);
   const page = await openTrade(openApp, trade, trade.sender);
-  await captureState(page, 'Refund pending', 'return-refund-pending');
+  await captureWithText(page, 'Refund pending', 'refund-pending');
   await trade.deliverParcelTo(trade.sender, 'undeliverable');
-  await captureState(page, 'we’ll ship again', 'return-undeliverable');
+  await captureWithText(page, 'we’ll ship again', 'undeliverable');
   await pressControl(page, 'Confirm your address');
-  await captureState(page, 'Where should it go?', 'return-address');
+  await captureWithText(page, 'Where should it go?', 'address');
   await pressControl(page, 'Ship to this address');
-  await captureState(page, 'are coming back', 'return-reshipping');
+  await captureWithText(page, 'are coming back', 'reshipping');
   await trade.dispatchParcelTo(trade.sender);
   await trade.resolveParcel(trade.sender, 'outboundParcel', 'lost');
-  await captureState(await openTrade(openApp, trade, trade.sender), 'Parcel lost', 'return-lost');
+  await captureWithText(await openTrade(openApp, trade, trade.sender), 'Parcel lost', 'lost');
 });
 
 test('payment and shipping ran out of time', async ({ openApp }) => {
-  const unpaidTrade = await startTrade(API_URL);
+  const unpaidTrade = await startTrade(API_URL, {
+    accepter: await createTraderWithoutAddress(API_URL),
+  });
   const trade = await startTrade(API_URL, { status: 'awaiting_shipment', cashCents: 4000 });
   await trade.receiveParcel(trade.accepter);
   await advanceClock(API_URL, 5 * 24 + 1);
   const unpaidPage = await openTrade(openApp, unpaidTrade, unpaidTrade.accepter);
-  await captureState(unpaidPage, 'payment didn’t arrive', 'return-payment-timeout');
+  await captureWithText(unpaidPage, 'payment didn’t arrive', 'payment-timeout');
+  await unpaidTrade.receiveParcel(unpaidTrade.accepter);
+  await captureWithText(unpaidPage, 'Add your address', 'address-needed');
   const latePage = await openTrade(openApp, trade, trade.sender);
-  await captureState(latePage, 'wasn’t shipped', 'return-shipping-timeout');
+  await captureWithText(latePage, 'wasn’t shipped', 'shipping-timeout');
   const punctualPage = await openTrade(openApp, trade, trade.accepter);
-  await captureState(punctualPage, 'didn’t ship', 'return-other-side-late');
+  await captureWithText(punctualPage, 'didn’t ship', 'other-side-late');
+  await trade.deliverParcelTo(trade.accepter);
+  await pressControl(punctualPage, 'Back');
+  await openTradesSegment(punctualPage, 'History');
+  await captureWithText(punctualPage, 'back with you', 'list-history');
 });

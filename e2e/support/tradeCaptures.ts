@@ -1,13 +1,13 @@
+import { createAuthenticator } from '../../test/apiFixtures';
+import { createTraderWithPairs, SKUS } from '../../test/offerFixtures';
+import { addPair } from '../../test/pairFixtures';
+import { submitUnlistedShoe } from '../../test/shoeFixtures';
+import { API_URL } from './addresses';
 import { captureScreen } from './captureScreen';
-import { expect, getVisibleText } from './fixtures';
 
+const LONGEST_SHOE_NAME =
+  'Jayson Tatum x Air Jordan 1 Retro Low OG & Jordan Tatum 3 Welcome to the Garden Pack';
 const FULL_PAGE_HEIGHT = 1800;
-
-/** Waits for `text`, then captures. */
-export async function captureState(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 /** Captures at another viewport height. The default shows all of a scrolling screen. */
 export async function captureAtHeight(page, name, height = FULL_PAGE_HEIGHT) {
@@ -23,4 +23,14 @@ export async function holdRequests(page, urlPattern) {
   const failure = new Promise(resolve => (failRequests = resolve));
   await page.route(urlPattern, route => failure.then(() => route.abort()));
   return failRequests;
+}
+
+/** A trader with a username of the maximum length and five pairs, led by the longest shoe name. */
+export async function createTraderAtLimits() {
+  const skus = [SKUS.darkMocha, SKUS.bredReimagined, SKUS.samba, SKUS.panda];
+  const trader = await createTraderWithPairs(API_URL, skus, 'wmns_warehous');
+  const shoe = await submitUnlistedShoe(trader, { brand: 'Jordan', name: LONGEST_SHOE_NAME });
+  const authenticator = await createAuthenticator(API_URL);
+  await authenticator.api.post(`/shoes/${shoe.id}/approve`, { estimatedValueCents: 950_000 });
+  return { ...trader, pairs: [await addPair(trader, shoe.sku), ...trader.pairs] };
 }
