@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import { createImage } from '../../media.js';
+import { createTrader } from '../../members.js';
 import { createPair } from '../../pairs.js';
 import { createShoe } from '../../shoes.js';
 import { addToWishlist, createPairBody, createUnlistedShoeBody, submitShoe } from '../fixture.js';
