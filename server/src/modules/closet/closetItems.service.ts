@@ -4,7 +4,8 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.js';
 import { formatTimestamp } from '../../time.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
-import { listWishlistSizes } from '../wishlist/wishlist.repository.js';
+import { listWishlistKeys } from '../matching/matching.repository.js';
+import { encodeSizeKey } from '../matching/sizeKeys.js';
 import { findClosetItem } from './closet.repository.js';
 import { getCoverUrl, isOfferable, needsPhotos } from './closet.rules.js';
 import type { ClosetItem, MemberClosetItem } from './closet.schemas.js';
@@ -46,12 +47,10 @@ export function toMemberClosetItem(
   row: ClosetItemRow,
   viewerId: string,
 ): MemberClosetItem {
-  return {
-    ...toClosetItem(context, row, viewerId),
-    isOnWishlist:
-      row.ownerId !== viewerId &&
-      listWishlistSizes(context.db, viewerId, row.shoeId).includes(row.sizeUS),
-  };
+  const isOnWishlist =
+    row.ownerId !== viewerId &&
+    listWishlistKeys(context.db, viewerId).includes(encodeSizeKey(row.shoeId, row.sizeUS));
+  return Object.assign(toClosetItem(context, row, viewerId), { isOnWishlist });
 }
 
 /** Gives 404 for an archived pair and for another member's pair. */

@@ -15,22 +15,24 @@ import {
 import type { Activity } from './feed.schemas.js';
 
 function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string): Activity {
-  const sharedFields = {
-    id: row.id,
-    member: getMemberSummary(context, row.ownerId),
-    createdAt: formatTimestamp(row.createdAt),
-  };
+  const { id } = row;
+  const member = getMemberSummary(context, row.ownerId);
+  const createdAt = formatTimestamp(row.createdAt);
   if (row.wishlistShoeId !== null) {
     return {
       type: 'wishlist',
-      ...sharedFields,
+      id,
+      member,
+      createdAt,
       shoe: getShoe(context, row.wishlistShoeId),
       sizes: listWishlistSizes(context.db, row.ownerId, row.wishlistShoeId),
     };
   }
   return {
     type: 'closet',
-    ...sharedFields,
+    id,
+    member,
+    createdAt,
     pairCount: row.pairCount,
     pairs: listPreviewPairs(context.db, row).map(pair => toClosetItem(context, pair, viewerId)),
   };

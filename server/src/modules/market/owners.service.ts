@@ -95,7 +95,8 @@ export function listOwners(
     sortKey => sortKey,
     ({ rowId }) => {
       const pair = toClosetItem(context, getClosetItemByRowId(db, rowId), viewer.id);
-      return { owner: getMemberSummary(context, pair.ownerId), pair, ...suggestOffer(pair) };
+      const { isMutual, myPair, offer } = suggestOffer(pair);
+      return { owner: getMemberSummary(context, pair.ownerId), pair, isMutual, myPair, offer };
     },
   );
 }

@@ -25,6 +25,9 @@ function createSuggestion(
   myPair: ClosetItem | null,
   isMutual: boolean,
 ): OfferSuggestion {
+  // Without a pair to give there is no difference to balance.
+  const giveCents = (myPair ?? theirPair).estimatedValueCents;
+  const { cashCents, cashPayer } = calculateBalancingCash(giveCents, theirPair.estimatedValueCents);
   return {
     isMutual,
     myPair,
@@ -32,9 +35,8 @@ function createSuggestion(
       toUserId: theirPair.ownerId,
       fromItemIds: myPair ? [myPair.id] : [],
       toItemIds: [theirPair.id],
-      ...(myPair
-        ? calculateBalancingCash(myPair.estimatedValueCents, theirPair.estimatedValueCents)
-        : { cashCents: 0, cashPayer: 'none' }),
+      cashCents,
+      cashPayer,
     },
   };
 }
