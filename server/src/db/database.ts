@@ -9,6 +9,9 @@ export const DATABASE_FILE_NAME = 'crosslace.sqlite';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+/** Eight times the default. A checkpoint writes a page once, however often it has changed. */
+const CHECKPOINT_PAGE_COUNT = 8000;
+
 class Connection extends Sqlite {
   /** SQLite recompiles a statement whenever a bare LIMIT parameter is bound. `+` prevents that. */
   override prepare<Parameters extends unknown[] | object = unknown[], Result = unknown>(
@@ -24,6 +27,7 @@ export function openDatabase(filePath: string): Database {
   client.pragma('journal_mode = WAL');
   // WAL defaults to NORMAL, which can lose a committed payment on power failure.
   client.pragma('synchronous = FULL');
+  client.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   const db = drizzle({ client, casing: 'snake_case' });
   applyMigrations(db);
   return db;
