@@ -21,6 +21,8 @@ export const activities = sqliteTable(
     /** Null for a Closet entry, whose pairs have its id as `activityId`. */
     wishlistShoeId: text().references(() => shoes.id, { onDelete: 'cascade' }),
     importJobId: text(),
+    /** False for an addition. True when pairs were opened to trade, or a Wishlist shoe gained a size. */
+    isUpdate: integer({ mode: 'boolean' }).notNull().default(false),
     /** The number of those pairs; maintained by a trigger. */
     pairCount: integer().notNull().default(0),
     /** No earlier than the `createdAt` of any of its pairs. */
@@ -31,6 +33,7 @@ export const activities = sqliteTable(
       table.ownerId,
       table.id,
       table.wishlistShoeId,
+      table.isUpdate,
       table.pairCount,
       table.createdAt,
     ),

@@ -4,7 +4,7 @@ import type { ClosetItemRow, Willingness } from '../../db/schema/closet.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/ApiError.js';
 import { assertSizeExists, getShoe, getVisibleShoe } from '../catalogue/catalogue.service.js';
-import { recordClosetActivity } from '../feed/activity.service.js';
+import { recordClosetActivity, recordWillingnessActivity } from '../feed/activity.service.js';
 import { attachMedia, releaseMedia } from '../media/media.service.js';
 import { expireOffersForItems } from '../offers/offerExpiry.service.js';
 import { notifyWishlistMatches } from '../wishlist/matchAlerts.service.js';
@@ -144,6 +144,7 @@ export function updateClosetItem(
   updateListing(context, previousRow, changes);
   if (changes.willingness !== undefined) {
     updateWillingness(context, itemId, changes.willingness);
+    recordWillingnessActivity(context, ownerId, [previousRow], changes.willingness);
   }
   const row = getOwnedItem(context, ownerId, itemId);
   if (!previousRow.isPublic) {

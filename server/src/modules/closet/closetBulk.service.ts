@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { ClosetItemRow, Willingness } from '../../db/schema/closet.js';
+import { recordWillingnessActivity } from '../feed/activity.service.js';
 import { listPendingOffersForItem } from '../offers/offerExpiry.service.js';
 import { notifyWishlistMatches } from '../wishlist/matchAlerts.service.js';
 import type { BulkResult } from './closet.schemas.js';
@@ -45,6 +46,7 @@ export function setWillingnessOfItems(
     const updatedRow = updateWillingness(context, row.id, willingness);
     return updatedRow.isRequestable && !row.isRequestable ? [updatedRow] : [];
   });
+  recordWillingnessActivity(context, ownerId, rows, willingness);
   notifyWishlistMatches(context, ownerId, newlyRequestableRows);
   return result;
 }

@@ -36,16 +36,15 @@ export function findImportActivityId(
   return selectImportActivity(db).get({ ownerId, importJobId })?.id;
 }
 
-const selectWishlistActivity = memoisePerDatabase(db =>
+const deleteByWishlistShoe = memoisePerDatabase(db =>
   db
-    .select({ id: activities.id })
-    .from(activities)
+    .delete(activities)
     .where(and(eq(activities.wishlistShoeId, sql.placeholder('shoeId')), belongsToOwner))
     .prepare(),
 );
 
-export function hasWishlistActivity(db: Database, ownerId: string, shoeId: string): boolean {
-  return selectWishlistActivity(db).get({ ownerId, shoeId }) !== undefined;
+export function deleteWishlistActivity(db: Database, ownerId: string, shoeId: string): void {
+  deleteByWishlistShoe(db).run({ ownerId, shoeId });
 }
 
 // With IN, SQLite leaves each followee's index range at the first id too old for the page.
@@ -54,6 +53,7 @@ const selectFollowedActivities = createPackedQuery(
     id: activities.id,
     ownerId: activities.ownerId,
     wishlistShoeId: activities.wishlistShoeId,
+    isUpdate: activities.isUpdate,
     pairCount: activities.pairCount,
     createdAt: activities.createdAt,
   },

@@ -1,21 +1,22 @@
 import type { AppContext } from '../../context.js';
 import { createId } from '../../db/ids.js';
-import type { ClosetItemRow } from '../../db/schema/closet.js';
+import type { ClosetItemRow, Willingness } from '../../db/schema/closet.js';
 import type { ActivityRow } from '../../db/schema/feed.js';
 import { findShoeById } from '../catalogue/catalogue.repository.js';
+import { WILLINGNESS } from '../closet/closet.rules.js';
 import {
+  deleteWishlistActivity,
   findImportActivityId,
-  hasWishlistActivity,
   insertActivity,
   setItemActivity,
 } from './activity.repository.js';
 
-type ActivitySource = Partial<Pick<ActivityRow, 'wishlistShoeId' | 'importJobId'>>;
+type ActivitySource = Partial<Pick<ActivityRow, 'wishlistShoeId' | 'importJobId' | 'isUpdate'>>;
 
 function createActivity(
   { db, clock }: AppContext,
   ownerId: string,
-  { wishlistShoeId = null, importJobId = null }: ActivitySource,
+  { wishlistShoeId = null, importJobId = null, isUpdate = false }: ActivitySource,
 ): string {
   const id = createId();
   insertActivity(db, {
@@ -23,6 +24,7 @@ function createActivity(
     ownerId,
     wishlistShoeId,
     importJobId,
+    isUpdate,
     pairCount: 0,
     createdAt: clock.getTime(),
   });
@@ -53,13 +55,33 @@ export function recordClosetActivity(
   }
 }
 
-/** Idempotent. A pending shoe is private to its submitter, so it gets no entry. */
-export function recordWishlistActivity(context: AppContext, ownerId: string, shoeId: string): void {
+/** Moves the pairs that `willingness` opens to trade to one new entry. Pass their earlier rows. */
+export function recordWillingnessActivity(
+  context: AppContext,
+  ownerId: string,
+  previousRows: ClosetItemRow[],
+  willingness: Willingness,
+): void {
+  const openedRows = previousRows.filter(
+    row =>
+      row.isPublic && row.inspectionHold === null && row.willingness === WILLINGNESS.untouchable,
+  );
+  if (willingness !== WILLINGNESS.untouchable && openedRows.length > 0) {
+    const activityId = createActivity(context, ownerId, { isUpdate: true });
+    openedRows.forEach(row => setItemActivity(context.db, row.id, activityId));
+  }
+}
+
+/** Replaces the shoe's earlier entry. A pending shoe is private to its submitter, so it gets none. */
+export function recordWishlistActivity(
+  context: AppContext,
+  ownerId: string,
+  shoeId: string,
+  { isUpdate }: Pick<ActivityRow, 'isUpdate'>,
+): void {
   const { db } = context;
-  if (
-    findShoeById(db, shoeId)?.status === 'approved' &&
-    !hasWishlistActivity(db, ownerId, shoeId)
-  ) {
-    createActivity(context, ownerId, { wishlistShoeId: shoeId });
+  if (findShoeById(db, shoeId)?.status === 'approved') {
+    deleteWishlistActivity(db, ownerId, shoeId);
+    createActivity(context, ownerId, { wishlistShoeId: shoeId, isUpdate });
   }
 }

@@ -15,7 +15,7 @@ import {
 import type { Activity } from './feed.schemas.js';
 
 function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string): Activity {
-  const { id } = row;
+  const { id, isUpdate } = row;
   const member = getMemberSummary(context, row.ownerId);
   const createdAt = formatTimestamp(row.createdAt);
   if (row.wishlistShoeId !== null) {
@@ -23,6 +23,7 @@ function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string)
       type: 'wishlist',
       id,
       member,
+      isUpdate,
       createdAt,
       shoe: getShoe(context, row.wishlistShoeId),
       sizes: listWishlistSizes(context.db, row.ownerId, row.wishlistShoeId),
@@ -32,6 +33,7 @@ function toActivity(context: AppContext, row: FeedActivityRow, viewerId: string)
     type: 'closet',
     id,
     member,
+    isUpdate,
     createdAt,
     pairCount: row.pairCount,
     pairs: listPreviewPairs(context.db, row).map(pair => toClosetItem(context, pair, viewerId)),

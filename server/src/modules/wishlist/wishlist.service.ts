@@ -20,7 +20,6 @@ import { isBlockedBetween } from '../social/blocks.repository.js';
 import {
   countWishlistItems,
   deleteWishlistItem,
-  findWishlistItem,
   listAllWishlistSizes,
   listWishlistRows,
   listWishlistSizes,
@@ -140,7 +139,8 @@ export function saveWishlistItem(
   const { db } = context;
   const shoe = getVisibleShoe(context, owner, shoeId);
   sizes.forEach(sizeUS => assertSizeExists(shoe, sizeUS));
-  const isNew = findWishlistItem(db, owner.id, shoeId) === undefined;
+  const previousSizes = listWishlistSizes(db, owner.id, shoe.id);
+  const isNew = previousSizes.length === 0;
   if (isNew && countWishlistItems(db, owner.id) >= MAX_WISHLIST_ITEMS) {
     throw new ApiError(
       409,
@@ -150,8 +150,8 @@ export function saveWishlistItem(
   }
 
   const row = saveWishlistEntry(context, owner.id, shoeId, [...new Set(sizes)]);
-  if (isNew) {
-    recordWishlistActivity(context, owner.id, shoeId);
+  if (sizes.some(sizeUS => !previousSizes.includes(sizeUS))) {
+    recordWishlistActivity(context, owner.id, shoeId, { isUpdate: !isNew });
   }
   return createItemMapper(context, owner)(row);
 }

@@ -5,6 +5,7 @@ import { createShoe } from '../../../../test/shoes.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { updateClosetItemRow } from '../../closet/closet.repository.js';
 import { addClosetItems } from '../../closet/closet.service.js';
+import { setWillingnessOfItems } from '../../closet/closetBulk.service.js';
 
 let server, viewer, owner, shoe;
 
@@ -70,6 +71,41 @@ it('drops an entry with its last pair', async () => {
   const [pair] = addPairs(1);
   await owner.api.delete(`/closet/${pair.id}`).expect(204);
   expect(await readFeed()).toEqual([]);
+});
+
+it('moves a pair that is opened to trade to a new entry', async () => {
+  const [openedPair] = addPairs(1, { willingness: 3 });
+  const [newerPair] = addPairs(1);
+  await owner.api.patch(`/closet/${openedPair.id}`).send({ willingness: 2 });
+  expect(await readFeed()).toMatchObject([
+    { isUpdate: true, pairs: [{ id: openedPair.id }] },
+    { isUpdate: false, pairs: [{ id: newerPair.id }] },
+  ]);
+});
+
+it('shows pairs that are opened together as one entry', async () => {
+  const itemIds = addPairs(2, { willingness: 3 }).map(pair => pair.id);
+  setWillingnessOfItems(server.context, owner.id, itemIds, 1);
+  expect(await readFeed()).toMatchObject([{ isUpdate: true, pairCount: 2 }]);
+});
+
+it.each([
+  [1, 2],
+  [1, 3],
+  [3, 3],
+])('adds no entry when willingness goes from %i to %i', async (previous, willingness) => {
+  const [pair] = addPairs(1, { willingness: previous });
+  await owner.api.patch(`/closet/${pair.id}`).send({ willingness }).expect(200);
+  expect(await readFeed()).toMatchObject([{ isUpdate: false }]);
+});
+
+it.each([
+  [[9, 10, 11], true],
+  [[9], false],
+])('marks Wishlist sizes 9 and 10 changed to %j as an update: %s', async (sizes, isUpdate) => {
+  await owner.api.put(`/wishlist/${shoe.id}`).send({ sizes: [9, 10] });
+  await owner.api.put(`/wishlist/${shoe.id}`).send({ sizes });
+  expect(await readFeed()).toMatchObject([{ isUpdate }]);
 });
 
 it('shows a Wishlist shoe once, with its current sizes', async () => {
