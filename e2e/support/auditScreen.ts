@@ -52,16 +52,19 @@ function findHorizontalOverflow(page) {
   });
 }
 
-/** Fails the test, without stopping it, for each accessibility fault on the current screen. */
-export async function auditScreen(page, captureName) {
+export async function listScreenFaults(page) {
   const faultsByRule = {
     'control without a role': await describeUncoveredElements(findControlsWithoutRole(page)),
     'control without a name': await describeUncoveredElements(findControlsWithoutName(page)),
     'field without a label': await describeUncoveredElements(findFieldsWithoutLabel(page)),
     'horizontal overflow': await findHorizontalOverflow(page),
   };
-  const faults = Object.entries(faultsByRule).flatMap(([rule, descriptions]) =>
+  return Object.entries(faultsByRule).flatMap(([rule, descriptions]) =>
     descriptions.map(description => `${rule}: ${description}`),
   );
-  expect.soft(faults, `Audit of ${captureName}`).toEqual([]);
+}
+
+/** Fails the test, without stopping it, for each accessibility fault on the current screen. */
+export async function auditScreen(page, captureName) {
+  expect.soft(await listScreenFaults(page), `Audit of ${captureName}`).toEqual([]);
 }

@@ -25,6 +25,7 @@ export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  hasFieldErrors: boolean;
   /** The last submission's error, unless it belongs to a field. */
   submitError: AppError | null;
   setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
@@ -79,6 +80,7 @@ export function useForm<Values extends FormikValues, Output>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    hasFieldErrors: Object.keys(formik.values).some(getFieldError),
     submitError: serverError?.field && serverError.field in initialValues ? null : serverError,
     setValue,
     getFieldError,

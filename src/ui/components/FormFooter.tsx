@@ -3,9 +3,16 @@ import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
 import { ErrorNotice, OfflineNote } from './Notice';
 import { Footer } from './Screen';
+import { Text } from './Text';
 
 interface FormFooterProps {
-  form: { isDirty: boolean; isSubmitting: boolean; submitError: Error | null; submitForm(): void };
+  form: {
+    isDirty: boolean;
+    isSubmitting: boolean;
+    hasFieldErrors: boolean;
+    submitError: Error | null;
+    submitForm(): void;
+  };
   submitLabel: string;
   /** Completes "Reconnect to …". */
   offlineAction: string;
@@ -17,6 +24,12 @@ export function FormFooter({ form, submitLabel, offlineAction }: FormFooterProps
     <>
       <Footer>
         <ErrorNotice error={form.submitError} />
+        {/* A field's own error can be scrolled out of view. */}
+        {form.hasFieldErrors && (
+          <Text variant="caption" colour="danger" align="center">
+            Check the highlighted fields.
+          </Text>
+        )}
         <OfflineNote action={offlineAction} />
         <Button
           label={submitLabel}

@@ -75,7 +75,7 @@ export function PasskeyList(): ReactElement {
             <ScrollBody gap={10} onRefresh={passkeysQuery.refetch}>
               <Notice
                 icon="fingerprint"
-                message={`${EXPLANATION} An e-mail code still works too.`}
+                message={`${EXPLANATION} Codes by e-mail still work too.`}
               />
               {passkeys.map(passkey => (
                 <PasskeyCard key={passkey.id} passkey={passkey} />

@@ -16,8 +16,6 @@ import type { ClosetView } from '../useClosetView';
 import { ClosetFilterBar, type ClosetFilterProps } from './ClosetFilterBar';
 import { PartialListNotice } from './PartialListNotice';
 
-const MIN_WIDTH_FOR_FULL_LABELS = 310;
-
 /** One row for each kind of pair that waits for its owner. Pressing it filters the grid. */
 function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): ReactElement[] {
   const styles = useStyles();
@@ -63,13 +61,12 @@ function TaskFilters({ summary, filters, onChangeFilters }: ClosetFilterProps): 
 }
 
 function ClosetTotals({ summary }: { summary: ClosetSummary }): ReactElement {
-  const isSmallPhone = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
-  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_FULL_LABELS);
+  const isNarrow = useIsNarrowLayout(REGULAR_PHONE_WIDTH);
   const { estimatedValueCents, openToTradeCount, wantedByCount } = summary;
   return (
     <Row wraps gap={8} justify="space-between">
       <Stat
-        label={isSmallPhone ? 'Est. value' : 'Estimated value'}
+        label={isNarrow ? 'Est. value' : 'Estimated value'}
         value={formatEstimate(estimatedValueCents)}
       />
       <Stat
