@@ -27,6 +27,8 @@
     </style>
     <script>
       if (window === top && innerWidth > 600) location.replace('/frame');
+      // A phone has its fonts offline too, so none waits for its first use.
+      document.fonts.forEach(font => font.load());
     </script>
   </head>
   <body data-api-port="API_PORT">

@@ -1,13 +1,9 @@
 import { useEffect } from 'react';
 import { invalidateScopes, type QueryScope } from '../core/queries/queryRoots';
 import type { RealtimeEvent } from '../core/realtime/RealtimeClient';
-import { closetKeys } from '../features/closet/closet.keys';
-import { tradeListKeys } from '../features/trade-list/tradeList.keys';
+import { OFFER_SCOPES } from '../features/offers/offers.keys';
 import { useIsOnline } from '../ui/hooks/useIsOnline';
 import type { SessionScope } from './sessionScope';
-
-/** An accepted offer also sends `trade.updated`. */
-const OFFER_SCOPES: QueryScope[] = ['offers', tradeListKeys.actionCounts, closetKeys.pairs];
 
 const STALE_SCOPES_BY_EVENT: Record<RealtimeEvent['type'], QueryScope[]> = {
   // Events sent while the socket was closed are not replayed.
@@ -16,6 +12,7 @@ const STALE_SCOPES_BY_EVENT: Record<RealtimeEvent['type'], QueryScope[]> = {
   rejected: ['account'],
   'trade.updated': ['trades', 'inspections', 'closet', 'wishlist', 'market', 'account'],
   'offer.received': OFFER_SCOPES,
+  // An accepted offer also sends `trade.updated`.
   'offer.updated': OFFER_SCOPES,
   'support.message': ['support'],
   'notification.created': ['notifications'],

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
 import type { ClosetItem } from '../../core/api/generated/types';
 import { ClosetGrid } from '../../features/closet/components/ClosetGrid';
-import { ClosetMenu } from '../../features/closet/components/ClosetMenu';
 import {
   BrowsingHeaderActions,
   SelectingHeaderActions,
