@@ -1,8 +1,10 @@
 import { createTraderWithPairs, sendFirstPairOffer, SKUS } from '../test/offerFixtures';
 import { addPair } from '../test/pairFixtures';
+import { advanceClock } from '../test/tradeFixtures';
 import { API_URL } from './support/addresses';
 import { expect, getVisibleText, pressControl, test } from './support/fixtures';
 import { getMemberCard, openOfferBuilder, openTradesSegment } from './support/offerNavigation';
+import { expectHeading } from './support/trades';
 
 let sender, recipient;
 
@@ -90,4 +92,12 @@ test('a sent offer reaches the recipient’s open Trades tab', async ({ openApp 
   await expect(getMemberCard(senderPage, recipient)).toContainText('Pending');
   await expect(getMemberCard(recipientPage, sender)).toContainText('Your move');
   await expect(recipientPage.getByRole('tab', { name: 'Trades, 1 waiting for you' })).toBeVisible();
+});
+
+test('an open offer shows as expired after 72 hours', async ({ openApp }) => {
+  const offer = await sendFirstPairOffer(sender, recipient);
+  const page = await openApp(recipient, `/app/offers/${offer.id}`);
+  await expectHeading(page, 'Your move');
+  await advanceClock(API_URL, 72);
+  await expectHeading(page, 'This offer expired');
 });

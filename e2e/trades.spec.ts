@@ -117,3 +117,13 @@ test('an unclaimed payout opens its claim link', async ({ openApp }) => {
   await pressControl(page, 'Claim your payout');
   await expect(await claimPage).toHaveURL(claimUrl);
 });
+
+test('a fail recorded while the trader is offline shows on reconnection', async ({ openApp }) => {
+  const trade = await startTrade(API_URL, { status: 'received' });
+  const page = await openTrade(openApp, trade, trade.accepter);
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await trade.failSide(trade.accepter);
+  await page.context().setOffline(false);
+  await expectHeading(page, 'We’re sending your pair back to you');
+});

@@ -20,7 +20,7 @@ import {
 } from '../support/console';
 import { pressControl, test } from '../support/fixtures';
 import { denyPermissions } from '../support/permissions';
-import { captureAtHeight } from '../support/tradeCaptures';
+import { captureAtHeight, createTraderAtLimits } from '../support/tradeCaptures';
 
 const captureWithText = createTextCapturer('console');
 
@@ -104,6 +104,23 @@ test('an onward parcel gets a new label', async ({ openApp }) => {
   await page.getByLabel('Tracking number', { exact: true }).fill('12');
   await pressControl(page, 'Mark dispatched');
   await captureWithText(page, 'Enter the tracking number', 'dispatch-invalid');
+});
+
+test('a return whose label is not ready', async ({ openApp }) => {
+  const trade = await startTrade(API_URL, {
+    status: 'received',
+    accepter: await createTraderAtLimits(),
+  });
+  await trade.devApi.post('/provider-faults', {
+    operation: 'buyLabel',
+    fault: 'fail_before',
+    callCount: 100,
+  });
+  await trade.failSide(trade.accepter);
+  const page = await openSide(openApp, trade, trade.accepter);
+  await pressControl(page, 'Prepare return');
+  await captureWithText(page, 'The label isn’t ready yet', 'dispatch-no-label');
+  await trade.devApi.delete('/provider-faults');
 });
 
 test('five pairs, a long username and an earlier verdict', async ({ openApp }) => {

@@ -16,7 +16,7 @@ function getOwnerPairs(terms: ViewerTerms, owner: Owner): PairSnapshot[] {
 }
 
 export function describePair({ shoe, sizeUS }: Pick<PairSnapshot, 'shoe' | 'sizeUS'>): string {
-  return `${shoe.name} (US ${formatSize(sizeUS, shoe.sizeCategory)})`;
+  return `${shoe.name} (US\u00A0${formatSize(sizeUS, shoe.sizeCategory)})`;
 }
 
 function describeOwnerPairs(terms: ViewerTerms, owner: Owner): string {

@@ -4,12 +4,22 @@ import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { TextField, type TextFieldProps } from '../../../ui/components/TextField';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { formatExpiry, type CardValues } from '../cardForm';
 import { extractDigits, formatCardNumber, getCardFormat } from '../cardNumber';
 
 const MAX_SECURITY_CODE_LENGTH = 4;
 
+function BrandMark({ brand }: { brand: string | undefined }): ReactElement {
+  return brand ? (
+    <Text variant="captionStrong">{brand}</Text>
+  ) : (
+    <Icon name="credit-card-outline" colour="secondaryText" />
+  );
+}
+
 export function CardFields({ form }: { form: Form<CardValues> }): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   const { brand, securityCodeLength } = getCardFormat(form.values.number);
 
   function bindCardField(
@@ -30,13 +40,7 @@ export function CardFields({ form }: { form: Form<CardValues> }): ReactElement {
       <TextField
         label="Card number"
         autoComplete="cc-number"
-        trailing={
-          brand ? (
-            <Text variant="captionStrong">{brand}</Text>
-          ) : (
-            <Icon name="credit-card-outline" colour="secondaryText" />
-          )
-        }
+        trailing={!isNarrowLayout && <BrandMark brand={brand} />}
         {...bindCardField('number', formatCardNumber, 'expiry')}
       />
       <Row align="flex-start" gap={10}>

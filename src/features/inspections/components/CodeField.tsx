@@ -4,6 +4,7 @@ import type { ParcelLookup } from '../../../core/api/generated/types';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
 import { TextField } from '../../../ui/components/TextField';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useColours } from '../../../ui/theme';
 import { useParcelLookup } from '../useParcelLookup';
 
@@ -13,6 +14,7 @@ export interface LookupProps {
 
 export function CodeField({ onOpenParcel }: LookupProps): ReactElement {
   const colours = useColours();
+  const isNarrowLayout = useIsNarrowLayout();
   const lookup = useParcelLookup();
   const [code, setCode] = useState('');
   const hasCode = code.trim() !== '';
@@ -38,7 +40,7 @@ export function CodeField({ onOpenParcel }: LookupProps): ReactElement {
   return (
     <TextField
       label="Trade code or tracking number"
-      placeholder="Code or tracking number"
+      placeholder={isNarrowLayout ? 'Code or tracking' : 'Code or tracking number'}
       isLabelHidden
       autoCapitalize="characters"
       autoComplete="off"

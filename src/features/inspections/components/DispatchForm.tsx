@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import * as z from 'zod/mini';
 import { TRACKING_NUMBER_RULE } from '../../../core/api/generated/constants';
 import { useForm } from '../../../core/forms/useForm';
@@ -54,6 +54,15 @@ export function DispatchForm({
       dispatch.mutateAsync(trackingNumber).then(() => onDispatched()),
   });
   const isEdited = form.values.trackingNumber !== seenTrackingNumber;
+  const trackingNumberError = form.getFieldError('trackingNumber');
+  const scrollView = useRef<ScrollView>(null);
+
+  // Focus scrolls the field into view, but not the error under it.
+  useEffect(() => {
+    if (trackingNumberError !== undefined) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [trackingNumberError]);
 
   function handleLabelOpened(): void {
     if (hasNewLabel && parcel.trackingNumber !== null) {
@@ -64,7 +73,7 @@ export function DispatchForm({
 
   return (
     <>
-      <ScrollBody gap={12}>
+      <ScrollBody ref={scrollView} gap={12}>
         <TitleBlock
           title={parcel.kind === 'return' ? 'Return to sender' : 'Ship onward'}
           message={describeDispatch(side, parcel)}
@@ -75,6 +84,13 @@ export function DispatchForm({
             icon="alert-circle-outline"
             title="This parcel has a new label"
             message="Open and print it, and remove any earlier label from the box."
+          />
+        )}
+        {labelUrl === null && canDispatch && (
+          <Notice
+            tone="accent"
+            title="The label isn’t ready yet"
+            message="It shows here once it’s bought. To ship with your own label, enter its number."
           />
         )}
         <Card>
@@ -89,13 +105,6 @@ export function DispatchForm({
             </>
           )}
         </Card>
-        {labelUrl === null && canDispatch && (
-          <Notice
-            tone="accent"
-            title="The label isn’t ready yet"
-            message="It shows here once it’s bought. To ship with your own label, enter its number."
-          />
-        )}
         <TextField
           label="Tracking number"
           hint="Using another label? Enter its number, and we void ours."
@@ -110,7 +119,7 @@ export function DispatchForm({
         <ErrorNotice error={form.submitError} />
         <FooterMessage
           offlineAction="dispatch"
-          message={canDispatch ? 'Dispatch once the label is on the box.' : side.guidance}
+          message={canDispatch ? 'Put the label on the box first.' : side.guidance}
         />
         <Row gap={8} align="stretch">
           {labelUrl !== null && (

@@ -20,7 +20,7 @@ export function QueueRow({
     <Touchable onPress={() => onOpenParcel({ tradeId, userId })} style={styles.row}>
       <ShoeTile url={pairsPreview.coverUrl} size={64} />
       <Column flex={1} gap={1}>
-        <Row wraps justify="space-between">
+        <Row wraps gap={4} justify="space-between">
           <Text variant="bodyStrong">{entry.code}</Text>
           {dueAt === null ? (
             <Text variant="caption" colour="secondaryText">

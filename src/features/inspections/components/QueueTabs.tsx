@@ -7,7 +7,7 @@ import { Touchable } from '../../../ui/components/Touchable';
 import { formatNumber, joinDetails } from '../../../ui/format/text';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
-import { radii } from '../../../ui/tokens';
+import { MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
 import { QUEUE_MESSAGES } from '../inspections.messages';
 
 const THREE_COLUMN_MIN_WIDTH = 290;
@@ -37,7 +37,10 @@ export function QueueTabs({ counts, value, onChange }: QueueTabsProps): ReactEle
             onPress={() => onChange(queue)}
             style={[styles.tab, hasTwoColumns && styles.halfWidth, isSelected && styles.selected]}
           >
-            <Text variant="heading" colour={isSelected ? 'inverseText' : countColour}>
+            <Text
+              variant={hasTwoColumns ? 'subheading' : 'heading'}
+              colour={isSelected ? 'inverseText' : countColour}
+            >
               {countLabel ?? '–'}
             </Text>
             <Text variant="badge" colour={isSelected ? 'inverseText' : 'secondaryText'}>
@@ -59,6 +62,13 @@ const useStyles = createThemedStyles(colours => ({
     borderRadius: radii.control,
     backgroundColor: colours.surface,
   },
-  halfWidth: { flexBasis: '45%' },
+  halfWidth: {
+    flexBasis: '45%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    columnGap: 6,
+  },
   selected: { backgroundColor: colours.text },
 }));

@@ -6,7 +6,7 @@ import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
-import { createThemedStyles } from '../../../ui/theme';
+import { createThemedStyles, useIsDarkTheme } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, radii } from '../../../ui/tokens';
 import { describePairValue } from '../offers.messages';
 import type { CandidatePair } from '../useCandidatePairs';
@@ -27,6 +27,8 @@ export const CandidateCell = memo(function CandidateCellContent({
   onOpenPair,
 }: CandidateCellProps): ReactElement {
   const styles = useStyles();
+  // The dark theme's text colour is too close to the tile's to outline it.
+  const selectedStyle = useIsDarkTheme() ? styles.accentOutline : styles.textOutline;
   const detail = describePairValue(pair);
   return (
     <View style={styles.cell}>
@@ -40,7 +42,7 @@ export const CandidateCell = memo(function CandidateCellContent({
         <ShoeTile
           url={pair.coverUrl}
           aspectRatio={1.5}
-          style={[styles.tile, isSelected && styles.selectedTile]}
+          style={[styles.tile, isSelected && selectedStyle]}
         >
           {pair.isOnWishlist && (
             <View style={styles.wishlistMark}>
@@ -77,7 +79,8 @@ export const CandidateCell = memo(function CandidateCellContent({
 const useStyles = createThemedStyles(colours => ({
   cell: { paddingBottom: 12 },
   tile: { borderWidth: 2, borderColor: colours.tile },
-  selectedTile: { borderColor: colours.text },
+  textOutline: { borderColor: colours.text },
+  accentOutline: { borderWidth: 3, borderColor: colours.accent },
   checkMark: {
     position: 'absolute',
     top: 5,

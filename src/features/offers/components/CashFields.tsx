@@ -7,6 +7,7 @@ import { SegmentedControl, type Segment } from '../../../ui/components/Segmented
 import { Text } from '../../../ui/components/Text';
 import { TextField } from '../../../ui/components/TextField';
 import { Touchable } from '../../../ui/components/Touchable';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { MIN_TOUCH_SIZE, typography } from '../../../ui/tokens';
 import { describeCash } from '../offers.messages';
 import { isSameCash } from '../offerTerms';
@@ -18,8 +19,22 @@ const CASH_PAYER_SEGMENTS: Segment<CashPayer>[] = [
   { value: 'to', label: 'They add cash' },
 ];
 
+const SHORT_CASH_PAYER_SEGMENTS: Segment<CashPayer>[] = [
+  { value: 'from', label: 'I add' },
+  { value: 'none', label: 'No cash' },
+  { value: 'to', label: 'They add' },
+];
+
+const FULL_SEGMENTS_MIN_WIDTH = 310;
+const FULL_SUGGESTION_MIN_WIDTH = 264;
+const DIGIT_WIDTH = 14;
+
 function BalanceSuggestion({ editor }: { editor: OfferDraftEditor }): ReactElement | null {
   const { balancingCash, cash } = editor;
+  // The suggestion shares the field with the amount, and must never cover a digit of it.
+  const isShortened = useIsNarrowLayout(
+    FULL_SUGGESTION_MIN_WIDTH + editor.form.values.cash.cashText.length * DIGIT_WIDTH,
+  );
   if (!balancingCash) {
     return null;
   }
@@ -29,26 +44,28 @@ function BalanceSuggestion({ editor }: { editor: OfferDraftEditor }): ReactEleme
     return isAtLimit ? <Pill label="Cash limit" /> : <Pill label="Even trade" tone="success" />;
   }
   const suggestion = describeCash(balancingCash.cashCents, balancingCash.cashPayer === 'from');
-  const label = `${isAtLimit ? 'Closest' : 'Even it'}: ${suggestion.toLowerCase()}`;
+  const shortLabel = isAtLimit ? 'Closest' : 'Even it';
+  const label = `${shortLabel}: ${suggestion.toLowerCase()}`;
   return (
     <Touchable
       aria-label={label}
       onPress={() => editor.setCash(balancingCash)}
       style={styles.suggestion}
     >
-      <Pill label={label} tone="accent" />
+      <Pill label={isShortened ? shortLabel : label} tone="accent" />
     </Touchable>
   );
 }
 
 export function CashFields({ editor }: { editor: OfferDraftEditor }): ReactElement {
   const { cashPayer, cashText } = editor.form.values.cash;
+  const isNarrowLayout = useIsNarrowLayout(FULL_SEGMENTS_MIN_WIDTH);
   return (
     <>
       <SegmentedControl
         label="Who adds cash"
         role="radio"
-        segments={CASH_PAYER_SEGMENTS}
+        segments={isNarrowLayout ? SHORT_CASH_PAYER_SEGMENTS : CASH_PAYER_SEGMENTS}
         value={cashPayer}
         onChange={editor.setCashPayer}
       />
@@ -83,5 +100,5 @@ export function CashFields({ editor }: { editor: OfferDraftEditor }): ReactEleme
 const styles = StyleSheet.create({
   currency: { marginRight: -7 },
   amount: { fontFamily: typography.heading.fontFamily, fontSize: typography.heading.fontSize },
-  suggestion: { maxWidth: '68%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  suggestion: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -111,7 +111,10 @@ export function OfferEditor({
           <Footer>
             <CashFields editor={editor} />
             <ErrorNotice error={form.submitError} />
-            <FooterMessage message={editor.summary} offlineAction="send this offer" />
+            <FooterMessage
+              message={form.submitError ? undefined : editor.summary}
+              offlineAction="send this offer"
+            />
             <Button
               label={initialDraft.parentOfferId ? 'Send counter' : 'Send offer'}
               requiresNetwork

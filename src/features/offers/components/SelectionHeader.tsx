@@ -40,6 +40,7 @@ export function SelectionHeader({
   const { title, closet } = DRAFT_SIDE_LABELS[side];
   const pairCount = selection.pairs.length;
   const value = formatEstimate(sumEstimates(selection.pairs));
+  const isValueLong = value.length > MAX_HEADING_LENGTH;
   const summary = `${formatCount(pairCount, 'pair')} worth ${value}`;
 
   return (
@@ -50,15 +51,16 @@ export function SelectionHeader({
         style={styles.total}
       >
         <Text variant="overline" colour="secondaryText">
-          {joinDetails(title, pairCount > 1 && `${pairCount}/${MAX_PAIRS_PER_SIDE}`)}
+          {joinDetails(
+            title,
+            pairCount > 1 && !isNarrowLayout && `${pairCount}/${MAX_PAIRS_PER_SIDE}`,
+          )}
         </Text>
-        <Row wraps>
-          <Text
-            variant={isNarrowLayout || value.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}
-          >
-            {value}
-          </Text>
-          {pairCount > 0 && <Icon name="chevron-down" size={18} colour="secondaryText" />}
+        <Row>
+          <Text variant={isNarrowLayout || isValueLong ? 'bodyStrong' : 'heading'}>{value}</Text>
+          {pairCount > 0 && !isValueLong && (
+            <Icon name="chevron-down" size={18} colour="secondaryText" />
+          )}
         </Row>
       </Touchable>
       <IconButton

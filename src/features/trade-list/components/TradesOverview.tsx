@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/components/Button';
-import { Chip } from '../../../ui/components/Chip';
+import { Chip, ChipScroller } from '../../../ui/components/Chip';
 import { EmptyState } from '../../../ui/components/EmptyState';
 import type { IconName } from '../../../ui/components/Icon';
 import { Row } from '../../../ui/components/Layout';
@@ -87,17 +87,19 @@ export function TradesOverview({
           onChange={onSegmentChange}
         />
         {segment === 'history' && (
-          <Row role="radiogroup" aria-label="Show" gap={8} wraps>
-            {HISTORY_FILTERS.map(filter => (
-              <Chip
-                key={filter.listName}
-                role="radio"
-                label={filter.label}
-                isSelected={filter.listName === listName}
-                onPress={() => setHistoryListName(filter.listName)}
-              />
-            ))}
-          </Row>
+          <ChipScroller>
+            <Row role="radiogroup" aria-label="Show" gap={8}>
+              {HISTORY_FILTERS.map(filter => (
+                <Chip
+                  key={filter.listName}
+                  role="radio"
+                  label={filter.label}
+                  isSelected={filter.listName === listName}
+                  onPress={() => setHistoryListName(filter.listName)}
+                />
+              ))}
+            </Row>
+          </ChipScroller>
         )}
       </Toolbar>
       {listName === 'active' || listName === 'history' ? (

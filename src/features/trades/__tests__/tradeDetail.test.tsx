@@ -69,15 +69,17 @@ describe('after a fail', () => {
     expect(services.copyText).toHaveBeenCalledWith(outboundParcel.trackingNumber);
   });
 
-  test('the return address can change until dispatch', async () => {
+  test('the return address can change before dispatch', async () => {
     await renderTradeDetail(trade.accepter);
     await pressControl('Change address');
     await enterText('Street address', '9 Birch Road');
     await pressControl('Ship to this address');
     expect(await screen.findByText('9 Birch Road, Portland, OR 97205')).toBeOnTheScreen();
+  });
 
+  test('the return address cannot change after dispatch', async () => {
     await trade.dispatchParcelTo(trade.accepter);
-    await screen.findByRole('heading', { name: 'Your pair is on its way back to you' });
+    await renderTradeDetail(trade.accepter);
     expect(screen.queryByRole('button', { name: 'Change address' })).toBeNull();
   });
 

@@ -108,10 +108,10 @@ describe('versions', () => {
       [createPair(server, sender, { shoeId: shoe.id, sizeUS: 8.5 })],
     );
     expect((await readOffer(sender, counter)).versions[1].changes).toEqual([
-      { type: 'pair_added', description: 'Added your Samba OG (US 8.5W)' },
+      { type: 'pair_added', description: 'Added your Samba OG (US\u00A08.5W)' },
       {
         type: 'pair_removed',
-        description: `Removed your ${offer.fromItems[0].shoe.name} (US 10.5)`,
+        description: `Removed your ${offer.fromItems[0].shoe.name} (US\u00A010.5)`,
       },
     ]);
   });
