@@ -78,7 +78,7 @@ export function createOpenApiDocument(modules: AppModule[]): ReturnType<typeof c
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Crosslace API', version: '1.0.0' },
+    info: { title: 'Crosslace API', version: '1.1.0' },
     servers: [{ url: '/' }],
     'x-constants': Object.assign({}, ...modules.map(({ constants }) => constants)),
     paths,
