@@ -56,7 +56,7 @@ test('a shoe, its owners and an offer for it', async ({ openApp }) => {
   await pressControl(page, 'Back');
   await pressControl(page, 'Back');
   await page
-    .getByRole('button', { name: /^Offer with/ })
+    .getByRole('button', { name: /^Offer (with|an)/ })
     .first()
     .click();
   await captureLoadedScreen(page, 'If accepted', 'demo-builder');

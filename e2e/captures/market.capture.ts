@@ -32,6 +32,8 @@ test('a traded shoe, its history and its owners', async ({ openApp }) => {
   const page = await openApp(viewer, `/app/shoes/${theirPair.shoeId}`);
   await expect(page.getByRole('img', { name: /^Value chart/ })).toBeVisible();
   await captureScreen(page, 'market-detail');
+  await page.getByRole('img', { name: /^Value chart/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'market-detail-chart');
   await page.getByRole('button', { name: /^All trades/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'market-detail-scrolled');
 

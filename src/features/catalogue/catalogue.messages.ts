@@ -10,6 +10,11 @@ export const SIZE_CATEGORY_LABELS: Record<SizeCategory, string> = {
   youth: 'Youth',
 };
 
+/** "Sail / Dark Mocha / Black", which can wrap after each colour. */
+export function formatColourway(colourway: string): string {
+  return colourway.replace(/\s*\/\s*/g, ' / ');
+}
+
 /** "DD1391-100 · about $85". A pending shoe has no value yet. */
 export function describeShoe({ sku, status, estimatedValueCents }: Shoe): string {
   return joinDetails(

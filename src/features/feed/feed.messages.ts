@@ -15,7 +15,12 @@ export function describeReason({ reason, theirPair }: FeedMatch): PillProps {
 
 export function describeActivity(activity: Activity): string {
   if (activity.type === 'wishlist') {
-    return 'Added to Wishlist';
+    return activity.isUpdate ? 'Wants more sizes' : 'Added to Wishlist';
+  }
+  if (activity.isUpdate) {
+    return activity.pairCount === 1
+      ? 'Now up for trade'
+      : `${formatCount(activity.pairCount, 'pair')} now up for trade`;
   }
   return activity.pairCount === 1
     ? 'Added to Closet'

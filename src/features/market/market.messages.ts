@@ -9,10 +9,10 @@ export function describeEstimateSource(
   catalogueValueCents: number,
 ): string {
   if (estimateSource === 'catalogue') {
-    return `This is the catalogue value. After ${MIN_ESTIMATE_TRADE_COUNT} trades in this size, we use their median.`;
+    return `Catalogue value, until this size has ${MIN_ESTIMATE_TRADE_COUNT} trades`;
   }
   const sampleCount = Math.min(tradeCount, ESTIMATE_TRADE_COUNT);
-  return `Median of the last ${sampleCount} trades in this size. The catalogue value for any size is ${formatEstimate(catalogueValueCents)}.`;
+  return `Median of the last ${sampleCount} trades. Catalogue\u00a0value:\u00a0${formatEstimate(catalogueValueCents)}`;
 }
 
 /** While a newly selected `sizeUS` loads, `detail.ownerCount` is still the previous size's. */

@@ -2,6 +2,9 @@ import type { ApiClient } from '../../core/api/client';
 import type { OwnerListing, PastTrade, ShoeDetail } from '../../core/api/generated/types';
 import type { Page, QueryOf } from '../../core/api/operations';
 
+/** Only two or three owner cards fit on a screen. */
+const OWNERS_PAGE_SIZE = 10;
+
 export interface OwnersFilter {
   shoeId: string;
   /** Empty for every size. */
@@ -33,6 +36,6 @@ export function fetchOwners(
 ): Promise<Page<OwnerListing>> {
   return api.get('/shoes/{id}/owners', {
     path: { id: shoeId },
-    query: { sizes: sizes.join(',') || undefined, swapItemId, cursor },
+    query: { sizes: sizes.join(',') || undefined, swapItemId, cursor, limit: OWNERS_PAGE_SIZE },
   });
 }

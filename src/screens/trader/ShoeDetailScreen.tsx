@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { ShoeDetail } from '../../core/api/generated/types';
 import { RecentTrades } from '../../features/market/components/RecentTrades';
 import { ShoeActions } from '../../features/market/components/ShoeActions';
@@ -14,12 +14,16 @@ import { Screen, ScrollBody } from '../../ui/components/Screen';
 import { useSheet } from '../../ui/components/Sheet';
 import type { TraderScreenProps } from './routes';
 
+/** About where the shoe's name scrolls under the header. */
+const TITLE_SCROLL_OFFSET = 280;
+
 export function ShoeDetailScreen({
   navigation,
   route,
 }: TraderScreenProps<'ShoeDetail'>): ReactElement {
   const { shoeId, sizeUS: chosenSize } = route.params;
   const detailQuery = useShoeDetail(shoeId, chosenSize);
+  const [hasTitle, setHasTitle] = useState(false);
   const wishlistSheet = useSheet<WishlistTarget>();
   const getSize = (detail: ShoeDetail): number => chosenSize ?? detail.selectedSize.sizeUS;
 
@@ -33,6 +37,7 @@ export function ShoeDetailScreen({
 
   return (
     <Screen
+      title={hasTitle ? detailQuery.data?.name : undefined}
       hasTileHeader={detailQuery.data !== undefined || detailQuery.isLoading}
       onBack={navigation.goBack}
       actions={
@@ -42,7 +47,13 @@ export function ShoeDetailScreen({
       <QueryView query={detailQuery} skeleton={<ShoeDetailSkeleton />}>
         {detail => (
           <>
-            <ScrollBody gap={18} onRefresh={detailQuery.refetch}>
+            <ScrollBody
+              gap={18}
+              onRefresh={detailQuery.refetch}
+              onScroll={event =>
+                setHasTitle(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+              }
+            >
               <ShoeOverview detail={detail} />
               <ShoeMarket
                 detail={detail}

@@ -40,12 +40,7 @@ export function SizeButton({
       onPress={() => onPress(sizeUS)}
       style={[styles.button, isSelected && styles.selected]}
     >
-      <Text
-        variant="bodyStrong"
-        colour={isSelected ? 'inverseText' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="bodyStrong" colour={isSelected ? 'inverseText' : 'text'} numberOfLines={1}>
         {formatSize(sizeUS, sizeCategory)}
       </Text>
       {detail !== undefined && (

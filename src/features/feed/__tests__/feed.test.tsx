@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createTrader } from '../../../../test/apiFixtures';
 import { createMutualMatch } from '../../../../test/feedFixtures';
-import { addPair } from '../../../../test/pairFixtures';
+import { addPair, findShoe } from '../../../../test/pairFixtures';
 import { API_URL, createTestDevice, pressControl, renderApp } from '../../../../test/renderApp';
 import { describeOfferAction } from '../../market/market.messages';
 
@@ -37,6 +37,35 @@ it('shows a followed collector’s new pair after a pull to refresh', async () =
   expect(await screen.findByText(pair.shoe.name)).toBeOnTheScreen();
 });
 
+describe('a followed collector’s change', () => {
+  let viewer, owner;
+
+  beforeEach(async () => {
+    [viewer, owner] = [await createTrader(API_URL), await createTrader(API_URL)];
+    await viewer.api.put(`/follows/${owner.id}`);
+  });
+
+  function renderFollowing() {
+    renderApp(createTestDevice({ member: viewer }));
+    return pressControl('Following', 'tab');
+  }
+
+  it('shows a pair that is no longer Untouchable', async () => {
+    const pair = await addPair(owner, 'CP9654', { willingness: 3 });
+    await owner.api.patch(`/closet/${pair.id}`, { willingness: 1 });
+    await renderFollowing();
+    expect(await screen.findByText(/^Now up for trade/)).toBeOnTheScreen();
+  });
+
+  it('shows a size added to a Wishlist shoe', async () => {
+    const shoe = await findShoe(owner, 'CP9654');
+    await owner.api.put(`/wishlist/${shoe.id}`, { sizes: [9] });
+    await owner.api.put(`/wishlist/${shoe.id}`, { sizes: [9, 11] });
+    await renderFollowing();
+    expect(await screen.findByText(/^Wants more sizes/)).toBeOnTheScreen();
+  });
+});
+
 it('suggests collectors while Following is empty', async () => {
   const { viewer } = await createMutualMatch(API_URL);
   renderApp(createTestDevice({ member: viewer }));
@@ -60,4 +89,11 @@ it('leads from an empty Following feed to the collector search', async () => {
   await pressControl('Following', 'tab');
   await pressControl('Find collectors');
   expect(await screen.findByLabelText('Search collectors')).toBeOnTheScreen();
+});
+
+it('opens shoe detail from Trending', async () => {
+  renderApp(createTestDevice({ member: await createTrader(API_URL) }));
+  await pressControl('Trending', 'tab');
+  await pressControl(/^Number 1 ·/);
+  expect(await screen.findByText('Available by size')).toBeOnTheScreen();
 });

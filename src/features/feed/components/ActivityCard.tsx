@@ -38,7 +38,7 @@ function AddedPairs({ activity, actions }: ActivityProps<ClosetActivity>): React
             style={styles.preview}
           >
             <ShoeTile url={pair.coverUrl} aspectRatio={1.2} />
-            <Text variant="badge" numberOfLines={3}>
+            <Text variant="badge" numberOfLines={4} maxFontSizeMultiplier={1.1}>
               {pair.shoe.name}
             </Text>
           </Touchable>

@@ -35,12 +35,12 @@ function TrendingTile({ shoe, rank, onOpenShoe }: TrendingTileProps): ReactEleme
     >
       <ShoeTile url={shoe.stockImageUrl} style={styles.tile}>
         <View style={styles.rank}>
-          <Text variant="badge" colour="onTile" align="center">
+          <Text variant="badge" colour="onTile" align="center" maxFontSizeMultiplier={1}>
             {rank}
           </Text>
         </View>
       </ShoeTile>
-      <Text variant="captionStrong" numberOfLines={2}>
+      <Text variant="captionStrong" numberOfLines={3}>
         {shoe.name}
       </Text>
       <Text variant="caption" colour="secondaryText">

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IMPORT_DEFAULTS } from '../../../core/api/generated/constants';
 import { Button } from '../../../ui/components/Button';
-import { Card, Divider } from '../../../ui/components/Layout';
-import { ListRow } from '../../../ui/components/ListRow';
+import { Divider } from '../../../ui/components/Layout';
+import { ListCard, ListRow } from '../../../ui/components/ListRow';
 import { Notice } from '../../../ui/components/Notice';
 import { Sheet, useSheet } from '../../../ui/components/Sheet';
 import { Text } from '../../../ui/components/Text';
@@ -47,7 +47,7 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
 
   return (
     <>
-      <Card gap={0} style={styles.card}>
+      <ListCard>
         <FileSummary name={fileName} detail={formatCount(preview.rows.length, 'row')}>
           <Button
             label="Change"
@@ -63,7 +63,7 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
           detail={`Empty cells: ${defaultList}`}
           onPress={sheet.openSheet}
         />
-      </Card>
+      </ListCard>
       {warning !== undefined && <Notice tone="accent" message={warning} />}
       <Sheet
         controller={sheet}
@@ -88,6 +88,5 @@ export function FileCard({ fileName, preview, draft, onChangeFile }: FileCardPro
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
   changeButton: { minHeight: 68, paddingHorizontal: 0 },
 });

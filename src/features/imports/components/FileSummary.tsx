@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../ui/components/Icon';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 
@@ -13,11 +14,14 @@ export function FileSummary({
   children,
 }: PropsWithChildren<{ name: string; detail: string }>): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row gap={12}>
-      <View style={styles.icon}>
-        <Icon name="file-delimited-outline" colour="onTile" />
-      </View>
+      {!isNarrow && (
+        <View style={styles.icon}>
+          <Icon name="file-delimited-outline" colour="onTile" />
+        </View>
+      )}
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {name}

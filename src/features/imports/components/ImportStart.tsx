@@ -43,6 +43,7 @@ function ExampleSheet(): ReactElement {
               key={cell}
               variant={rowIndex === 0 ? 'overline' : 'caption'}
               colour={rowIndex === 0 ? 'secondaryText' : 'text'}
+              maxFontSizeMultiplier={1.2}
               style={EXAMPLE_COLUMN_STYLES[columnIndex]}
             >
               {cell}

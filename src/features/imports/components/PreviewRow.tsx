@@ -8,9 +8,13 @@ import { ShoeTile } from '../../../ui/components/ShoeTile';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { joinDetails } from '../../../ui/format/text';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles, useColours } from '../../../ui/theme';
+import { radii } from '../../../ui/tokens';
 import type { RowChanges } from '../corrections';
 import { formatRowDetails, formatSource, SKIP_REASON_LABELS } from '../imports.messages';
+
+const IMAGE_SIZE = 56;
 
 export interface PreviewRowProps {
   row: ImportRow;
@@ -30,10 +34,18 @@ export function PreviewRow({
 }: PreviewRowProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
+  const isNarrow = useIsNarrowLayout();
   const describedShoe = shoe ?? row.proposedShoe;
   const title = describedShoe?.name ?? (formatSource(row) || 'No shoe');
   const details = describedShoe ? formatRowDetails(row, describedShoe) : undefined;
   const skipLabel = row.skipReason && SKIP_REASON_LABELS[row.skipReason];
+  const tile = shoe ? (
+    <ShoeTile url={shoe.stockImageUrl} size={IMAGE_SIZE} />
+  ) : (
+    <Column align="center" justify="center" style={styles.emptyTile}>
+      <Icon name="shoe-sneaker" size={28} colour="secondaryText" />
+    </Column>
+  );
   const readyMark = isPending ? (
     <ActivityIndicator color={colours.accent} />
   ) : (
@@ -47,7 +59,7 @@ export function PreviewRow({
         onPress={onEdit}
         style={styles.summary}
       >
-        {shoe && <ShoeTile url={shoe.stockImageUrl} size={56} />}
+        {!(isNarrow && skipLabel) && tile}
         <Column flex={1}>
           <Text
             variant="bodyStrong"
@@ -85,5 +97,11 @@ export function PreviewRow({
 
 const useStyles = createThemedStyles(colours => ({
   row: { borderBottomWidth: 1, borderBottomColor: colours.border },
+  emptyTile: {
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
+    borderRadius: radii.control,
+    backgroundColor: colours.surface,
+  },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
 }));

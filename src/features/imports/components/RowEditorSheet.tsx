@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { MAX_FLAW_NOTE_LENGTH } from '../../../core/api/generated/constants';
 import type { ImportRow } from '../../../core/api/generated/types';
-import { Button } from '../../../ui/components/Button';
-import { Row } from '../../../ui/components/Layout';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
 import type { RowChanges } from '../corrections';
 import type { Preview } from '../useImportDraft';
@@ -52,21 +50,21 @@ export function RowEditorSheet({
         onPress={() => closeEditor(onSave, { isIncluded: true })}
       />
     ) : (
-      <Row gap={8}>
+      <ButtonRow>
         <Button
           label="Skip row"
           disabled={isInvalid}
           variant="secondary"
-          style={styles.fill}
+
           onPress={() => closeEditor(onSave, { isIncluded: false })}
         />
         <Button
           label="Save"
           disabled={isInvalid}
-          style={styles.fill}
+
           onPress={() => closeEditor(onSave)}
         />
-      </Row>
+      </ButtonRow>
     );
 
   return (
@@ -87,7 +85,3 @@ export function RowEditorSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -26,10 +26,10 @@ it('switches from the catalogue value to a traded size’s median, also offline'
   }
   const { selectedSize } = await member.api.get(`/shoes/${shoe.id}?sizeUS=9`);
   const device = await renderShoeDetail();
-  expect(screen.getByText(/^This is the catalogue value/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Catalogue value/)).toBeOnTheScreen();
   device.setOnline(false);
   await pressControl('US 9 · None', 'radio');
-  expect(screen.getByText(/^Median of the last 3 trades in this size/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Median of the last 3 trades/)).toBeOnTheScreen();
   expect(
     screen.getByLabelText(`Value · US 9: ${formatEstimate(selectedSize.estimatedValueCents)}`),
   ).toBeOnTheScreen();
@@ -84,7 +84,7 @@ it('states the catalogue value beside an estimate from trades', async () => {
   await renderShoeDetail();
 
   expect(screen.getByText(/^Median of/)).toHaveTextContent(
-    `catalogue value for any size is ${formatEstimate(shoe.estimatedValueCents)}`,
+    `Catalogue value: ${formatEstimate(shoe.estimatedValueCents)}`,
     { exact: false },
   );
 });

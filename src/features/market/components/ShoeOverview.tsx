@@ -5,6 +5,7 @@ import { Column, Row } from '../../../ui/components/Layout';
 import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatCalendarDate } from '../../../ui/format/time';
+import { formatColourway } from '../../catalogue/catalogue.messages';
 import { PhotoCarousel } from '../../media/components/PhotoCarousel';
 
 export function ShoeOverview({ detail }: { detail: ShoeDetail }): ReactElement {
@@ -23,7 +24,7 @@ export function ShoeOverview({ detail }: { detail: ShoeDetail }): ReactElement {
         </Text>
         <Row wraps style={styles.facts}>
           <Text variant="caption" colour="secondaryText">
-            {detail.colourway.split('/').join(' / ')}
+            {formatColourway(detail.colourway)}
           </Text>
           {detail.releaseDate !== null && (
             <Text variant="caption" colour="secondaryText">

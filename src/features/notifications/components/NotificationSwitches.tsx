@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Notification } from '../../../core/api/generated/types';
 import { Card } from '../../../ui/components/Layout';
+import { ListCard } from '../../../ui/components/ListRow';
 import { Notice, OfflineNote } from '../../../ui/components/Notice';
 import { QueryView } from '../../../ui/components/QueryView';
 import { ScrollBody } from '../../../ui/components/Screen';
@@ -56,12 +57,12 @@ export function NotificationSwitches(): ReactElement {
           <Text role="heading" variant="title">
             What should we tell you about?
           </Text>
-          <Card gap={4}>
+          <OfflineNote action="change these" />
+          <ListCard>
             {CATEGORIES.map(category => (
               <CategorySwitch key={category} category={category} isEnabled={settings[category]} />
             ))}
-          </Card>
-          <OfflineNote action="change these" />
+          </ListCard>
           <Notice
             icon="email-outline"
             message="Alerts appear while the app is open. We always e-mail you about a secured trade’s deadlines, money and returns."

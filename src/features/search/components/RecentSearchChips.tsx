@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/components/Button';
 import { ChipScroller } from '../../../ui/components/Chip';
-import { Section } from '../../../ui/components/Layout';
+import { Column, Row, Section } from '../../../ui/components/Layout';
 
 interface RecentSearchChipsProps {
   queries: string[];
@@ -15,7 +16,18 @@ export function RecentSearchChips({
   onClear,
 }: RecentSearchChipsProps): ReactElement {
   return (
-    <Section title="Recent searches">
+    <Column>
+      <Row>
+        <Section title="Recent searches" flex={1} />
+        <Button
+          label="Clear"
+          aria-label="Clear recent searches"
+          variant="plain"
+          isCompact
+          style={styles.clearButton}
+          onPress={onClear}
+        />
+      </Row>
       <ChipScroller>
         {queries.map(query => (
           <Button
@@ -27,14 +39,11 @@ export function RecentSearchChips({
             onPress={() => onSelect(query)}
           />
         ))}
-        <Button
-          label="Clear"
-          aria-label="Clear recent searches"
-          variant="plain"
-          isCompact
-          onPress={onClear}
-        />
       </ChipScroller>
-    </Section>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { paddingRight: 0 },
+});

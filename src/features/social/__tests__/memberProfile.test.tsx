@@ -31,6 +31,15 @@ it('adds me to the follower list when I follow', async () => {
   expect(await screen.findByText(`@${viewer.username}`)).toBeOnTheScreen();
 });
 
+it('unfollows on a second press', async () => {
+  const fetchIsFollowing = async () => (await viewer.api.get(`/members/${owner.id}`)).isFollowing;
+  await pressControl(`Follow @${owner.username}`);
+  await waitFor(async () => expect(await fetchIsFollowing()).toBe(true));
+
+  await pressControl(`Following @${owner.username}`);
+  await waitFor(async () => expect(await fetchIsFollowing()).toBe(false));
+});
+
 it('reverts a follow that the server refuses', async () => {
   await owner.api.put(`/blocks/${viewer.id}`);
   await pressControl(`Follow @${owner.username}`);

@@ -9,6 +9,7 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { formatNumber, formatUsername, joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
 import { FOLLOW_LIST_SEGMENTS } from '../social.messages';
@@ -19,9 +20,16 @@ const AVATAR_SIZE = 56;
 const MAX_HEADING_USERNAME_LENGTH = 14;
 const MAX_BRAND_PILL_COUNT = 3;
 
+/** The last label counts the brands that do not fit: "+4". */
+function listBrandLabels(brands: string[]): string[] {
+  const namedBrandCount = MAX_BRAND_PILL_COUNT - 1;
+  return brands.length > MAX_BRAND_PILL_COUNT
+    ? [...brands.slice(0, namedBrandCount), `+${brands.length - namedBrandCount}`]
+    : brands;
+}
+
 function ProfilePills({ profile }: { profile: MemberProfile }): ReactElement | null {
   const { trusted, favouriteBrands } = profile;
-  const hiddenBrandCount = favouriteBrands.length - MAX_BRAND_PILL_COUNT;
   const label = joinDetails(
     trusted && 'Trusted Trader',
     favouriteBrands.length > 0 && `Collects ${favouriteBrands.join(', ')}`,
@@ -29,10 +37,9 @@ function ProfilePills({ profile }: { profile: MemberProfile }): ReactElement | n
   return label === '' ? null : (
     <Row accessible aria-label={label} gap={6} wraps>
       {trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
-      {favouriteBrands.slice(0, MAX_BRAND_PILL_COUNT).map(brand => (
+      {listBrandLabels(favouriteBrands).map(brand => (
         <Pill key={brand} label={brand} />
       ))}
-      {hiddenBrandCount > 0 && <Pill label={`+${hiddenBrandCount}`} />}
     </Row>
   );
 }
@@ -45,7 +52,9 @@ interface ProfileHeaderProps {
 /** A member's identity and counts. */
 export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const username = formatUsername(profile.username);
+  const fitsHeading = !isNarrow && username.length <= MAX_HEADING_USERNAME_LENGTH;
   const followCounts = {
     followers: formatNumber(profile.followerCount),
     following: formatNumber(profile.followingCount),
@@ -55,10 +64,7 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
       <Row gap={12}>
         <Avatar member={profile} size={AVATAR_SIZE} />
         <Column flex={1}>
-          <Text
-            role="heading"
-            variant={username.length > MAX_HEADING_USERNAME_LENGTH ? 'navigation' : 'heading'}
-          >
+          <Text role="heading" variant={fitsHeading ? 'heading' : 'navigation'}>
             {username}
           </Text>
           <Text variant="caption" colour="secondaryText">
@@ -70,7 +76,7 @@ export function ProfileHeader({ profile, onOpenFollowList }: ProfileHeaderProps)
         </Column>
       </Row>
       <ProfilePills profile={profile} />
-      <Row justify="space-between" gap={8} wraps style={styles.counts}>
+      <Row justify="space-between" gap={8} wraps style={!isNarrow && styles.countsCard}>
         <Stat label="Trades" value={formatNumber(profile.completedTrades)} />
         {FOLLOW_LIST_SEGMENTS.map(({ value: listName, label }) => (
           <Touchable
@@ -104,7 +110,7 @@ export function ProfileSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colours => ({
-  counts: {
+  countsCard: {
     paddingHorizontal: 18,
     paddingVertical: 12,
     borderRadius: radii.card,

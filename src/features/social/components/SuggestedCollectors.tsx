@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Section } from '../../../ui/components/Layout';
 import { useSuggestedCollectors } from '../useCollectors';
 import { CollectorRow } from './CollectorRow';
@@ -16,10 +17,14 @@ export function SuggestedCollectors({
     return null;
   }
   return (
-    <Section title="Collectors to follow" gap={0}>
+    <Section title="Collectors to follow" gap={0} style={styles.section}>
       {collectors.map(collector => (
         <CollectorRow key={collector.id} collector={collector} onOpenMember={onOpenMember} />
       ))}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: 8 },
+});
