@@ -1,6 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import type { Database } from './database.js';
-import { disableCaches, enableCaches } from './queryCache.js';
+import { disableCaches, enableCaches, evictUncommittedEntries } from './queryCache.js';
 import { endReadSnapshot } from './readSnapshot.js';
 
 interface BatchedWrite {
@@ -33,6 +33,7 @@ export class TransactionManager {
       result = this.transaction.immediate(body) as Result;
     } catch (error) {
       this.commitCallbacks.length = previousCallbackCount;
+      evictUncommittedEntries(this.db);
       throw error;
     }
     if (!this.db.$client.inTransaction) {
@@ -65,7 +66,7 @@ export class TransactionManager {
   }
 
   private runWithCaches<Result>(callback: () => Result): Result {
-    enableCaches(this.db, 'read');
+    enableCaches(this.db);
     try {
       return callback();
     } finally {

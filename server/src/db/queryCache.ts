@@ -12,12 +12,7 @@ interface QueryDefinition<Key, Value> {
   load(db: Database, key: Key): Value;
 }
 
-/**
- * - `off`: no transaction is open, so another connection's commit could have made a value stale.
- * - `read`: the connection may see uncommitted rows, so a loaded value is not stored.
- * - `fill`: every row that the connection sees is committed.
- */
-type CacheMode = 'off' | 'read' | 'fill';
+type Cache = CacheStore<unknown, unknown>;
 
 const CHANGED_ROWS = { INSERT: ['NEW'], UPDATE: ['OLD', 'NEW'], DELETE: ['OLD'] };
 
@@ -26,17 +21,19 @@ const definitions: QueryDefinition<unknown, unknown>[] = [];
 const getState = memoisePerDatabase(({ $client: client }) => {
   const state = {
     /** One for each of `definitions`. */
-    caches: [] as CacheStore<unknown, unknown>[],
-    mode: 'off' as CacheMode,
+    caches: [] as Cache[],
+    /** False outside a transaction, where another connection's commit would go unnoticed. */
+    isEnabled: false,
+    hasChangedRows: false,
+    /** The entries that were stored after the transaction's first change to a cached table. */
+    uncommittedEntries: [] as { cache: Cache; key: unknown }[],
     dataVersion: undefined as unknown,
     selectDataVersion: client.prepare('PRAGMA data_version').pluck(),
   };
   function evictEntry(cacheIndex: number, ...columnValues: unknown[]): void {
     const key = definitions[cacheIndex]?.createKey?.(...columnValues) ?? columnValues[0];
     state.caches[cacheIndex]?.delete(key);
-    if (state.mode === 'fill') {
-      state.mode = 'read';
-    }
+    state.hasChangedRows = true;
   }
   client.function('evict_cache_entry', { varargs: true }, evictEntry);
   return state;
@@ -60,7 +57,7 @@ export function createMissingCaches(db: Database): void {
 }
 
 /** Call at the start of a transaction, and call `disableCaches` at its end. */
-export function enableCaches(db: Database, mode: Exclude<CacheMode, 'off'>): void {
+export function enableCaches(db: Database): void {
   const state = getState(db);
   // The version changes when another connection commits, which fires no trigger on this one.
   const dataVersion = state.selectDataVersion.get();
@@ -68,25 +65,34 @@ export function enableCaches(db: Database, mode: Exclude<CacheMode, 'off'>): voi
     state.dataVersion = dataVersion;
     state.caches.forEach(cache => cache.clear());
   }
-  state.mode = mode;
+  state.isEnabled = true;
+  state.hasChangedRows = false;
+  state.uncommittedEntries = [];
 }
 
 export function disableCaches(db: Database): void {
-  getState(db).mode = 'off';
+  getState(db).isEnabled = false;
+}
+
+/** Call after a rollback, which fires no trigger. */
+export function evictUncommittedEntries(db: Database): void {
+  for (const { cache, key } of getState(db).uncommittedEntries.splice(0)) {
+    cache.delete(key);
+  }
 }
 
 /**
  * Caches a query by key. A trigger evicts the key of every row that changes, so a value is never
- * stale. Only a read snapshot stores values. Callers share a value and must not change it.
+ * stale. Outside a transaction the query runs uncached. Callers must not change a value.
  */
 export function createCachedQuery<Key, Value>(
   definition: QueryDefinition<Key, Value>,
 ): (db: Database, key: Key) => Readonly<Value> {
   const cacheIndex = definitions.push(definition) - 1;
   return (db, key) => {
-    const { caches, mode } = getState(db);
+    const { caches, isEnabled, hasChangedRows, uncommittedEntries } = getState(db);
     const cache = caches[cacheIndex] as CacheStore<Key, Value> | undefined;
-    if (!cache || mode === 'off') {
+    if (!cache || !isEnabled) {
       return definition.load(db, key);
     }
     const cachedValue = cache.get(key);
@@ -94,8 +100,9 @@ export function createCachedQuery<Key, Value>(
       return cachedValue;
     }
     const value = definition.load(db, key);
-    if (mode === 'fill') {
-      cache.set(key, value);
+    cache.set(key, value);
+    if (hasChangedRows) {
+      uncommittedEntries.push({ cache, key });
     }
     return value;
   };

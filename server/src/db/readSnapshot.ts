@@ -1,5 +1,10 @@
 import { memoisePerDatabase, type Database } from './database.js';
-import { createMissingCaches, disableCaches, enableCaches } from './queryCache.js';
+import {
+  createMissingCaches,
+  disableCaches,
+  enableCaches,
+  evictUncommittedEntries,
+} from './queryCache.js';
 
 const getSnapshot = memoisePerDatabase(({ $client: client }) => ({
   isOpen: false,
@@ -12,7 +17,7 @@ function beginReadSnapshot(db: Database): void {
   createMissingCaches(db);
   snapshot.begin.run();
   snapshot.isOpen = true;
-  enableCaches(db, 'fill');
+  enableCaches(db);
 }
 
 /** Does nothing when no snapshot is open. */
@@ -23,6 +28,8 @@ export function endReadSnapshot(db: Database): void {
   }
   snapshot.isOpen = false;
   disableCaches(db);
+  // A handler may have written without a transaction of its own, and this commit can fail.
+  evictUncommittedEntries(db);
   if (db.$client.inTransaction) {
     snapshot.commit.run();
   }

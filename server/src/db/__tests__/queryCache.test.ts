@@ -58,6 +58,39 @@ test('a value that a rolled-back transaction read is not cached', () => {
   expect(readCached(db, 'a').expiresAt).toBe(1);
 });
 
+test('a transaction does not see a value that its rolled-back savepoint read', () => {
+  const { db, client, transactions } = setUpCachedRow();
+  const writeAndFail = () => {
+    writeExpiry(client, 'a', 2);
+    throw new Error(`Read ${getChallenge(db, 'a').expiresAt}`);
+  };
+  transactions.runAtomically(() => {
+    expect(() => transactions.runAtomically(writeAndFail)).toThrow('Read 2');
+    expect(getChallenge(db, 'a').expiresAt).toBe(1);
+  });
+});
+
+test('a value is not cached when its transaction fails to commit', () => {
+  const { db, client, transactions } = setUpCachedRow();
+  const violateDeferredConstraint = () => {
+    client.pragma('defer_foreign_keys = ON');
+    client.exec("INSERT INTO apple_identities VALUES ('subject', 'unknown-user')");
+    writeExpiry(client, 'a', 2);
+    getChallenge(db, 'a');
+  };
+  expect(() => transactions.runAtomically(violateDeferredConstraint)).toThrow('FOREIGN KEY');
+  expect(readCached(db, 'a').expiresAt).toBe(1);
+});
+
+test('a value that a committed transaction read stays cached', () => {
+  const { db, client, transactions } = setUpCachedRow();
+  const value = transactions.runAtomically(() => {
+    writeExpiry(client, 'a', 2);
+    return getChallenge(db, 'a');
+  });
+  expect(readCached(db, 'a')).toBe(value);
+});
+
 test('a transaction reads a cached value', () => {
   const { db, transactions, cachedValue } = setUpCachedRow();
   expect(transactions.runAtomically(() => getChallenge(db, 'a'))).toBe(cachedValue);
