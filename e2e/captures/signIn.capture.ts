@@ -27,7 +27,7 @@ test('the code and profile setup', async ({ openApp }) => {
   const page = await openApp();
   await page.getByLabel('E-mail address').fill(email);
   await pressControl(page, 'Email me a code');
-  await captureWithText(page, 'Check your e-mail', 'code');
+  await captureWithText(page, 'Check your inbox', 'code');
   await page.getByLabel('Sign-in code').fill('000000');
   await captureWithText(page, 'That code isn’t right', 'wrong-code');
   await pressControl(page, 'Send a new code');

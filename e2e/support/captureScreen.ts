@@ -8,6 +8,8 @@ const SCALE_SUFFIX = TEXT_SCALE === 1 ? '' : `-text${TEXT_SCALE}`;
 export async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    // The page receives the change with its next frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForFunction(
       () =>
         document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),

@@ -27,6 +27,8 @@ export const lightColours = {
   inverseText: '#FFFFFF',
   secondaryText: '#6B625C',
   border: '#E7E1D4',
+  /** The outline of an input, which needs a contrast of 3 to be found when it is empty. */
+  fieldBorder: '#9B9284',
   accentText: '#8B6A1E',
   accentPillText: '#7A5C14',
   accentSurface: '#F8EFD5',
@@ -49,6 +51,7 @@ export const darkColours: Colours = {
   inverseText: '#141210',
   secondaryText: '#B3AAA0',
   border: '#3A3631',
+  fieldBorder: '#6F675E',
   accentText: '#D9B65C',
   accentPillText: '#D9B65C',
   accentSurface: '#3A3015',

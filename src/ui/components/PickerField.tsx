@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(colours => ({
     alignItems: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colours.border,
+    borderColor: colours.fieldBorder,
   },
   invalid: { borderColor: colours.danger },
   value: { flex: 1 },

@@ -75,8 +75,8 @@ export function SwapPreview({ give, get }: { give: SwapSide; get: SwapSide }): R
   );
 }
 
-/** The shape of a member's name over a SwapPreview, for use inside a Skeleton. */
-export function SwapSkeletonBlocks(): ReactElement {
+/** The shape of a SwapPreview, for use inside a Skeleton. */
+export function SwapPreviewSkeleton(): ReactElement {
   const side = (
     <Column flex={1} gap={10}>
       <SkeletonBlock height={116} />
@@ -85,15 +85,22 @@ export function SwapSkeletonBlocks(): ReactElement {
     </Column>
   );
   return (
+    <Row gap={8}>
+      {side}
+      {side}
+    </Row>
+  );
+}
+
+/** The shape of a member's name over a SwapPreview, for use inside a Skeleton. */
+export function SwapSkeletonBlocks(): ReactElement {
+  return (
     <>
       <Row gap={10}>
         <SkeletonBlock width={44} height={44} radius={radii.round} />
         <SkeletonBlock width="40%" />
       </Row>
-      <Row gap={8}>
-        {side}
-        {side}
-      </Row>
+      <SwapPreviewSkeleton />
       <SkeletonBlock height={46} />
     </>
   );

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(colours => ({
     paddingHorizontal: 14,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colours.border,
+    borderColor: colours.fieldBorder,
   },
   focused: { borderColor: colours.text },
   invalid: { borderColor: colours.danger },

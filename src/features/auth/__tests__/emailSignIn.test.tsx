@@ -11,7 +11,7 @@ import {
 async function requestCode(email) {
   await enterText('E-mail address', email);
   await pressControl('Email me a code');
-  await screen.findByText('Check your e-mail');
+  await screen.findByText('Check your inbox');
   return readSignInCode(API_URL, email);
 }
 

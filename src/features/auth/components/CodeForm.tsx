@@ -42,7 +42,7 @@ export function CodeForm({ email }: { email: string }): ReactElement {
     <>
       <ScrollBody gap={20}>
         <TitleBlock
-          title="Check your e-mail"
+          title="Check your inbox"
           message={
             <>
               Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for{' '}

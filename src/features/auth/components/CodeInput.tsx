@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(colours => ({
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colours.border,
+    borderColor: colours.fieldBorder,
   },
   activeBox: { borderColor: colours.text },
   invalidBox: { borderColor: colours.danger },

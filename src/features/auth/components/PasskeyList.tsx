@@ -73,10 +73,7 @@ export function PasskeyList(): ReactElement {
             <EmptyState icon="key-variant" title="Skip the e-mail code" message={EXPLANATION} />
           ) : (
             <ScrollBody gap={10} onRefresh={passkeysQuery.refetch}>
-              <Notice
-                icon="fingerprint"
-                message={`${EXPLANATION} Codes by e-mail still work too.`}
-              />
+              <Notice icon="fingerprint" message={EXPLANATION} />
               {passkeys.map(passkey => (
                 <PasskeyCard key={passkey.id} passkey={passkey} />
               ))}

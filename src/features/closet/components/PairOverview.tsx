@@ -7,6 +7,7 @@ import { Text } from '../../../ui/components/Text';
 import { joinDetails } from '../../../ui/format/text';
 import { formatDate } from '../../../ui/format/time';
 import { CONTROL_HEIGHT } from '../../../ui/tokens';
+import { formatColourway } from '../../catalogue/catalogue.messages';
 import { PhotoCarousel } from '../../media/components/PhotoCarousel';
 import { describeBox } from '../closet.messages';
 import { PairFacts } from './PairFacts';
@@ -32,7 +33,7 @@ export function PairOverview({
           {shoe.name}
         </Text>
         <Text variant="caption" colour="secondaryText">
-          {shoe.colourway}
+          {formatColourway(shoe.colourway)}
         </Text>
       </Column>
       {children}

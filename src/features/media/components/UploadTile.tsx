@@ -42,14 +42,14 @@ export function UploadTile({ photo, index, isCover, onPress }: UploadTileProps):
               <View style={[styles.progressBar, { width: `${photo.progress * 100}%` }]} />
             </View>
           )}
-          <Text variant="badge" colour="onHeader" align="center">
+          <Text variant="badge" maxFontSizeMultiplier={1.2} colour="onHeader" align="center">
             {phaseLabel}
           </Text>
         </View>
       )}
       {photo.phase === 'uploaded' && isCover && (
         <View style={styles.coverBadge}>
-          <Text variant="badge" colour="onTile">
+          <Text variant="badge" maxFontSizeMultiplier={1.2} colour="onTile">
             Cover
           </Text>
         </View>
