@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PairSnapshot } from '../../../core/api/generated/types';
 import { Button } from '../../../ui/components/Button';
-import { Column, Row, Section } from '../../../ui/components/Layout';
+import { Column, Section } from '../../../ui/components/Layout';
 import { Sheet, type SheetController } from '../../../ui/components/Sheet';
-import { Stat } from '../../../ui/components/Stat';
 import { Text } from '../../../ui/components/Text';
 import { formatEstimate } from '../../../ui/format/money';
 import { joinDetails } from '../../../ui/format/text';
@@ -37,7 +36,14 @@ export function PairSheet({
               {pair.shoe.name}
             </Text>
             <Text colour="secondaryText">
-              {joinDetails(CONDITION_LABELS[pair.condition], describeBox(pair.hasBox))}
+              {joinDetails(
+                formatSizeWithScale(pair.sizeUS, pair.shoe.sizeCategory),
+                CONDITION_LABELS[pair.condition],
+                describeBox(pair.hasBox),
+              )}
+            </Text>
+            <Text variant="bodyStrong">
+              Estimated value {formatEstimate(pair.estimatedValueCents)}
             </Text>
           </Column>
           {pair.flawNote ? (
@@ -45,10 +51,6 @@ export function PairSheet({
               <Text>{pair.flawNote}</Text>
             </Section>
           ) : null}
-          <Row gap={32} wraps>
-            <Stat label="Size" value={formatSizeWithScale(pair.sizeUS, pair.shoe.sizeCategory)} />
-            <Stat label="Estimated value" value={formatEstimate(pair.estimatedValueCents)} />
-          </Row>
         </>
       )}
     </Sheet>

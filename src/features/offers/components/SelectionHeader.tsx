@@ -57,7 +57,7 @@ export function SelectionHeader({
           )}
         </Text>
         <Row>
-          <Text variant={isNarrowLayout || isValueLong ? 'bodyStrong' : 'heading'}>{value}</Text>
+          <Text variant={isNarrowLayout || isValueLong ? 'subheading' : 'heading'}>{value}</Text>
           {pairCount > 0 && !isValueLong && (
             <Icon name="chevron-down" size={18} colour="secondaryText" />
           )}
