@@ -1,4 +1,5 @@
 import { acceptOffer, createTraderWithPairs, sendOffer, SKUS } from '../test/offerFixtures';
+import { startFailedTrade } from '../test/tradeFixtures';
 import { API_URL } from './support/addresses';
 import { expect, pressControl, test } from './support/fixtures';
 import { getMemberCard, openOfferBuilder, openTradesSegment } from './support/offerNavigation';
@@ -19,6 +20,12 @@ function recordRequestUrls(page, resourceType) {
     }
   });
   return urls;
+}
+
+function expectOnlyThumbnails(imageUrls) {
+  return expect
+    .poll(() => new Set(imageUrls.map(url => url.searchParams.get('size'))))
+    .toEqual(new Set(['thumbnail']));
 }
 
 function receiveOffer(pairIndex) {
@@ -51,7 +58,17 @@ test('the lists load thumbnails and request nothing per row', async ({ openApp }
   await expect(getMemberCard(page, other)).toContainText('Payment due');
 
   expect(apiUrls.join()).not.toMatch(new RegExp([offer.id, trade.id, other.id].join('|')));
-  expect(new Set(imageUrls.map(url => url.searchParams.get('size')))).toEqual(
-    new Set(['thumbnail']),
-  );
+  await expectOnlyThumbnails(imageUrls);
+});
+
+test('a console queue loads thumbnails and requests nothing per row', async ({ openApp }) => {
+  const { authenticator } = await startFailedTrade(API_URL, { sender: me, accepter: other });
+  const page = await openApp(authenticator);
+  const apiUrls = recordRequestUrls(page, 'xhr');
+  const imageUrls = recordRequestUrls(page, 'image');
+  await pressControl(page, /^To return/, 'tab');
+  await expect(page.getByRole('button', { name: 'Ready to return' }).first()).toBeVisible();
+
+  expect(apiUrls.join()).not.toContain('/inspections/');
+  await expectOnlyThumbnails(imageUrls);
 });

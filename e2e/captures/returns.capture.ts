@@ -142,7 +142,7 @@ test('payment and shipping ran out of time', async ({ openApp }) => {
   const punctualPage = await openTrade(openApp, trade, trade.accepter);
   await captureWithText(punctualPage, 'didn’t ship', 'other-side-late');
   await trade.deliverParcelTo(trade.accepter);
-  await pressControl(punctualPage, 'Back');
-  await openTradesSegment(punctualPage, 'History');
-  await captureWithText(punctualPage, 'back with you', 'list-history');
+  const historyPage = await openApp(trade.accepter);
+  await openTradesSegment(historyPage, 'History');
+  await captureWithText(historyPage, 'back with you', 'list-history');
 });

@@ -1,12 +1,10 @@
 import { createAuthenticator } from '../../test/apiFixtures';
 import { createTraderWithPairs, SKUS } from '../../test/offerFixtures';
 import { addPair } from '../../test/pairFixtures';
-import { submitUnlistedShoe } from '../../test/shoeFixtures';
+import { LONGEST_SHOE_NAME, submitUnlistedShoe } from '../../test/shoeFixtures';
 import { API_URL } from './addresses';
 import { captureScreen } from './captureScreen';
 
-const LONGEST_SHOE_NAME =
-  'Jayson Tatum x Air Jordan 1 Retro Low OG & Jordan Tatum 3 Welcome to the Garden Pack';
 const FULL_PAGE_HEIGHT = 1800;
 
 /** Captures at another viewport height. The default shows all of a scrolling screen. */
