@@ -34,7 +34,7 @@ test('the main login’s tabs', async ({ openApp }) => {
   await openTab(page, 'Search');
   await captureLoadedScreen(page, 'Brand', 'demo-search');
   await openTab(page, 'Closet');
-  await captureLoadedScreen(page, 'Open to trade', 'demo-closet');
+  await captureLoadedScreen(page, /^(Open t|T)o trade$/, 'demo-closet');
   await pressControl(page, /^Wishlist/, 'tab');
   await captureLoadedScreen(page, 'a pair of yours', 'demo-wishlist');
   await openTab(page, 'Trades');

@@ -15,6 +15,8 @@ import type { RowChanges } from '../corrections';
 import { formatRowDetails, formatSource, SKIP_REASON_LABELS } from '../imports.messages';
 
 const IMAGE_SIZE = 56;
+/** In a narrower window, a skipped row has room for its button or its image, but not both. */
+const MIN_WIDTH_WITH_BUTTON = 360;
 
 export interface PreviewRowProps {
   row: ImportRow;
@@ -34,7 +36,7 @@ export function PreviewRow({
 }: PreviewRowProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_WITH_BUTTON);
   const describedShoe = shoe ?? row.proposedShoe;
   const title = describedShoe?.name ?? (formatSource(row) || 'No shoe');
   const details = describedShoe ? formatRowDetails(row, describedShoe) : undefined;

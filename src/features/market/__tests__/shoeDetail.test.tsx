@@ -88,3 +88,14 @@ it('states the catalogue value beside an estimate from trades', async () => {
     { exact: false },
   );
 });
+
+it('leads from an owner to the offer builder', async () => {
+  const owner = await createTrader(API_URL);
+  await addPair(owner, shoe.sku);
+  await renderShoeDetail();
+
+  await pressControl('See 1 owner');
+  await pressControl('Make offer');
+
+  expect(await screen.findByText(`Offer to @${owner.username}`)).toBeOnTheScreen();
+});

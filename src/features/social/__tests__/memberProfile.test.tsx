@@ -69,3 +69,8 @@ it('sends a report only with a reason', async () => {
   await pressControl('Send report');
   expect(await screen.findByText('Report sent to our support team')).toBeOnTheScreen();
 });
+
+it('opens the offer builder from Make offer', async () => {
+  await pressControl('Make offer');
+  expect(await screen.findByText(`Offer to @${owner.username}`)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MemberProfile } from '../../../core/api/generated/types';
 import { Avatar } from '../../../ui/components/Avatar';
+import { ChipScroller } from '../../../ui/components/Chip';
 import { Column, Row } from '../../../ui/components/Layout';
 import { Pill } from '../../../ui/components/Pill';
 import { Skeleton, SkeletonBlock } from '../../../ui/components/Skeleton';
@@ -18,15 +19,6 @@ import type { FollowListName } from '../social.service';
 const AVATAR_SIZE = 56;
 /** A longer username does not fit beside the avatar in the heading type. */
 const MAX_HEADING_USERNAME_LENGTH = 14;
-const MAX_BRAND_PILL_COUNT = 3;
-
-/** The last label counts the brands that do not fit: "+4". */
-function listBrandLabels(brands: string[]): string[] {
-  const namedBrandCount = MAX_BRAND_PILL_COUNT - 1;
-  return brands.length > MAX_BRAND_PILL_COUNT
-    ? [...brands.slice(0, namedBrandCount), `+${brands.length - namedBrandCount}`]
-    : brands;
-}
 
 function ProfilePills({ profile }: { profile: MemberProfile }): ReactElement | null {
   const { trusted, favouriteBrands } = profile;
@@ -35,12 +27,14 @@ function ProfilePills({ profile }: { profile: MemberProfile }): ReactElement | n
     favouriteBrands.length > 0 && `Collects ${favouriteBrands.join(', ')}`,
   );
   return label === '' ? null : (
-    <Row accessible aria-label={label} gap={6} wraps>
-      {trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
-      {listBrandLabels(favouriteBrands).map(brand => (
-        <Pill key={brand} label={brand} />
-      ))}
-    </Row>
+    <ChipScroller>
+      <Row accessible aria-label={label} gap={6}>
+        {trusted && <Pill label="Trusted Trader" tone="accent" icon="check-decagram" />}
+        {favouriteBrands.map(brand => (
+          <Pill key={brand} label={brand} />
+        ))}
+      </Row>
+    </ChipScroller>
   );
 }
 
