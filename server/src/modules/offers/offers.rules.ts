@@ -26,7 +26,10 @@ export const ACTIONS_BY_SIDE: Record<OfferSide, OfferAction[]> = {
  * pairs worth `giveCents` and gets pairs worth `getCents`.
  */
 export function calculateBalancingCash(giveCents: number, getCents: number): CashTerms {
-  const differenceDollars = Math.round(Math.abs(getCents - giveCents) / CENTS_PER_DOLLAR);
+  // The app shows each side in whole dollars, and the cash must equal the difference that it shows.
+  const differenceDollars = Math.abs(
+    Math.round(getCents / CENTS_PER_DOLLAR) - Math.round(giveCents / CENTS_PER_DOLLAR),
+  );
   if (differenceDollars === 0) {
     return { cashCents: 0, cashPayer: 'none' };
   }

@@ -65,6 +65,7 @@ it.each([
   [31_000, 34_000, { cashCents: 3000, cashPayer: 'from' }],
   [34_060, 31_000, { cashCents: 3100, cashPayer: 'to' }],
   [31_000, 31_049, { cashCents: 0, cashPayer: 'none' }],
+  [15_940, 18_750, { cashCents: 2900, cashPayer: 'from' }],
   [10_000, 900_000, { cashCents: 500_000, cashPayer: 'from' }],
 ])('giving %i cents for %i is balanced by %o', (giveCents, getCents, expected) => {
   expect(calculateBalancingCash(giveCents, getCents)).toEqual(expected);
