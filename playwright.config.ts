@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { API_URL, PORTS, PREVIEW_URL } from './e2e/support/addresses';
+import { TEXT_SCALE, toPagePoints } from './e2e/support/textScale';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
@@ -39,7 +40,10 @@ export default defineConfig({
       name: `captures-${viewport.width}`,
       testDir: 'e2e/captures',
       testMatch: '*.capture.ts',
-      use: { viewport, deviceScaleFactor: Number(process.env.CAPTURE_SCALE ?? 1) },
+      use: {
+        viewport: { width: toPagePoints(viewport.width), height: toPagePoints(viewport.height) },
+        deviceScaleFactor: TEXT_SCALE * Number(process.env.CAPTURE_SCALE ?? 1),
+      },
     })),
   ],
   webServer: [

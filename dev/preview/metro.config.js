@@ -9,7 +9,7 @@ function resolveForBrowser(context, moduleName, platform) {
   };
   return context.resolveRequest(
     browserContext,
-    moduleName === 'react-native' ? require.resolve('./reactNative.tsx') : moduleName,
+    moduleName === 'react-native' ? 'react-native-web' : moduleName,
     platform,
   );
 }

@@ -1,4 +1,5 @@
 import { auditScreen } from './auditScreen';
+import { setColourScheme } from './colourScheme';
 import { TEXT_SCALE } from './textScale';
 
 const ANIMATION_DELAY_MS = 400;
@@ -6,17 +7,16 @@ const SCALE_SUFFIX = TEXT_SCALE === 1 ? '' : `-text${TEXT_SCALE}`;
 
 /** Saves `screenshots/<name>.<width>[-text<scale>].<theme>.png` in both themes, and audits it. */
 export async function captureScreen(page, name) {
+  const phoneWidth = Math.round(page.viewportSize().width * TEXT_SCALE);
   for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    // The page receives the change with its next frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await setColourScheme(page, colorScheme);
     await page.waitForFunction(
       () =>
         document.fonts.status === 'loaded' && [...document.images].every(image => image.complete),
     );
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({
-      path: `screenshots/${name}.${page.viewportSize().width}${SCALE_SUFFIX}.${colorScheme}.png`,
+      path: `screenshots/${name}.${phoneWidth}${SCALE_SUFFIX}.${colorScheme}.png`,
     });
   }
   await auditScreen(page, name);

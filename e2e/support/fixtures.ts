@@ -1,14 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { PREVIEW_URL } from './addresses';
-import { TEXT_SCALE } from './textScale';
+import { recordMediaQueries } from './colourScheme';
+import { toPagePoints } from './textScale';
 
-const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+const SAFE_AREA_INSETS = { top: toPagePoints(44), bottom: toPagePoints(24) };
 
 function createStorageState(member) {
-  const localStorage = [
-    { name: 'crosslace-hide-dev-tools', value: 'true' },
-    { name: 'crosslace-text-scale', value: String(TEXT_SCALE) },
-  ];
+  const localStorage = [{ name: 'crosslace-hide-dev-tools', value: 'true' }];
   if (member) {
     localStorage.push({
       name: 'crosslace-session',
@@ -35,6 +33,7 @@ export const test = baseTest.extend({
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
         insets: SAFE_AREA_INSETS,
       });
+      await recordMediaQueries(page);
       await page.goto(path);
       return page;
     });
