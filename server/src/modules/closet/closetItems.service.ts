@@ -29,7 +29,7 @@ export function toClosetItem(
     photoUrls: row.photoUrls,
     coverUrl: getCoverUrl(row, shoe),
     flawNote: row.flawNote,
-    estimatedValueCents: getEstimatedValueCents(context, row.shoeId, row.sizeUS),
+    estimatedValueCents: getEstimatedValueCents(context, shoe.id, row.sizeUS),
     locked: row.lockTradeId !== null,
     isRequestable: row.isRequestable,
     isOfferable: isOfferable(row),
