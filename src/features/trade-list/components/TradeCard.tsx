@@ -60,18 +60,20 @@ export const TradeCard = memo(function TradeCardContent({
 }: TradeCardProps): ReactElement {
   const { give, get, cashCents } = trade;
   const isViewerPayer = trade.cashPayerId !== trade.otherMember.id;
+  const isAborted = ABORTED_STATUSES.includes(trade.status);
+  const terms = describeTerms(give.shoeName, get.shoeName, cashCents, isViewerPayer);
   return (
     <SummaryCard
       member={trade.otherMember}
       subtitle={joinDetails(trade.code, trade.isSizeSwap && 'Size swap')}
       pill={trade.statusPill}
-      termsLabel={describeTerms(give.shoeName, get.shoeName, cashCents, isViewerPayer)}
+      termsLabel={isAborted ? `Not traded. The terms were: ${terms}` : terms}
       headline={trade.headline}
       deadline={trade.deadlineAt}
       updatedAt={trade.updatedAt}
       onPress={() => onOpenTrade(trade.id)}
     >
-      {ABORTED_STATUSES.includes(trade.status) ? (
+      {isAborted ? (
         <OwnSidePreview give={give} get={get} />
       ) : (
         <Column gap={8}>
