@@ -11,11 +11,12 @@ import { API_URL } from '../support/addresses';
 import { captureRequestStates, createTextCapturer } from '../support/captureStates';
 import { expect, pressControl, test } from '../support/fixtures';
 import { getMemberCard, openOfferBuilder, openTradesSegment } from '../support/offerNavigation';
+import { toPagePoints } from '../support/textScale';
 import { captureAtHeight, createTraderAtLimits } from '../support/tradeCaptures';
 
 const MY_SKUS = [SKUS.lostAndFound, SKUS.grey990, SKUS.panda, SKUS.samba, SKUS.zebra];
 const THEIR_SKUS = [SKUS.darkMocha, SKUS.bredReimagined, SKUS.samba, SKUS.panda];
-const KEYBOARD_HEIGHT = 236;
+const KEYBOARD_HEIGHT = toPagePoints(236);
 const USED_PAIR = {
   condition: 'used',
   hasBox: false,

@@ -1,13 +1,14 @@
 import { startTrade } from '../../test/tradeFixtures';
 import { API_URL } from '../support/addresses';
-import { captureRequestStates, createTextCapturer } from '../support/captureStates';
+import { captureRequestStates, createTextCapturer, holdRequests } from '../support/captureStates';
 import { pressControl, test } from '../support/fixtures';
-import { captureAtHeight, holdRequests } from '../support/tradeCaptures';
+import { toPagePoints } from '../support/textScale';
+import { captureAtHeight } from '../support/tradeCaptures';
 import { openTrade } from '../support/trades';
 
 const captureWithText = createTextCapturer('support');
 
-const KEYBOARD_HEIGHT = 260;
+const KEYBOARD_HEIGHT = toPagePoints(260);
 
 test('support', async ({ openApp }) => {
   const trade = await startTrade(API_URL, { status: 'in_transit' });

@@ -9,14 +9,20 @@ export function createTextCapturer(prefix) {
   };
 }
 
+/** Holds requests to `urlPattern`, and resolves to a function that fails them and later ones. */
+export async function holdRequests(page, urlPattern) {
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  await page.route(urlPattern, route => failure.then(() => route.abort()));
+  return failRequests;
+}
+
 /**
  * Saves `<name>-loading` and `<name>-error` for the screen that `openScreen` opens, by holding and
  * then failing the requests that match `url`. It ends with a successful retry.
  */
 export async function captureRequestStates(page, url, name, openScreen) {
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = resolve));
-  await page.route(url, route => failure.then(() => route.abort()));
+  const failRequests = await holdRequests(page, url);
   await openScreen();
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toBeVisible();
   await captureScreen(page, `${name}-loading`);

@@ -15,14 +15,6 @@ export async function captureAtHeight(page, name, height = FULL_PAGE_HEIGHT) {
   await page.setViewportSize(viewport);
 }
 
-/** Holds requests to `urlPattern`, and resolves to a function that fails them and later ones. */
-export async function holdRequests(page, urlPattern) {
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = resolve));
-  await page.route(urlPattern, route => failure.then(() => route.abort()));
-  return failRequests;
-}
-
 /** A trader with a username of the maximum length and five pairs, led by the longest shoe name. */
 export async function createTraderAtLimits() {
   const skus = [SKUS.darkMocha, SKUS.bredReimagined, SKUS.samba, SKUS.panda];
