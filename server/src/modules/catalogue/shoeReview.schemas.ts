@@ -24,7 +24,7 @@ const shoeSubmissionSchema = z
 export type ShoeSubmission = z.infer<typeof shoeSubmissionSchema>;
 
 export const shoeSubmissionPageSchema = createPageSchema(shoeSubmissionSchema).extend({
- totalCount: z.int().meta({ description: 'Shoes in the whole queue.' }),
+  totalCount: z.int().meta({ description: 'Shoes in the whole queue.' }),
 });
 
 export type ShoeSubmissionPage = z.infer<typeof shoeSubmissionPageSchema>;

@@ -42,12 +42,10 @@ export type ForYouItem = z.infer<typeof forYouItemSchema>;
 const activityFields = {
   id: z.string(),
   member: memberSummarySchema,
-  isUpdate: z
-    .boolean()
-    .meta({
-      description:
-        'False for an addition. True when pairs were opened to trade, or a Wishlist shoe gained a size.',
-    }),
+  isUpdate: z.boolean().meta({
+    description:
+      'False for an addition. True when pairs were opened to trade, or a Wishlist shoe gained a size.',
+  }),
   createdAt: timestampSchema,
 };
 

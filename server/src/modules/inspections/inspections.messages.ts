@@ -71,7 +71,9 @@ export function getGuidance(state: TradeState, side: SideState, authenticatorId:
   const outbound = findOutboundFrom(side);
   if (hasPendingReview(side)) {
     return joinSentences(
-      canDecideReview(side, authenticatorId) ? 'Uphold or overturn the result.' : 'Your verdict is in review, and a different authenticator decides it.',
+      canDecideReview(side, authenticatorId)
+        ? 'Uphold or overturn the result.'
+        : 'Your verdict is in review, and a different authenticator decides it.',
       outbound?.status === 'pending' && 'The return can ship before that.',
     );
   }
