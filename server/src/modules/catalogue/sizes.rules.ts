@@ -40,6 +40,12 @@ export function convertProfileSize(profileSizeUS: number | null, shoe: SizedShoe
   return SIZES_BY_CATEGORY[shoe.sizeCategory].includes(sizeUS) ? sizeUS : null;
 }
 
+/** Every number that `convertProfileSize` can give for a profile size, whatever the shoe. */
+export function listBoxSizes(profileSizeUS: number | null): number[] {
+  const offsets = [0, DEFAULT_WOMEN_SIZE_OFFSET, ...WOMEN_SIZE_OFFSETS.map(entry => entry.offset)];
+  return profileSizeUS === null ? [] : offsets.map(offset => profileSizeUS + offset);
+}
+
 /** The size as printed on the box: "10.5", "8.5W" or "6Y". */
 export function formatSize(sizeUS: number, sizeCategory: SizeCategory): string {
   return `${sizeUS}${SIZE_SUFFIXES[sizeCategory]}`;

@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Shoe } from '../catalogue/catalogue.schemas.js';
 import { getShoe } from '../catalogue/catalogue.service.js';
-import { convertProfileSize, getWomenSizeOffset } from '../catalogue/sizes.rules.js';
+import { convertProfileSize, getWomenSizeOffset, listBoxSizes } from '../catalogue/sizes.rules.js';
 import { getOldestRequestablePair } from '../closet/closet.repository.js';
 import { getEstimatedValueCents } from '../market/estimates.service.js';
 import {
@@ -118,13 +118,16 @@ function* findInterestedMemberPairs(
   viewer: UserRow,
   matcher: ListingMatcher,
 ): Generator<CandidatePair> {
+  const boxSizes = listBoxSizes(viewer.sizeUS);
   for (const [memberId, { shoeId, sizeUS }] of sampleInterestedMembers(context.db, matcher)) {
     const giveCents = getEstimatedValueCents(context, shoeId, sizeUS);
     const getValueDifference = ({ shoe }: SizedShoe): number =>
       Math.abs(shoe.estimatedValueCents - giveCents);
     const sizes = [...getRequestableKeys(context.db, memberId)]
       .slice(0, SCAN_LIMITS.pairsPerMember)
-      .map(key => toSizedShoe(context, decodeSizeKey(key)))
+      .map(decodeSizeKey)
+      .filter(size => boxSizes.includes(size.sizeUS))
+      .map(size => toSizedShoe(context, size))
       .filter(size => size.shoeId !== shoeId && isViewerSize(viewer, size))
       .sort((first, second) => getValueDifference(first) - getValueDifference(second));
     const bestSize =
